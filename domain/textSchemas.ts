@@ -30,5 +30,6 @@ export const createOptionalLineSchema = (
 ): StringSchema<string | null, object, null, 'd'> =>
   createLineSchema(maxLength, tooLongKey)
     .transform((value: unknown) => (value === '' ? null : value))
+    .defined()
     .nullable()
     .default(null);
