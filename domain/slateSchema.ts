@@ -18,7 +18,7 @@ const createTextSchema = (
   isValid: (value: string) => boolean,
 ): StringSchema<string> =>
   string()
-    .default('')
+    .defined()
     .test(errorKey, errorKey, text => {
       const value = parseSlateText(text);
       return value === null || isValid(value);
