@@ -8,6 +8,7 @@ export const colors = {
   accent: '#FFB224',
   accentSurface: '#33270F',
   onAccent: '#1A1200',
+  brandRing: '#EE9208',
   success: '#4CD38A',
   danger: '#FF6B66',
   dangerSurface: '#331A1B',

@@ -39,6 +39,7 @@ export const typography = {
   bodyStrong: {fontFamily: fonts.semibold, fontSize: 15, lineHeight: 20},
   body: {fontFamily: fonts.regular, fontSize: 15, lineHeight: 21},
   control: {fontFamily: fonts.semibold, fontSize: 14, lineHeight: 18},
+  note: {fontFamily: fonts.medium, fontSize: 14, lineHeight: 19},
   captionStrong: {fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18},
   caption: {fontFamily: fonts.regular, fontSize: 13, lineHeight: 18},
   tag: {fontFamily: fonts.semibold, fontSize: 11, lineHeight: 14},
@@ -52,3 +53,6 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** The largest system text size that the fixed parts of Log can hold. */
+export const MAX_FONT_SCALE = 1.5;

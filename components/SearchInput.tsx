@@ -1,0 +1,43 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type {FC} from 'react';
+import {useIntl} from 'react-intl';
+import {TextBox} from './forms/TextBox';
+import {IconButton} from './IconButton';
+import {messages} from './messages';
+
+interface SearchInputProps {
+  /** Also the accessibility label. */
+  placeholder: string;
+  query: string;
+  onQueryChange: (query: string) => void;
+}
+
+export const SearchInput: FC<SearchInputProps> = ({
+  placeholder,
+  query,
+  onQueryChange,
+}) => {
+  const {formatMessage} = useIntl();
+  return (
+    <TextBox
+      role="searchbox"
+      aria-label={placeholder}
+      placeholder={placeholder}
+      icon={Search}
+      value={query}
+      onChangeText={onQueryChange}
+      autoCapitalize="none"
+      enterKeyHint="search"
+      trailing={
+        query !== '' && (
+          <IconButton
+            icon={X}
+            accessibilityLabel={formatMessage(messages.clearSearch)}
+            onPress={() => onQueryChange('')}
+          />
+        )
+      }
+    />
+  );
+};

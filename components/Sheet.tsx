@@ -1,0 +1,55 @@
+import {useEffect, useState} from 'react';
+import type {FC} from 'react';
+import {useIntl} from 'react-intl';
+import {KeyboardAvoidingView, Pressable, StyleSheet} from 'react-native';
+import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
+import Modal from 'react-native-ui-lib/modal';
+import {colors} from '../helpers/colors';
+import {spacing} from '../helpers/metrics';
+import {messages} from './messages';
+import {SheetPanel} from './SheetPanel';
+import type {SheetProps} from './SheetPanel';
+
+/** A bottom sheet, open while it is mounted. Render one at a time. */
+export const Sheet: FC<SheetProps> = props => {
+  const {formatMessage} = useIntl();
+  // iOS refuses to present a modal in the frame that dismisses another one.
+  const [isPresented, setIsPresented] = useState(false);
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => setIsPresented(true));
+    return () => cancelAnimationFrame(frameId);
+  }, []);
+
+  return (
+    <Modal
+      visible={isPresented}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="none"
+      aria-label={props.title}
+      onRequestClose={props.onClose}>
+      <SafeAreaProvider style={styles.scrim}>
+        <Pressable
+          role="button"
+          aria-label={formatMessage(messages.close)}
+          onPress={props.onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+          <SafeAreaView
+            edges={['top']}
+            style={[styles.layer, styles.panelArea]}>
+            <SheetPanel {...props} />
+          </SafeAreaView>
+        </KeyboardAvoidingView>
+      </SafeAreaProvider>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  scrim: {backgroundColor: colors.scrim},
+  layer: {flex: 1, pointerEvents: 'box-none'},
+  panelArea: {justifyContent: 'flex-end', paddingTop: spacing.xxl},
+});

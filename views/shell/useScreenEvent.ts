@@ -1,0 +1,21 @@
+import {useEffect, useEffectEvent} from 'react';
+import type {ScreenEvent} from '../../services/NavigationService';
+import {useServices} from '../../store/hooks';
+import {useScreenId} from './ScreenContext';
+
+export const useScreenEvent = (
+  expectedEvent: ScreenEvent,
+  listener: () => void,
+): void => {
+  const {navigation} = useServices();
+  const screenId = useScreenId();
+  const onEvent = useEffectEvent((event: ScreenEvent) => {
+    if (event === expectedEvent) {
+      listener();
+    }
+  });
+  useEffect(
+    () => navigation.subscribeToScreen(screenId, event => onEvent(event)),
+    [navigation, screenId],
+  );
+};
