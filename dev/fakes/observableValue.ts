@@ -1,0 +1,29 @@
+import type {Unsubscribe} from '../../services/Unsubscribe';
+
+export interface ObservableValue<Value> {
+  getValue: () => Value;
+  setValue: (value: Value) => void;
+  /** Calls `listener` with the current value and on each change. */
+  subscribe: (listener: (value: Value) => void) => Unsubscribe;
+}
+
+export const createObservableValue = <Value>(
+  initialValue: Value,
+): ObservableValue<Value> => {
+  let currentValue = initialValue;
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    getValue: () => currentValue,
+    setValue(value) {
+      currentValue = value;
+      listeners.forEach(listener => listener(value));
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      listener(currentValue);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+  };
+};

@@ -1,0 +1,4 @@
+module.exports = {
+  ...require('./jest.emulator.config'),
+  testMatch: ['**/*.rules.test.ts'],
+};
