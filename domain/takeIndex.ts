@@ -1,0 +1,110 @@
+import memoize from 'lodash/memoize';
+import type {Slate, Take} from './rows';
+import {compareSetupSuffixes, getSlateKey} from './slate';
+
+/** Live takes by their stored `dayId`, oldest first. */
+export type TakesByDay = Readonly<Record<string, readonly Take[]>>;
+
+export interface HighestClip {
+  dayId: string;
+  clipNumber: number;
+}
+
+/**
+ * Caches `buildIndex` by array identity. An unchanged day keeps its array, so
+ * logging a take indexes the current day only.
+ */
+const memoizeByDay = <Index>(
+  buildIndex: (takes: readonly Take[]) => Index,
+): ((takes: readonly Take[]) => Index) =>
+  Object.assign(memoize(buildIndex), {cache: new WeakMap()});
+
+const getHighestClipByRoll = memoizeByDay(takes => {
+  const clipByRollId = new Map<string, number>();
+  for (const {rollId, clipNumber} of takes) {
+    clipByRollId.set(
+      rollId,
+      Math.max(clipNumber, clipByRollId.get(rollId) ?? 0),
+    );
+  }
+  return clipByRollId;
+});
+
+const getSlateNumbers = memoizeByDay(
+  takes => new Set(takes.map(({slateNumber}) => slateNumber ?? 0)),
+);
+
+const getHighestDaySlateNumber = memoizeByDay(takes =>
+  Math.max(0, ...getSlateNumbers(takes)),
+);
+
+const getSceneKey = ({episode, scene}: Pick<Slate, 'episode' | 'scene'>) =>
+  getSlateKey({episode, scene, setupSuffix: null, slateNumber: null});
+
+/** The suffix is empty for a scene that has only its first, unlettered setup. */
+const getLastSuffixByScene = memoizeByDay(takes => {
+  const suffixBySceneKey = new Map<string, string>();
+  for (const take of takes) {
+    const key = getSceneKey(take);
+    const suffix = take.setupSuffix ?? '';
+    if (compareSetupSuffixes(suffix, suffixBySceneKey.get(key) ?? '') >= 0) {
+      suffixBySceneKey.set(key, suffix);
+    }
+  }
+  return suffixBySceneKey;
+});
+
+/** The highest clip on the roll with the row ids `rollIds`; `null` if it is empty. */
+export const findHighestClip = (
+  takesByDay: TakesByDay,
+  rollIds: readonly string[],
+): HighestClip | null => {
+  let highest: HighestClip | null = null;
+  for (const [dayId, takes] of Object.entries(takesByDay)) {
+    const clipByRollId = getHighestClipByRoll(takes);
+    for (const rollId of rollIds) {
+      const clipNumber = clipByRollId.get(rollId) ?? 0;
+      if (clipNumber > (highest?.clipNumber ?? 0)) {
+        highest = {dayId, clipNumber};
+      }
+    }
+  }
+  return highest;
+};
+
+const getTakeLists = (takesByDay: TakesByDay, dayIds: readonly string[]) =>
+  dayIds.map(dayId => takesByDay[dayId]).filter(takes => takes !== undefined);
+
+/** The highest UK slate number on `dayIds`, or 0 if there is none. */
+export const findHighestSlateNumber = (
+  takesByDay: TakesByDay,
+  dayIds: readonly string[],
+): number =>
+  Math.max(
+    0,
+    ...getTakeLists(takesByDay, dayIds).map(getHighestDaySlateNumber),
+  );
+
+export const isSlateNumberUsed = (
+  takesByDay: TakesByDay,
+  dayIds: readonly string[],
+  slateNumber: number,
+): boolean =>
+  getTakeLists(takesByDay, dayIds).some(takes =>
+    getSlateNumbers(takes).has(slateNumber),
+  );
+
+/** The last US setup shot in `scene` on any day; `null` if the scene has no takes. */
+export const findLastSetup = (
+  takesByDay: TakesByDay,
+  scene: Pick<Slate, 'episode' | 'scene'>,
+): Slate | null => {
+  const key = getSceneKey(scene);
+  const lastSuffix = Object.values(takesByDay)
+    .flatMap(takes => getLastSuffixByScene(takes).get(key) ?? [])
+    .sort(compareSetupSuffixes)
+    .at(-1);
+  return lastSuffix === undefined
+    ? null
+    : {...scene, setupSuffix: lastSuffix || null, slateNumber: null};
+};
