@@ -73,6 +73,13 @@ describe('layout', () => {
     expect(lenses).toMatchObject([{setName: 'S4/i', make: 'Cooke S4/i'}]);
   });
 
+  test('tells two lenses of one series and focal length apart by model', () => {
+    const {lenses} = parseLensList(
+      'Series,Model,Focal\nV-Lite,V-Lite 55,55\nV-Lite,V-Lite 55 Macro,55',
+    );
+    expect(lenses.map(({make}) => make)).toEqual(['V-Lite', 'V-Lite 55 Macro']);
+  });
+
   test('gives defaultSetName to a row without a set', () => {
     const {lenses} = parseLensList('Focal,Make\n50,Cooke', 'Set 3');
     expect(lenses).toMatchObject([{setName: 'Set 3'}]);

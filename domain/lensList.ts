@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import isEqual from 'lodash/isEqual';
 import maxBy from 'lodash/maxBy';
 import {parseFocalRange} from './focalLength';
 import {getLensKey, normalizeName, normalizeSerial} from './library';
@@ -43,7 +44,7 @@ const SCIENTIFIC_NOTATION_PATTERN = /^\d[.,]\d+E\+\d+$/i;
 interface Header {
   delimiter: string;
   rowIndex: number;
-  cellCount: number;
+  cells: string[];
   columns: LensColumns;
 }
 
@@ -56,7 +57,7 @@ const findHeader = (text: string): Header | undefined => {
     }).data.flatMap((cells, rowIndex) => {
       const columns = findLensColumns(cells);
       return columns
-        ? [{delimiter, rowIndex, cellCount: cells.length, columns}]
+        ? [{delimiter, rowIndex, cells, columns}]
         : [];
     }),
   );
@@ -65,13 +66,14 @@ const findHeader = (text: string): Header | undefined => {
 
 const parseLensRow = (
   cells: string[],
-  {columns, cellCount}: Header,
+  {columns, cells: headerCells}: Header,
   defaultSetName: string,
+  seriesColumn: 'series' | 'model',
 ): LensValues | LensListErrorReason => {
   const getCell = (column: keyof LensColumns): string =>
     normalizeName(cells[columns[column] ?? -1] ?? '');
   // An unquoted `9,5` in a comma-separated list shifts every later cell.
-  if (cells.slice(cellCount).some(cell => cell.trim() !== '')) {
+  if (cells.slice(headerCells.length).some(cell => cell.trim() !== '')) {
     return 'extraCells';
   }
   if (getCell('focal') === '') {
@@ -84,8 +86,9 @@ const parseLensRow = (
   if (range === null) {
     return 'invalidFocalLength';
   }
-  const make = normalizeName(`${getCell('make')} ${getCell('series')}`);
-  const setName = getCell('set') || defaultSetName || getCell('series') || make;
+  const series = getCell(seriesColumn) || getCell('series') || getCell('model');
+  const make = normalizeName(`${getCell('make')} ${series}`);
+  const setName = getCell('set') || defaultSetName || getCell('series') || getCell('make');
   const serial = normalizeSerial(getCell('serial'));
   if (setName === '') {
     return 'missingSetName';
@@ -127,7 +130,9 @@ export const parseLensList = (text: string, defaultSetName = ''): LensList => {
   const rows = table.data
     .map((cells, rowIndex) => ({cells, rowIndex}))
     .slice(header.rowIndex + 1)
-    .filter(({cells}) => cells.some(cell => cell.trim() !== ''));
+    .filter(({cells}) => cells.some(cell => cell.trim() !== ''))
+    // A list that spans pages repeats its header row.
+    .filter(({cells}) => !isEqual(cells, header.cells));
   if (rows.length > MAX_PASTE_ROWS) {
     return rejectPaste('tooManyRows');
   }
@@ -135,6 +140,14 @@ export const parseLensList = (text: string, defaultSetName = ''): LensList => {
   const misquotedRowIndexes = new Set(table.errors.map(({row}) => row));
   const lensesByKey = new Map<string, LensValues>();
   const errors: LensListError[] = [];
+  const parseRow = (cells: string[]): LensValues | LensListErrorReason => {
+    const setName = normalizeName(defaultSetName);
+    const lens = parseLensRow(cells, header, setName, 'series');
+    // Only its model tells a 55 mm macro from the 55 mm of the same series.
+    return typeof lens !== 'string' && lensesByKey.has(getLensKey(lens))
+      ? parseLensRow(cells, header, setName, 'model')
+      : lens;
+  };
   for (const {cells, rowIndex} of rows) {
     const addError = (reason: LensListErrorReason): void => {
       const rowText = cells.map(normalizeName).filter(Boolean).join(' · ');
@@ -142,12 +155,9 @@ export const parseLensList = (text: string, defaultSetName = ''): LensList => {
     };
     const result = misquotedRowIndexes.has(rowIndex)
       ? 'unclosedQuote'
-      : parseLensRow(cells, header, normalizeName(defaultSetName));
+      : parseRow(cells);
     if (typeof result === 'string') {
-      // A list that spans pages repeats its header row.
-      if (!findLensColumns(cells)) {
-        addError(result);
-      }
+      addError(result);
     } else if (lensesByKey.has(getLensKey(result))) {
       addError('repeatedLens');
     } else {

@@ -6,6 +6,7 @@ const LENS_COLUMN_NAMES = [
   'focalMax',
   'make',
   'series',
+  'model',
   'serial',
 ] as const;
 type LensColumnName = (typeof LENS_COLUMN_NAMES)[number];
@@ -25,7 +26,8 @@ const HEADING_PATTERNS: Record<LensColumnName, RegExp[]> = {
     /^(?:max(?:imum)?focal(?:length)?|focal(?:length)?max(?:imum)?)(?:mm)?$/,
   ],
   make: [/^(?:lens)?(?:maker?|manufacturer|brand|mfr|mfg)(?:series|model)?$/],
-  series: [/^(?:lens)?series$/, /^(?:lens)?model$/],
+  series: [/^(?:lens)?series$/],
+  model: [/^(?:lens)?model$/],
   serial: [/^(?:lens)?(?:serials?|ser|sn)(?:no|nr|num|numbers?)?$/],
 };
 
