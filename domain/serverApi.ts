@@ -25,7 +25,7 @@ interface ParticipantRequest extends ProjectRequest {
   participantId: string;
 }
 
-/** The callable Cloud Functions. Each one is safe to retry. */
+/** The callable Cloud Functions. Each one is safe to retry; a code works once. */
 export interface ServerApi {
   requestCode: Callable<{email: string}>;
   verifyCode: Callable<{email: string; code: string}, {customToken: string}>;
@@ -54,6 +54,9 @@ export interface ServerApi {
 }
 
 export type CallableName = keyof ServerApi;
+
+/** The timeout of backup, restore and account deletion, on both sides. */
+export const LONG_CALL_TIMEOUT_SECONDS = 300;
 
 export const SERVER_ERROR_REASONS = [
   // Raised on the device.

@@ -1,0 +1,4 @@
+import {buildSync} from 'esbuild';
+import {getBuildOptions} from '../buildOptions';
+
+buildSync(getBuildOptions('deployment'));
