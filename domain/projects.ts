@@ -21,16 +21,10 @@ const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 const US_SLATING_REGIONS = 'US CA MX PR'.split(' ');
 /** Sets in these regions call focus in feet, even where the country is metric. */
 const IMPERIAL_REGIONS = 'US CA MX PR GB IE AU NZ ZA IN'.split(' ');
-const DEFAULT_REGION = 'US';
-
-/** The region subtag follows the language and an optional script subtag. */
-const getRegion = (locale: string): string =>
-  /^[a-z]{2,3}(?:-[A-Z][a-z]{3})?-([A-Z]{2}|\d{3})(?:-|$)/.exec(locale)?.[1] ??
-  DEFAULT_REGION;
 
 /** Defaults for a new project. `locale` is a BCP 47 tag, such as `en-GB`. */
 export const getRegionalSettings = (locale: string): RegionalSettings => {
-  const region = getRegion(locale);
+  const {region = ''} = new Intl.Locale(locale).maximize();
   return {
     slatingStyle: US_SLATING_REGIONS.includes(region) ? 'US' : 'UK',
     distanceUnit: IMPERIAL_REGIONS.includes(region) ? 'imperial' : 'metric',
