@@ -5,7 +5,7 @@ const VIEW_LAYERS = ['components', 'store', ...STORE_LAYERS];
 /** The directories that each source directory may import. */
 const ALLOWED_IMPORTS = {
   app: ['views', ...VIEW_LAYERS],
-  adapters: ['services', 'domain', 'helpers'],
+  adapters: ['services', ...BASE_LAYERS],
   views: VIEW_LAYERS,
   components: ['helpers', 'i18n'],
   store: STORE_LAYERS,
@@ -177,7 +177,7 @@ module.exports = {
       rules: restrictImports([ADAPTER_LIBRARIES, UI_LIBRARIES]),
     },
     {
-      files: ['adapters/**', 'app/startApp*', 'app/startApp*/**'],
+      files: ['adapters/**', 'app/startApp*', 'app/native/**'],
       rules: restrictImports([]),
     },
   ],

@@ -5,7 +5,7 @@ module.exports = {
     '^.+\\.(js|mjs|ts|tsx)$': '<rootDir>/dev/testing/esbuildTransformer.js',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@noble|@exodus|@formatjs|react-intl|intl-messageformat|uuid|jose)/)',
+    'node_modules/(?!(@noble|@exodus|@formatjs|react-intl|intl-messageformat|uuid|jose|fast-png|iobuffer)/)',
   ],
   testMatch: ['**/*.emulator.test.ts'],
   modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/.dev-data/'],

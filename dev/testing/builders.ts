@@ -3,7 +3,11 @@
  * roll A001 and Day 1, all written by `TEST_USER`.
  */
 import uniqueId from 'lodash/uniqueId';
-import {EMPTY_TAKE_SETTINGS, INITIAL_LOG_STATE} from '../../domain/logState';
+import {
+  EMPTY_TAKE_SETTINGS,
+  INITIAL_CAMERA_LOG_STATE,
+  INITIAL_LOG_STATE,
+} from '../../domain/logState';
 import type {LogState} from '../../domain/logState';
 import type {Participant} from '../../domain/roles';
 import {MAIN_UNIT_NAME} from '../../domain/rows';
@@ -176,7 +180,7 @@ export const buildLogState = (overrides: Partial<LogState> = {}): LogState => ({
   ...INITIAL_LOG_STATE,
   currentDayId: DAY_ID,
   currentCameraId: CAMERA_ID,
-  cameras: {[CAMERA_ID]: {currentRollId: ROLL_ID, draft: EMPTY_TAKE_SETTINGS}},
+  cameras: {[CAMERA_ID]: {...INITIAL_CAMERA_LOG_STATE, currentRollId: ROLL_ID}},
   ...overrides,
 });
 
