@@ -1,0 +1,16 @@
+import {combineSlices} from '@reduxjs/toolkit';
+import {inviteSlice} from './invite';
+import {logStatesSlice} from './logStates';
+import {preferencesSlice} from './preferences';
+import {rowsReducer} from './rows';
+import {sessionSlice} from './session';
+import {subscriptionSlice} from './subscription';
+
+export const rootReducer = combineSlices(
+  sessionSlice,
+  subscriptionSlice,
+  inviteSlice,
+  preferencesSlice,
+  logStatesSlice,
+  {rows: rowsReducer},
+);

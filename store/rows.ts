@@ -1,0 +1,82 @@
+import {createAction} from '@reduxjs/toolkit';
+import type {UnknownAction} from '@reduxjs/toolkit';
+import pick from 'lodash/pick';
+import type {Take} from '../domain/rows';
+import type {Catalog, Manifest} from '../sync/manifest';
+import type {ReadResult} from '../sync/readRows';
+import type {ProjectCommit} from '../sync/RowStore';
+import type {RowRef} from '../sync/storageKeys';
+import {getRowRef} from '../sync/storedRow';
+import {
+  applyRowChanges,
+  compareTakes,
+  EMPTY_PROJECT_ROWS,
+} from './projectRows';
+import type {ProjectRows} from './projectRows';
+import {signedOut} from './session';
+
+/** By project id. */
+export type RowsState = Record<string, ProjectRows>;
+
+export const projectLoaded = createAction<
+  ReadResult & {projectId: string; manifest: Manifest}
+>('rows/projectLoaded');
+
+export const dayLoaded = createAction<{
+  projectId: string;
+  dayId: string;
+  takes: Take[];
+  unreadableRows: RowRef[];
+}>('rows/dayLoaded');
+
+/** A local write or pulled rows, confirmed by storage. */
+export const projectCommitted = createAction<ProjectCommit>(
+  'rows/projectCommitted',
+);
+
+export const catalogChanged = createAction<Catalog>('rows/catalogChanged');
+
+/** A plain reducer: Immer would traverse and freeze every loaded take. */
+export const rowsReducer = (
+  state: RowsState = {},
+  action: UnknownAction,
+): RowsState => {
+  if (projectCommitted.match(action)) {
+    const {projectId, changes, manifest} = action.payload;
+    const projectRows = state[projectId] ?? EMPTY_PROJECT_ROWS;
+    return {
+      ...state,
+      [projectId]: applyRowChanges(projectRows, changes, manifest),
+    };
+  }
+  if (projectLoaded.match(action)) {
+    const {projectId, rows, unreadableRows, manifest} = action.payload;
+    const changes = rows.map(current => ({
+      ...getRowRef(current),
+      previous: null,
+      current,
+    }));
+    const projectRows = applyRowChanges(EMPTY_PROJECT_ROWS, changes, manifest);
+    return {...state, [projectId]: {...projectRows, unreadableRows}};
+  }
+  if (dayLoaded.match(action)) {
+    const {projectId, dayId, takes, unreadableRows} = action.payload;
+    const projectRows = state[projectId];
+    if (!projectRows) {
+      return state;
+    }
+    const sortedTakes = [...takes].sort(compareTakes);
+    return {
+      ...state,
+      [projectId]: {
+        ...projectRows,
+        takesByDay: {...projectRows.takesByDay, [dayId]: sortedTakes},
+        unreadableRows: [...projectRows.unreadableRows, ...unreadableRows],
+      },
+    };
+  }
+  if (catalogChanged.match(action)) {
+    return pick(state, action.payload.projectIds);
+  }
+  return signedOut.match(action) ? {} : state;
+};

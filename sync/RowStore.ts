@@ -1,0 +1,168 @@
+import type {LogState} from '../domain/logState';
+import type {Unsubscribe} from '../services/Unsubscribe';
+import {EMPTY_CATALOG, EMPTY_MANIFEST} from './manifest';
+import type {Catalog, Manifest} from './manifest';
+import {ProjectTransaction} from './ProjectTransaction';
+import type {RowChange} from './ProjectTransaction';
+import {createSerialQueue} from './serialQueue';
+import {getProjectKeys, getUserKeys} from './storageKeys';
+import {parseJson, readText} from './UserStorage';
+import type {UserStorage} from './UserStorage';
+
+export interface ProjectCommit {
+  projectId: string;
+  manifest: Manifest;
+  changes: RowChange[];
+  logState: LogState | null;
+}
+
+export type RowStoreEvent =
+  | {type: 'committed'; commit: ProjectCommit}
+  | {type: 'catalogChanged'; catalog: Catalog};
+
+export class ProjectNotFoundError extends Error {
+  override readonly name = 'ProjectNotFoundError';
+
+  constructor(projectId: string) {
+    super(`Project ${projectId} is not in the row store`);
+  }
+}
+
+/**
+ * One user's projects on the device. Transactions run one at a time, and
+ * listeners hear of each only after storage has confirmed it.
+ */
+export class RowStore {
+  readonly userStorage: UserStorage;
+  private catalog: Catalog;
+  private readonly manifests: Map<string, Manifest>;
+  private readonly listeners = new Set<(event: RowStoreEvent) => void>();
+  private readonly runSerially = createSerialQueue();
+  private isClosed = false;
+
+  private constructor(
+    userStorage: UserStorage,
+    catalog: Catalog,
+    manifests: Map<string, Manifest>,
+  ) {
+    this.userStorage = userStorage;
+    this.catalog = catalog;
+    this.manifests = manifests;
+  }
+
+  static async open(userStorage: UserStorage): Promise<RowStore> {
+    const {storage, userId} = userStorage;
+    const catalog = parseJson(
+      await readText(storage, getUserKeys(userId).catalog),
+      EMPTY_CATALOG,
+    );
+    const manifests = await Promise.all(
+      catalog.projectIds.map(async (id): Promise<[string, Manifest]> => {
+        const key = getProjectKeys(userId, id).manifest;
+        return [id, parseJson(await readText(storage, key), EMPTY_MANIFEST)];
+      }),
+    );
+    return new RowStore(userStorage, catalog, new Map(manifests));
+  }
+
+  getCatalog(): Catalog {
+    return this.catalog;
+  }
+
+  /** Returns an empty manifest for a project that is not in the store. */
+  getManifest(projectId: string): Manifest {
+    return this.manifests.get(projectId) ?? EMPTY_MANIFEST;
+  }
+
+  subscribe(listener: (event: RowStoreEvent) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /**
+   * Runs `update` and writes its changes atomically. `updateCatalog` is part
+   * of the same write. A transaction that writes the project row creates the
+   * project; any other write to an unknown project is a `ProjectNotFoundError`.
+   */
+  transact<Result>(
+    projectId: string,
+    update: (transaction: ProjectTransaction) => Promise<Result> | Result,
+    updateCatalog?: (catalog: Catalog, result: Result) => Catalog,
+  ): Promise<Result> {
+    return this.runWhileOpen(async () => {
+      const initialManifest = this.getManifest(projectId);
+      const transaction = new ProjectTransaction(
+        this.userStorage,
+        projectId,
+        initialManifest,
+      );
+      const result = await update(transaction);
+      const changes = await transaction.prepareWrite();
+      const {entries, keys, manifest, logState} = transaction;
+      if (manifest !== initialManifest) {
+        entries[keys.manifest] = JSON.stringify(manifest);
+      }
+      let catalog = updateCatalog?.(this.catalog, result) ?? this.catalog;
+      if (Object.keys(entries).length === 0 && catalog === this.catalog) {
+        return result;
+      }
+      if (!this.manifests.has(projectId)) {
+        if (!changes.some(({table}) => table === 'projects')) {
+          throw new ProjectNotFoundError(projectId);
+        }
+        catalog = {...catalog, projectIds: [...catalog.projectIds, projectId]};
+      }
+      await this.writeEntries(entries, catalog);
+      if (catalog.projectIds.includes(projectId)) {
+        this.manifests.set(projectId, manifest);
+        const commit = {projectId, manifest, changes, logState};
+        this.emitEvent({type: 'committed', commit});
+      } else {
+        this.manifests.delete(projectId);
+      }
+      return result;
+    });
+  }
+
+  updateCatalog(update: (catalog: Catalog) => Catalog): Promise<void> {
+    return this.runWhileOpen(() => this.writeEntries({}, update(this.catalog)));
+  }
+
+  /** Finishes the queued transactions and rejects all later ones. */
+  close(): Promise<void> {
+    return this.runSerially(async () => {
+      this.isClosed = true;
+      this.listeners.clear();
+    });
+  }
+
+  private runWhileOpen<Result>(task: () => Promise<Result>): Promise<Result> {
+    return this.runSerially(async () => {
+      if (this.isClosed) {
+        throw new Error('The row store is closed');
+      }
+      return task();
+    });
+  }
+
+  private async writeEntries(
+    entries: Record<string, string>,
+    catalog: Catalog,
+  ): Promise<void> {
+    const {storage, userId} = this.userStorage;
+    if (catalog === this.catalog) {
+      await storage.setMany(entries);
+      return;
+    }
+    const catalogKey = getUserKeys(userId).catalog;
+    await storage.setMany({...entries, [catalogKey]: JSON.stringify(catalog)});
+    this.catalog = catalog;
+    this.emitEvent({type: 'catalogChanged', catalog});
+  }
+
+  private emitEvent(event: RowStoreEvent): void {
+    for (const listener of this.listeners) {
+      listener(event);
+    }
+  }
+}

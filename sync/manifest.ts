@@ -1,0 +1,46 @@
+import type {ChildTableName} from '../domain/rows';
+import type {RowRef} from './storageKeys';
+
+/** One project's bookkeeping. It holds only ids, counts and times. */
+export interface Manifest {
+  /** Live takes by `dayId`. */
+  takeCountsByDay: Record<string, number>;
+  /** The pending queue holds the sequences `[queueHead, queueTail)`. */
+  queueHead: number;
+  queueTail: number;
+  /** Pending rows that the server rejected; they are not in the queue. */
+  refusedRows: RowRef[];
+  /** Per table, the server time up to which rows have been pulled. */
+  cursors: Partial<Record<ChildTableName, number>>;
+  /** Whether the server has ever acknowledged or sent the project row. */
+  isOnServer: boolean;
+  /** Device time of the last completed push or pull. */
+  lastSyncedAt: number | null;
+}
+
+export const EMPTY_MANIFEST: Manifest = {
+  takeCountsByDay: {},
+  queueHead: 0,
+  queueTail: 0,
+  refusedRows: [],
+  cursors: {},
+  isOnServer: false,
+  lastSyncedAt: null,
+};
+
+export const getQueueLength = (manifest: Manifest): number =>
+  manifest.queueTail - manifest.queueHead;
+
+/** One user's bookkeeping. */
+export interface Catalog {
+  projectIds: string[];
+  /** Purge markers: projects whose keys are still to be removed. */
+  purgedProjectIds: string[];
+  unsyncedRecordIds: string[];
+}
+
+export const EMPTY_CATALOG: Catalog = {
+  projectIds: [],
+  purgedProjectIds: [],
+  unsyncedRecordIds: [],
+};

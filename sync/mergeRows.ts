@@ -1,0 +1,27 @@
+import chunk from 'lodash/chunk';
+import type {TableRow} from '../domain/rows';
+import {createYielder} from '../helpers/yieldToEventLoop';
+import type {RowStore} from './RowStore';
+import {applyPulledRow, getRowRef} from './storedRow';
+
+/** Bounds how long a logged take waits behind one pull transaction. */
+const ROWS_PER_TRANSACTION = 50;
+
+/** Stores rows that came from the server; the newest version of each wins. */
+export const mergeServerRows = async (
+  rowStore: RowStore,
+  projectId: string,
+  tableRows: readonly TableRow[],
+): Promise<void> => {
+  const yieldIfDue = createYielder();
+  for (const pulledRows of chunk(tableRows, ROWS_PER_TRANSACTION)) {
+    await rowStore.transact(projectId, async transaction => {
+      await transaction.loadRows(pulledRows.map(getRowRef));
+      for (const pulled of pulledRows) {
+        const ref = getRowRef(pulled);
+        transaction.setRow(ref, applyPulledRow(transaction.getRow(ref), pulled));
+      }
+    });
+    await yieldIfDue();
+  }
+};

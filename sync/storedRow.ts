@@ -1,0 +1,89 @@
+import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
+import type {RowVersion, RowWrite, TableRow} from '../domain/rows';
+import type {RowRef} from './storageKeys';
+
+/**
+ * The value stored under a row's key. Keeping both versions lets a discarded
+ * change fall back to the server's row without a request.
+ */
+export interface StoredRow {
+  /** The newest version known to be on the server. */
+  server: TableRow | null;
+  /** This device's change, until the server acknowledges it. */
+  pending: TableRow | null;
+}
+
+export const ABSENT_ROW: StoredRow = {server: null, pending: null};
+
+export const MEMBERSHIP_FIELDS = [
+  'memberIds',
+  'writerIds',
+  'isShared',
+] as const;
+
+export const getRowRef = ({table, row}: RowWrite): RowRef => ({
+  table,
+  id: row.id,
+});
+
+/** Orders by `(updatedAt, ownerId)`, which every device evaluates alike. */
+export const isNewerVersion = (row: RowVersion, other: RowVersion): boolean =>
+  row.updatedAt === other.updatedAt
+    ? row.ownerId > other.ownerId
+    : row.updatedAt > other.updatedAt;
+
+export const setVersion = <Write extends {row: object}>(
+  write: Write,
+  version: RowVersion,
+): Write & {row: RowVersion} => ({...write, row: {...write.row, ...version}});
+
+const copyMembership = (target: TableRow, source: TableRow | null): TableRow =>
+  target.table === 'projects' && source?.table === 'projects'
+    ? {...target, row: {...target.row, ...pick(source.row, MEMBERSHIP_FIELDS)}}
+    : target;
+
+/** The version that screens show. */
+export const getVisibleRow = ({server, pending}: StoredRow): TableRow | null =>
+  pending === null || (server && isNewerVersion(server.row, pending.row))
+    ? server
+    : copyMembership(pending, server);
+
+export const applyLocalWrite = (
+  stored: StoredRow,
+  write: RowWrite,
+  userId: string,
+  serverNow: number,
+): StoredRow => {
+  const previous = getVisibleRow(stored)?.row;
+  const updatedAt = Math.max(serverNow, (previous?.updatedAt ?? 0) + 1);
+  const pending = setVersion(write, {ownerId: userId, updatedAt});
+  // Keeps the fields that a later app version added to the row.
+  pending.row = Object.assign({}, previous, pending.row);
+  return {server: stored.server, pending};
+};
+
+/** Returns `stored` itself when `pulled` changes nothing. */
+export const applyPulledRow = (
+  stored: StoredRow,
+  pulled: TableRow,
+): StoredRow => {
+  // On a tie `pulled` wins: two devices of one user can stamp the same version.
+  const server =
+    stored.server && isNewerVersion(stored.server.row, pulled.row)
+      ? copyMembership(stored.server, pulled)
+      : pulled;
+  return isEqual(server, stored.server) ? stored : {...stored, server};
+};
+
+/** Clears `pending` only if it has not changed since `sent` was read. */
+export const applyAcknowledgement = (
+  {server, pending}: StoredRow,
+  sent: TableRow,
+): StoredRow => ({
+  server:
+    server && !isNewerVersion(sent.row, server.row)
+      ? server
+      : copyMembership(sent, server),
+  pending: pending?.row.updatedAt === sent.row.updatedAt ? null : pending,
+});
