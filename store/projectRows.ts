@@ -114,7 +114,8 @@ export const applyRowChanges = (
     takesByDay: applyTakeChanges(projectRows, changes),
     manifest,
     unreadableRows: projectRows.unreadableRows.filter(
-      ref => !changes.some(({table, id}) => table === ref.table && id === ref.id),
+      ref =>
+        !changes.some(({table, id}) => table === ref.table && id === ref.id),
     ),
     logoRevision: projectRows.logoRevision + (hasLogoChanged ? 1 : 0),
   };

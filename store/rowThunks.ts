@@ -67,7 +67,12 @@ export const commitChanges =
       transaction.logState = logState;
       if (rows.length > 0) {
         const serverNow = Date.now() + account.getRecord().clockOffsetMs;
-        await writeLocalRows(transaction, rows, account.getUser().id, serverNow);
+        await writeLocalRows(
+          transaction,
+          rows,
+          account.getUser().id,
+          serverNow,
+        );
       }
     });
   };
@@ -103,11 +108,16 @@ const loadDayTakes =
     const loadKey = `${projectId}/${dayId}`;
     const load =
       session.dayLoads.get(loadKey) ??
-      readDayTakes(session.rowStore, projectId, dayId, (takes, unreadableRows) => {
-        if (sessionHolder.current === session) {
-          dispatch(dayLoaded({projectId, dayId, takes, unreadableRows}));
-        }
-      }).finally(() => session.dayLoads.delete(loadKey));
+      readDayTakes(
+        session.rowStore,
+        projectId,
+        dayId,
+        (takes, unreadableRows) => {
+          if (sessionHolder.current === session) {
+            dispatch(dayLoaded({projectId, dayId, takes, unreadableRows}));
+          }
+        },
+      ).finally(() => session.dayLoads.delete(loadKey));
     session.dayLoads.set(loadKey, load);
     await load;
   };

@@ -7,11 +7,7 @@ import type {ReadResult} from '../sync/readRows';
 import type {ProjectCommit} from '../sync/RowStore';
 import type {RowRef} from '../sync/storageKeys';
 import {getRowRef} from '../sync/storedRow';
-import {
-  applyRowChanges,
-  compareTakes,
-  EMPTY_PROJECT_ROWS,
-} from './projectRows';
+import {applyRowChanges, compareTakes, EMPTY_PROJECT_ROWS} from './projectRows';
 import type {ProjectRows} from './projectRows';
 import {signedOut} from './session';
 

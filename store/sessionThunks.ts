@@ -1,4 +1,4 @@
-import {parseLogState} from '../domain/logState';
+import {parseLogState} from '../domain/logStateSchema';
 import {Account} from '../sync/Account';
 import {removeProjectLogos} from '../sync/logos';
 import {readLogState, readProjectRows} from '../sync/readRows';
@@ -20,10 +20,15 @@ import type {AppThunk} from './types';
 const loadCurrentDay =
   (projectId: string): AppThunk<Promise<void>> =>
   (dispatch, getState) => {
-    const {currentDayId, lastClipDayIds} = selectLogState(getState(), projectId);
+    const {currentDayId, lastClipDayIds} = selectLogState(
+      getState(),
+      projectId,
+    );
     const {byRowId, live} = selectDayGroups(getState(), projectId);
     const day = byRowId[currentDayId ?? ''] ?? live[live.length - 1];
-    return dispatch(loadProjectTakes(projectId, [...(day?.ids ?? []), ...lastClipDayIds]));
+    return dispatch(
+      loadProjectTakes(projectId, [...(day?.ids ?? []), ...lastClipDayIds]),
+    );
   };
 
 const showProject =
@@ -71,7 +76,9 @@ const startSession =
       const manifest = rowStore.getManifest(projectId);
       const readResult = await readProjectRows(userStorage, projectId);
       dispatch(projectLoaded({projectId, manifest, ...readResult}));
-      const logState = parseLogState(await readLogState(userStorage, projectId));
+      const logState = parseLogState(
+        await readLogState(userStorage, projectId),
+      );
       dispatch(logStateChanged({projectId, logState}));
     }
     rowStore.subscribe(event => {

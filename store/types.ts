@@ -1,4 +1,9 @@
-import type {Store, ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
+import type {
+  Store,
+  ThunkAction,
+  ThunkDispatch,
+  UnknownAction,
+} from '@reduxjs/toolkit';
 import type {Services} from '../services/Services';
 import type {rootReducer} from './rootReducer';
 import type {SessionHolder} from './sessionHolder';

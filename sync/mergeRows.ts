@@ -19,7 +19,10 @@ export const mergeServerRows = async (
       await transaction.loadRows(pulledRows.map(getRowRef));
       for (const pulled of pulledRows) {
         const ref = getRowRef(pulled);
-        transaction.setRow(ref, applyPulledRow(transaction.getRow(ref), pulled));
+        transaction.setRow(
+          ref,
+          applyPulledRow(transaction.getRow(ref), pulled),
+        );
       }
     });
     await yieldIfDue();

@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import type {RowVersion, RowWrite, TableRow} from '../domain/rows';
+import {MEMBERSHIP_FIELDS} from '../domain/rowSchemas';
 import type {RowRef} from './storageKeys';
 
 /**
@@ -15,12 +16,6 @@ export interface StoredRow {
 }
 
 export const ABSENT_ROW: StoredRow = {server: null, pending: null};
-
-export const MEMBERSHIP_FIELDS = [
-  'memberIds',
-  'writerIds',
-  'isShared',
-] as const;
 
 export const getRowRef = ({table, row}: RowWrite): RowRef => ({
   table,

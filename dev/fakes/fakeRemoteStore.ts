@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import type {Participant} from '../../domain/roles';
 import type {RemoteStore} from '../../services/RemoteStore';
 import {createObservableValue} from './observableValue';
@@ -6,10 +7,22 @@ export interface FakeRemoteStore extends RemoteStore {
   setParticipants(participants: Participant[]): void;
 }
 
+const rejectAsOffline = (): Promise<never> =>
+  Promise.reject(new Error('The fake remote store is unreachable'));
+
+/** A server that is never reached: every change stays pending. */
 export const createFakeRemoteStore = (): FakeRemoteStore => {
   const participants = createObservableValue<Participant[]>([]);
   return {
     setParticipants: participants.setValue,
+    writeRows: rejectAsOffline,
+    fetchProjects: rejectAsOffline,
+    fetchVersion: rejectAsOffline,
+    fetchRows: rejectAsOffline,
+    countRows: rejectAsOffline,
+    subscribeToRows: () => noop,
+    subscribeToProject: () => noop,
+    reconnect: () => Promise.resolve(),
     subscribeToParticipants: (projectId, onParticipants) =>
       participants.subscribe(all =>
         onParticipants(all.filter(item => item.projectId === projectId)),
