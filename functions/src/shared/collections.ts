@@ -5,7 +5,7 @@ import type {
   Timestamp,
 } from 'firebase-admin/firestore';
 import type {Participant} from '../../../domain/roles';
-import type {Project} from '../../../domain/rows';
+import type {BaseRow, ChildTableName, Project} from '../../../domain/rows';
 import type {UserAccount} from '../../../domain/userAccount';
 
 /** Firestore's TTL policy deletes the document after `deleteAt`. */
@@ -31,13 +31,15 @@ export interface Invite extends ExpiringDocument {
   acceptedBy: string | null;
 }
 
+/** The membership fields are absent until the project is first shared. */
 export interface ProjectDocument extends Partial<Project> {
   syncedAt?: Timestamp;
   /**
-   * The document's only field while the server restores or erases the project.
-   * Without `ownerId` and `memberIds`, no client can read or write it.
+   * With `hiddenAt`, the only field while the server restores or erases the
+   * project. Without `ownerId` and `memberIds`, no client can read or write it.
    */
   hiddenOwnerId?: string;
+  hiddenAt?: number;
 }
 
 export interface BackupManifest {
@@ -77,6 +79,13 @@ export const getInvites = (): CollectionReference<Invite> =>
 
 export const getProjects = (): CollectionReference<ProjectDocument> =>
   getCollection('projects');
+
+/** Keyed by `<rowId>_<userId>`: each user's version of each row. */
+export const getRowVersions = (
+  projectId: string,
+  table: ChildTableName,
+): CollectionReference<BaseRow & {syncedAt: Timestamp}> =>
+  getCollection(`projects/${projectId}/${table}`);
 
 /** Keyed by the hash of the invited address. */
 export const getParticipants = (

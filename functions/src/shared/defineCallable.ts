@@ -8,7 +8,10 @@ import type {
 } from 'firebase-functions/v2/https';
 import {ValidationError} from 'yup';
 import type {Schema} from 'yup';
-import {ServerError} from '../../../domain/serverApi';
+import {
+  LONG_CALL_TIMEOUT_SECONDS,
+  ServerError,
+} from '../../../domain/serverApi';
 import type {
   CallableName,
   ServerApi,
@@ -23,6 +26,13 @@ export type Callable<Name extends CallableName> = CallableFunction<
   unknown,
   ResponseOf<Name>
 >;
+
+/** For calls that hold a whole project in memory: one at a time an instance. */
+export const LONG_CALL_OPTIONS: CallableOptions = {
+  timeoutSeconds: LONG_CALL_TIMEOUT_SECONDS,
+  memory: '2GiB',
+  concurrency: 1,
+};
 
 /** The app reads `details.reason`; the code sets the HTTP status in the logs. */
 const ERROR_CODES: Partial<Record<ServerErrorReason, FunctionsErrorCode>> = {

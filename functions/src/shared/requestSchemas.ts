@@ -1,18 +1,10 @@
 import {object, string} from 'yup';
-import {MAX_LENGTH} from '../../../domain/limits';
 import {PERMISSIONS} from '../../../domain/roles';
 
 /** Excludes `/`, so an id can never address another document path. */
 export const idSchema = string()
   .required()
   .matches(/^[A-Za-z0-9-]{1,64}$/);
-
-export const addressSchema = string()
-  .trim()
-  .lowercase()
-  .required()
-  .max(MAX_LENGTH.email)
-  .email();
 
 export const permissionSchema = string().oneOf(PERMISSIONS).required();
 

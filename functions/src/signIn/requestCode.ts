@@ -3,12 +3,12 @@ import {hash} from 'bcryptjs';
 import {millisecondsInMinute} from 'date-fns/constants';
 import {getFirestore, Timestamp} from 'firebase-admin/firestore';
 import {object} from 'yup';
+import {emailSchema} from '../../../domain/emailAddresses';
 import {sendMail} from '../mail/sendMail';
 import {getSignInCodes} from '../shared/collections';
 import {definePublicCallable} from '../shared/defineCallable';
 import {hashText} from '../shared/hashText';
 import {consumeRateLimit} from '../shared/rateLimits';
-import {addressSchema} from '../shared/requestSchemas';
 import {smtpPassword} from '../shared/settings';
 import {buildCodeMail} from './codeMail';
 
@@ -18,7 +18,7 @@ const BCRYPT_COST = 10;
 /** Never looks up the account, so the reply cannot reveal whether one exists. */
 export const requestCode = definePublicCallable<'requestCode'>(
   {secrets: [smtpPassword]},
-  object({email: addressSchema}),
+  object({email: emailSchema}),
   async ({email}) => {
     const now = Date.now();
     await getFirestore().runTransaction(transaction =>

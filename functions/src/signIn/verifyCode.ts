@@ -2,13 +2,13 @@ import {compare} from 'bcryptjs';
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
 import {object, string} from 'yup';
+import {emailSchema} from '../../../domain/emailAddresses';
 import {ServerError} from '../../../domain/serverApi';
 import {findOrCreateUser} from '../accounts/findOrCreateUser';
 import {getSignInCodes} from '../shared/collections';
 import {definePublicCallable} from '../shared/defineCallable';
 import {hashText} from '../shared/hashText';
 import {consumeRateLimit, refundRateLimit} from '../shared/rateLimits';
-import {addressSchema} from '../shared/requestSchemas';
 
 const MAX_ATTEMPTS = 5;
 
@@ -52,7 +52,7 @@ const redeemCode = (
 export const verifyCode = definePublicCallable<'verifyCode'>(
   {},
   object({
-    email: addressSchema,
+    email: emailSchema,
     code: string()
       .trim()
       .required()
