@@ -1,3 +1,5 @@
+import type {FirebaseServicesOptions} from '../adapters/firebase/createFirebaseServices';
+
 export const LOOPBACK_HOST = '127.0.0.1';
 
 /** The `demo-` prefix keeps the emulators from contacting a real project. */
@@ -24,3 +26,21 @@ export const DEV_PORTS = {
 
 export const getLoopbackUrl = (port: number): string =>
   `http://${LOOPBACK_HOST}:${port}`;
+
+/** The address and settings that connect the Firebase adapters to the emulators. */
+export const getEmulatorOptions = (
+  ports: BackendPorts,
+  host = LOOPBACK_HOST,
+): Pick<FirebaseServicesOptions, 'settings' | 'emulators'> => ({
+  settings: {
+    apiKey: 'emulator',
+    appId: 'emulator',
+    projectId: EMULATOR_PROJECT_ID,
+  },
+  emulators: {
+    host,
+    authPort: ports.auth,
+    firestorePort: ports.firestore,
+    functionsPort: ports.functions,
+  },
+});

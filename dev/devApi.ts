@@ -1,5 +1,6 @@
 import type {BillingStatus, PlanId} from '../domain/subscription';
 import type {AuthUser} from '../services/AuthService';
+import type {BackendPorts} from './backendAddress';
 
 export interface InboxMessage {
   id: number;
@@ -16,6 +17,7 @@ export interface TestLogin extends AuthUser {
 
 /** What the dev server does on the emulators and the inbox, as an administrator. */
 export interface DevApi {
+  getPorts(): Promise<BackendPorts>;
   /** Newest first; every message when `to` is absent. */
   listMessages(request: {to?: string}): Promise<InboxMessage[]>;
   /** Creates the account when it does not exist. */
@@ -45,6 +47,7 @@ export const createDevApiClient = (baseUrl: string): DevApi => {
     return result;
   };
   return {
+    getPorts: () => post('getPorts', {}),
     listMessages: request => post('listMessages', request),
     createLogin: request => post('createLogin', request),
     completePurchase: request => post('completePurchase', request),
