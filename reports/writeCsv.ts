@@ -1,0 +1,64 @@
+import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
+import Papa from 'papaparse';
+import type {ProgressListener, Table, TableColumn} from './table';
+
+export interface CsvDialect {
+  hasByteOrderMark: boolean;
+  hasFinalLineBreak: boolean;
+  /** A value with a comma, a quote or a line break is always quoted. */
+  isQuoted: (value: string, column: TableColumn | undefined) => boolean;
+}
+
+export const CSV_DIALECTS = {
+  csv: {hasByteOrderMark: true, hasFinalLineBreak: true, isQuoted: () => false},
+  zoeLog: {
+    hasByteOrderMark: false,
+    hasFinalLineBreak: false,
+    isQuoted: value => value !== '',
+  },
+  ves: {
+    hasByteOrderMark: false,
+    hasFinalLineBreak: true,
+    isQuoted: (value, column) => value !== '' && column?.kind !== 'number',
+  },
+} satisfies Record<string, CsvDialect>;
+
+/** Text that a spreadsheet would evaluate. A plain negative number is safe. */
+const FORMULA_PATTERN = /^(?!-\d+(?:\.\d+)?$)[=+\-@\t\r]/;
+const LINE_BREAK = '\r\n';
+const ROWS_PER_CHUNK = 25;
+
+export const writeCsv = async (
+  {columns, rowCount, iterateRows}: Table,
+  dialect: CsvDialect,
+  onProgress: ProgressListener,
+): Promise<Uint8Array> => {
+  const chunks = [
+    Papa.unparse([columns.map(({title}) => title)], {
+      quotes: (title: string) => dialect.isQuoted(title, undefined),
+    }),
+  ];
+  let rows: string[][] = [];
+  let completedCount = 0;
+  for (const {cells} of iterateRows()) {
+    rows.push(cells);
+    completedCount++;
+    if (rows.length === ROWS_PER_CHUNK || completedCount === rowCount) {
+      chunks.push(
+        Papa.unparse(rows, {
+          newline: LINE_BREAK,
+          escapeFormulae: FORMULA_PATTERN,
+          quotes: (value: string, index: number) =>
+            dialect.isQuoted(value, columns[index]),
+        }),
+      );
+      rows = [];
+      await onProgress(completedCount / rowCount);
+    }
+  }
+  return utf8fromStringLoose(
+    (dialect.hasByteOrderMark ? Papa.BYTE_ORDER_MARK : '') +
+      chunks.join(LINE_BREAK) +
+      (dialect.hasFinalLineBreak ? LINE_BREAK : ''),
+  );
+};
