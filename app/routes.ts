@@ -1,0 +1,64 @@
+import type {ComponentType} from 'react';
+import type {Message} from '../i18n/createMessages';
+import type {RouteName, RouteParams} from '../services/RouteParams';
+import {Paywall} from '../views/paywall/Paywall';
+import {SignIn} from '../views/sign-in/SignIn';
+import {messages} from './messages';
+
+export interface RouteDefinition<Route extends RouteName> {
+  /** A function, so that Metro evaluates a screen's modules on first use. */
+  getComponent: () => ComponentType<RouteParams[Route]>;
+  /** The top bar's title; a screen without one sets its own or has none. */
+  title?: Message;
+  /** For a screen that shows the slate itself or is outside the tabs. */
+  hidesSlateBar?: boolean;
+}
+
+export const routes: {[Route in RouteName]: RouteDefinition<Route>} = {
+  SignIn: {getComponent: () => SignIn, hidesSlateBar: true},
+  Projects: {getComponent: () => () => null},
+  Log: {getComponent: () => () => null, hidesSlateBar: true},
+  Reports: {getComponent: () => () => null},
+  Settings: {getComponent: () => () => null},
+  ProjectEditor: {getComponent: () => () => null},
+  ProjectHome: {getComponent: () => () => null, hidesSlateBar: true},
+  Cameras: {getComponent: () => () => null, title: messages.cameras},
+  CameraEditor: {getComponent: () => () => null},
+  Rolls: {getComponent: () => () => null, title: messages.rolls},
+  RollEditor: {getComponent: () => () => null},
+  Days: {getComponent: () => () => null, title: messages.days},
+  DayEditor: {getComponent: () => () => null},
+  Library: {getComponent: () => () => null, title: messages.library},
+  LensSetEditor: {
+    getComponent: () => () => null,
+    title: messages.lensSetEditor,
+  },
+  LensImport: {getComponent: () => () => null, title: messages.lensImport},
+  Takes: {getComponent: () => () => null, title: messages.takes},
+  TakeEditor: {getComponent: () => () => null},
+  ReportPreview: {
+    getComponent: () => () => null,
+    title: messages.reportPreview,
+  },
+  ReportChecks: {getComponent: () => () => null, title: messages.reportChecks},
+  Distribution: {getComponent: () => () => null, title: messages.distribution},
+  Sharing: {getComponent: () => () => null, title: messages.sharing},
+  AcceptInvite: {getComponent: () => () => null, hidesSlateBar: true},
+  Paywall: {getComponent: () => Paywall, hidesSlateBar: true},
+  Backups: {getComponent: () => () => null, title: messages.backups},
+  UnsyncedTakes: {
+    getComponent: () => () => null,
+    title: messages.unsyncedTakes,
+  },
+  DeleteAccount: {
+    getComponent: () => () => null,
+    title: messages.deleteAccount,
+  },
+  Guide: {getComponent: () => () => null, title: messages.guide},
+  GuidePage: {getComponent: () => () => null},
+  Licences: {getComponent: () => () => null, title: messages.licences},
+};
+
+const isRouteName = (name: string): name is RouteName => name in routes;
+
+export const ROUTE_NAMES = Object.keys(routes).filter(isRouteName);

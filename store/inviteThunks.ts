@@ -1,0 +1,50 @@
+import {parseInviteToken} from '../domain/inviteLink';
+import {pendingTokenChanged, selectPendingInviteToken} from './invite';
+import {openProject} from './sessionThunks';
+import type {AppThunk} from './types';
+
+const TOKEN_ITEM_NAME = 'pendingInviteToken';
+
+/** Also stores the token: the app can be killed while the user fetches a code. */
+const setPendingToken =
+  (token: string | null): AppThunk<void> =>
+  (dispatch, _, {secureStorage, crashReporter}) => {
+    dispatch(pendingTokenChanged(token));
+    const write =
+      token === null
+        ? secureStorage.removeItem(TOKEN_ITEM_NAME)
+        : secureStorage.setItem(TOKEN_ITEM_NAME, token);
+    write.catch((error: unknown) => crashReporter.reportError(error));
+  };
+
+export const receiveInviteLink =
+  (linkText: string): AppThunk<void> =>
+  dispatch => {
+    const token = parseInviteToken(linkText);
+    if (token !== null) {
+      dispatch(setPendingToken(token));
+    }
+  };
+
+export const dismissInvite = (): AppThunk<void> => setPendingToken(null);
+
+export const restorePendingInvite =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, {secureStorage}) => {
+    const token = await secureStorage.getItem(TOKEN_ITEM_NAME);
+    // A link that launched the app is newer than the stored token.
+    if (token !== null && selectPendingInviteToken(getState()) === null) {
+      dispatch(pendingTokenChanged(token));
+    }
+  };
+
+/** Joins the invite's project, downloads it and resolves to its id. */
+export const acceptInvite =
+  (token: string): AppThunk<Promise<string>> =>
+  async (dispatch, _, {serverFunctions}) => {
+    const {projectId} = await serverFunctions.callFunction('acceptInvite', {
+      token,
+    });
+    await dispatch(openProject(projectId));
+    return projectId;
+  };
