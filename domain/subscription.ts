@@ -63,3 +63,15 @@ export const hasSubscriptionAccess = (
   // A grace period starts at `currentPeriodEnd` and lasts until the store ends it.
   return status === 'grace' || now < currentPeriodEnd;
 };
+
+/** What `plan` saves a month against the dearest of `plans`, rounded down. */
+export const getSavingPercent = (
+  plan: Plan,
+  plans: readonly Plan[],
+): number => {
+  const getMonthlyPrice = ({price, monthCount}: Plan): number =>
+    price / monthCount;
+  return Math.floor(
+    100 * (1 - getMonthlyPrice(plan) / Math.max(...plans.map(getMonthlyPrice))),
+  );
+};

@@ -1,0 +1,14 @@
+export const SIGN_IN_CODE_LENGTH = 6;
+
+/** Six digits, with at most one space or hyphen between them, as in `123 456`. */
+const WHOLE_CODE_PATTERN = /(?:^|\D)(\d{3})[\s-]?(\d{3})(?!\d)/;
+
+/** The code in pasted `text`, which may be a whole mail; `null` if it has none. */
+export const findSignInCode = (text: string): string | null => {
+  const match = WHOLE_CODE_PATTERN.exec(text);
+  return match ? `${match[1]}${match[2]}` : null;
+};
+
+/** The digits to show for the content of the code field, typed or pasted. */
+export const normalizeSignInCode = (text: string): string =>
+  findSignInCode(text) ?? text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
