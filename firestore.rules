@@ -101,10 +101,12 @@ service cloud.firestore {
     }
 
     // Rules have no loops, so the elements are checked as one joined string.
+    // Splitting it gives the list back only if each element is a single id.
     function isIdList(value, maxCount) {
-      return value is list
-        && value.size() <= maxCount
-        && value.join(',').matches('([A-Za-z0-9-]{1,64}(,|$))*');
+      let joinedIds = value.join(',');
+      return value == [] || (value.size() <= maxCount
+        && joinedIds.matches('([A-Za-z0-9-]{1,64}(,|$))+')
+        && joinedIds.split(',') == value);
     }
 
     function isText(value, maxLength) {
