@@ -25,7 +25,7 @@ export class RequestDeniedError extends Error {
 
 /**
  * Reads always come from the server, never from a cache. A request rejects with
- * `RequestDeniedError`, or with any other error when it may be retried.
+ * `RequestDeniedError`, or with a `ServerError` when it may be retried.
  */
 export interface RemoteStore {
   /** Writes each row as the version of its `ownerId`, atomically. */

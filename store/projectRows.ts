@@ -3,6 +3,7 @@ import type {Project, ProjectTables, TableRow, Take} from '../domain/rows';
 import {EMPTY_MANIFEST} from '../sync/manifest';
 import type {Manifest} from '../sync/manifest';
 import type {RowChange} from '../sync/ProjectTransaction';
+import {isSameRow} from '../sync/storageKeys';
 import type {RowRef} from '../sync/storageKeys';
 
 /** One project's rows in memory. */
@@ -114,8 +115,7 @@ export const applyRowChanges = (
     takesByDay: applyTakeChanges(projectRows, changes),
     manifest,
     unreadableRows: projectRows.unreadableRows.filter(
-      ref =>
-        !changes.some(({table, id}) => table === ref.table && id === ref.id),
+      ref => !changes.some(change => isSameRow(change, ref)),
     ),
     logoRevision: projectRows.logoRevision + (hasLogoChanged ? 1 : 0),
   };

@@ -5,6 +5,7 @@ import {preferencesSlice} from './preferences';
 import {rowsReducer} from './rows';
 import {sessionSlice} from './session';
 import {subscriptionSlice} from './subscription';
+import {syncSlice} from './sync';
 
 export const rootReducer = combineSlices(
   sessionSlice,
@@ -12,5 +13,6 @@ export const rootReducer = combineSlices(
   inviteSlice,
   preferencesSlice,
   logStatesSlice,
+  syncSlice,
   {rows: rowsReducer},
 );

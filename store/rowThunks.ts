@@ -60,19 +60,14 @@ export const commitChanges =
     buildChanges: (state: RootState) => Changes,
   ): AppThunk<Promise<void>> =>
   async (_dispatch, getState, {sessionHolder}) => {
-    const {account, rowStore} = requireSession(sessionHolder);
+    const {clock, rowStore} = requireSession(sessionHolder);
     await rowStore.transact(projectId, async transaction => {
       const {rows = [], logState = null} = buildChanges(getState());
       assertCanWrite(getState(), projectId, rows);
       transaction.logState = logState;
       if (rows.length > 0) {
-        const serverNow = Date.now() + account.getRecord().clockOffsetMs;
-        await writeLocalRows(
-          transaction,
-          rows,
-          account.getUser().id,
-          serverNow,
-        );
+        const {userId} = rowStore.userStorage;
+        await writeLocalRows(transaction, rows, userId, clock.getNow());
       }
     });
   };
@@ -115,6 +110,9 @@ const loadDayTakes =
         (takes, unreadableRows) => {
           if (sessionHolder.current === session) {
             dispatch(dayLoaded({projectId, dayId, takes, unreadableRows}));
+            if (unreadableRows.length > 0) {
+              session.engine.pullTablesAgain(projectId, ['takes']);
+            }
           }
         },
       ).finally(() => session.dayLoads.delete(loadKey));

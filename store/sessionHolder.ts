@@ -2,11 +2,15 @@ import type {Account} from '../sync/Account';
 import type {RowStore} from '../sync/RowStore';
 import {createSerialQueue} from '../sync/serialQueue';
 import type {RunSerially} from '../sync/serialQueue';
+import type {ServerClock} from '../sync/ServerClock';
+import type {SyncEngine} from '../sync/SyncEngine';
 
 /** The signed-in user's objects that cannot be Redux state. */
 export interface ActiveSession {
   account: Account;
   rowStore: RowStore;
+  clock: ServerClock;
+  engine: SyncEngine;
   /** Reads in progress, by `<projectId>/<dayId>`. */
   dayLoads: Map<string, Promise<void>>;
 }

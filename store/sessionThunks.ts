@@ -3,6 +3,8 @@ import {Account} from '../sync/Account';
 import {removeProjectLogos} from '../sync/logos';
 import {readLogState, readProjectRows} from '../sync/readRows';
 import {RowStore} from '../sync/RowStore';
+import {ServerClock} from '../sync/ServerClock';
+import {SyncEngine} from '../sync/SyncEngine';
 import {logStateChanged, selectLogState} from './logStates';
 import {catalogChanged, projectCommitted, projectLoaded} from './rows';
 import {selectDayGroups, selectProject} from './rowSelectors';
@@ -15,6 +17,7 @@ import {
   startFailed,
 } from './session';
 import {requireSession} from './sessionHolder';
+import {handleSyncEvent} from './syncThunks';
 import type {AppThunk} from './types';
 
 const loadCurrentDay =
@@ -31,10 +34,19 @@ const loadCurrentDay =
     );
   };
 
+const setOpenProject =
+  (projectId: string | null): AppThunk =>
+  (dispatch, getState, {sessionHolder}) => {
+    if (projectId !== selectOpenProjectId(getState())) {
+      dispatch(projectOpened(projectId));
+      sessionHolder.current?.engine.setOpenProject(projectId);
+    }
+  };
+
 const showProject =
   (projectId: string | null): AppThunk<Promise<void>> =>
   async (dispatch, _getState, {crashReporter}) => {
-    dispatch(projectOpened(projectId));
+    dispatch(setOpenProject(projectId));
     if (projectId !== null) {
       await dispatch(loadCurrentDay(projectId));
       // A timer lets the screen render before the other days are decrypted.
@@ -62,20 +74,37 @@ export const openProject =
 const closeMissingProject = (): AppThunk => (dispatch, getState) => {
   const projectId = selectOpenProjectId(getState());
   if (projectId !== null && !selectProject(getState(), projectId)) {
-    dispatch(projectOpened(null));
+    dispatch(setOpenProject(null));
   }
 };
 
 const startSession =
   (account: Account): AppThunk<Promise<void>> =>
-  async (dispatch, getState, {sessionHolder}) => {
+  async (dispatch, getState, context) => {
     const {userStorage} = account;
     const rowStore = await RowStore.open(userStorage);
+    const clock = new ServerClock(account, context.serverFunctions);
+    const engine = new SyncEngine({
+      rowStore,
+      clock,
+      remoteStore: context.remoteStore,
+      mediaStore: context.mediaStore,
+      emitEvent: event => {
+        if (context.sessionHolder.current?.engine === engine) {
+          dispatch(handleSyncEvent(event));
+        }
+      },
+    });
+    dispatch(projectOpened(null));
     dispatch(catalogChanged(rowStore.getCatalog()));
     for (const projectId of rowStore.getCatalog().projectIds) {
       const manifest = rowStore.getManifest(projectId);
       const readResult = await readProjectRows(userStorage, projectId);
       dispatch(projectLoaded({projectId, manifest, ...readResult}));
+      const unreadableTables = readResult.unreadableRows.map(ref => ref.table);
+      if (unreadableTables.length > 0) {
+        engine.pullTablesAgain(projectId, unreadableTables);
+      }
       const logState = parseLogState(
         await readLogState(userStorage, projectId),
       );
@@ -89,13 +118,20 @@ const startSession =
       );
       dispatch(closeMissingProject());
     });
-    sessionHolder.current = {account, rowStore, dayLoads: new Map()};
+    context.sessionHolder.current = {
+      account,
+      rowStore,
+      clock,
+      engine,
+      dayLoads: new Map(),
+    };
 
     const {openProjectId} = account.getRecord();
     if (openProjectId !== null && selectProject(getState(), openProjectId)) {
       await dispatch(showProject(openProjectId));
     }
     dispatch(signedIn(account.getUser()));
+    engine.start(context);
   };
 
 /** Stops sync and closes the row store; the cached session stays on the device. */
@@ -104,6 +140,7 @@ export const closeSession =
   async (_dispatch, _getState, {sessionHolder}) => {
     const session = sessionHolder.current;
     sessionHolder.current = null;
+    session?.engine.stop();
     await session?.rowStore.close();
   };
 

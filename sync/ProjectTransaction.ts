@@ -25,6 +25,7 @@ interface TrackedRow {
 
 /** Collects the changes to one project that go to storage in one `setMany`. */
 export class ProjectTransaction {
+  readonly projectId: string;
   readonly keys: ProjectKeys;
   manifest: Manifest;
   logState: LogState | null = null;
@@ -36,6 +37,7 @@ export class ProjectTransaction {
 
   constructor(userStorage: UserStorage, projectId: string, manifest: Manifest) {
     this.userStorage = userStorage;
+    this.projectId = projectId;
     this.keys = getProjectKeys(userStorage.userId, projectId);
     this.manifest = manifest;
   }
@@ -62,7 +64,11 @@ export class ProjectTransaction {
 
   setRow(ref: RowRef, stored: StoredRow): void {
     this.getTrackedRow(ref).current = stored;
-    if (ref.table === 'projects' && stored.server) {
+    if (
+      ref.table === 'projects' &&
+      stored.server &&
+      !this.manifest.isOnServer
+    ) {
       this.updateManifest({isOnServer: true});
     }
   }

@@ -14,6 +14,7 @@ export interface ProjectCommit {
   manifest: Manifest;
   changes: RowChange[];
   logState: LogState | null;
+  hasQueuedRows: boolean;
 }
 
 export type RowStoreEvent =
@@ -69,6 +70,10 @@ export class RowStore {
     return this.catalog;
   }
 
+  hasProject(projectId: string): boolean {
+    return this.manifests.has(projectId);
+  }
+
   /** Returns an empty manifest for a project that is not in the store. */
   getManifest(projectId: string): Manifest {
     return this.manifests.get(projectId) ?? EMPTY_MANIFEST;
@@ -107,7 +112,10 @@ export class RowStore {
         return result;
       }
       if (!this.manifests.has(projectId)) {
-        if (!changes.some(({table}) => table === 'projects')) {
+        const isCreation = changes.some(
+          ({table, previous}) => table === 'projects' && previous === null,
+        );
+        if (!isCreation || catalog.purgedProjectIds.includes(projectId)) {
           throw new ProjectNotFoundError(projectId);
         }
         catalog = {...catalog, projectIds: [...catalog.projectIds, projectId]};
@@ -115,7 +123,8 @@ export class RowStore {
       await this.writeEntries(entries, catalog);
       if (catalog.projectIds.includes(projectId)) {
         this.manifests.set(projectId, manifest);
-        const commit = {projectId, manifest, changes, logState};
+        const hasQueuedRows = manifest.queueTail > initialManifest.queueTail;
+        const commit = {projectId, manifest, changes, logState, hasQueuedRows};
         this.emitEvent({type: 'committed', commit});
       } else {
         this.manifests.delete(projectId);

@@ -14,6 +14,8 @@ export interface Manifest {
   cursors: Partial<Record<ChildTableName, number>>;
   /** Whether the server has ever acknowledged or sent the project row. */
   isOnServer: boolean;
+  /** True from the arrival of a pulled project until its first pull ends. */
+  isDownloading: boolean;
   /** Device time of the last completed push or pull. */
   lastSyncedAt: number | null;
 }
@@ -25,6 +27,7 @@ export const EMPTY_MANIFEST: Manifest = {
   refusedRows: [],
   cursors: {},
   isOnServer: false,
+  isDownloading: false,
   lastSyncedAt: null,
 };
 

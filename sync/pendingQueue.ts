@@ -1,13 +1,16 @@
 import range from 'lodash/range';
+import uniqBy from 'lodash/uniqBy';
 import type {RowWrite} from '../domain/rows';
 import type {ProjectTransaction} from './ProjectTransaction';
+import type {RowStore} from './RowStore';
+import {getProjectKeys, isSameRow} from './storageKeys';
 import type {RowRef} from './storageKeys';
 import {applyLocalWrite, getRowRef} from './storedRow';
 import {parseJson} from './UserStorage';
 import type {UserStorage} from './UserStorage';
 
 /*
- * Invariant: a row with a `pending` version is either in the queue or in
+ * Invariant: a row with a `pending` version is in the queue or in
  * `refusedRows`. A queue entry only names the row; the row holds the payload.
  */
 
@@ -21,7 +24,29 @@ export const enqueueRow = (
   transaction.updateManifest({queueTail: queueTail + 1});
 };
 
-/** Reads the first `maxCount` entries, oldest first. */
+export const dequeueRows = (
+  transaction: ProjectTransaction,
+  maxCount: number,
+): void => {
+  const {queueHead, queueTail} = transaction.manifest;
+  transaction.updateManifest({
+    queueHead: Math.min(queueHead + maxCount, queueTail),
+  });
+};
+
+/** Frees the entries dequeued since `previousHead`; no write both sets and removes. */
+export const removeQueueKeys = (
+  rowStore: RowStore,
+  projectId: string,
+  previousHead: number,
+): Promise<void> => {
+  const {storage, userId} = rowStore.userStorage;
+  const {queueHead} = rowStore.getManifest(projectId);
+  const {getQueueKey} = getProjectKeys(userId, projectId);
+  return storage.removeMany(range(previousHead, queueHead, 1).map(getQueueKey));
+};
+
+/** Reads the rows of the first `maxCount` entries, oldest first. */
 export const readQueue = async (
   {storage}: UserStorage,
   {keys, manifest}: ProjectTransaction,
@@ -30,22 +55,41 @@ export const readQueue = async (
   const end = Math.min(manifest.queueTail, manifest.queueHead + maxCount);
   const queueKeys = range(manifest.queueHead, end).map(keys.getQueueKey);
   const values = await storage.getMany(queueKeys);
-  return queueKeys.flatMap(
+  const refs = queueKeys.flatMap(
     key => parseJson<RowRef | null>(values[key], null) ?? [],
   );
+  return uniqBy(refs, keys.getRowKey);
 };
 
-/** Returns whether `ref` was refused. */
-const clearRefusal = (
+/** Every queued or refused row. */
+export const readPendingRefs = async (
+  userStorage: UserStorage,
   transaction: ProjectTransaction,
-  {table, id}: RowRef,
-): boolean => {
-  const {refusedRows} = transaction.manifest;
-  const remainingRows = refusedRows.filter(
-    ref => ref.id !== id || ref.table !== table,
+): Promise<RowRef[]> => [
+  ...transaction.manifest.refusedRows,
+  ...(await readQueue(userStorage, transaction, Infinity)),
+];
+
+export const setRowRefused = (
+  transaction: ProjectTransaction,
+  ref: RowRef,
+  isRefused: boolean,
+): void => {
+  const otherRows = transaction.manifest.refusedRows.filter(
+    other => !isSameRow(other, ref),
   );
-  transaction.updateManifest({refusedRows: remainingRows});
-  return remainingRows.length < refusedRows.length;
+  transaction.updateManifest({
+    refusedRows: isRefused ? [...otherRows, ref] : otherRows,
+  });
+};
+
+export const requeueRefusedRows = (transaction: ProjectTransaction): void => {
+  const {refusedRows, isOnServer} = transaction.manifest;
+  // A project that the server lacks is retried on every push and stays queued.
+  if (isOnServer && refusedRows.length > 0) {
+    refusedRows.forEach(ref => enqueueRow(transaction, ref));
+    transaction.updateManifest({refusedRows: []});
+  }
 };
 
 /** Stamps `writes` as this user's versions and queues them. */
@@ -60,7 +104,13 @@ export const writeLocalRows = async (
     const ref = getRowRef(write);
     const stored = transaction.getRow(ref);
     transaction.setRow(ref, applyLocalWrite(stored, write, userId, serverNow));
-    if (stored.pending === null || clearRefusal(transaction, ref)) {
+    const isRefused = transaction.manifest.refusedRows.some(other =>
+      isSameRow(other, ref),
+    );
+    if (isRefused) {
+      setRowRefused(transaction, ref, false);
+    }
+    if (isRefused || stored.pending === null) {
       enqueueRow(transaction, ref);
     }
   }

@@ -5,6 +5,9 @@ export interface RowRef {
   id: string;
 }
 
+export const isSameRow = (ref: RowRef, other: RowRef): boolean =>
+  ref.id === other.id && ref.table === other.table;
+
 const FORMAT_VERSION = 1;
 
 /** Holds the id of the signed-in user. */

@@ -15,6 +15,8 @@ export interface StoredRow {
   pending: TableRow | null;
 }
 
+const CLOCK_TOLERANCE_MS = 60_000;
+
 export const ABSENT_ROW: StoredRow = {server: null, pending: null};
 
 export const getRowRef = ({table, row}: RowWrite): RowRef => ({
@@ -23,12 +25,12 @@ export const getRowRef = ({table, row}: RowWrite): RowRef => ({
 });
 
 /** Orders by `(updatedAt, ownerId)`, which every device evaluates alike. */
-export const isNewerVersion = (row: RowVersion, other: RowVersion): boolean =>
+const isNewerVersion = (row: RowVersion, other: RowVersion): boolean =>
   row.updatedAt === other.updatedAt
     ? row.ownerId > other.ownerId
     : row.updatedAt > other.updatedAt;
 
-export const setVersion = <Write extends {row: object}>(
+const setVersion = <Write extends {row: object}>(
   write: Write,
   version: RowVersion,
 ): Write & {row: RowVersion} => ({...write, row: {...write.row, ...version}});
@@ -44,18 +46,40 @@ export const getVisibleRow = ({server, pending}: StoredRow): TableRow | null =>
     ? server
     : copyMembership(pending, server);
 
+const getNextStamp = (previous: TableRow | null, serverNow: number): number =>
+  Math.max(serverNow, (previous?.row.updatedAt ?? 0) + 1);
+
 export const applyLocalWrite = (
   stored: StoredRow,
   write: RowWrite,
   userId: string,
   serverNow: number,
 ): StoredRow => {
-  const previous = getVisibleRow(stored)?.row;
-  const updatedAt = Math.max(serverNow, (previous?.updatedAt ?? 0) + 1);
+  const previous = getVisibleRow(stored);
+  const updatedAt = getNextStamp(previous, serverNow);
   const pending = setVersion(write, {ownerId: userId, updatedAt});
   // Keeps the fields that a later app version added to the row.
-  pending.row = Object.assign({}, previous, pending.row);
+  pending.row = Object.assign({}, previous?.row, pending.row);
   return {server: stored.server, pending};
+};
+
+/**
+ * Moves a pending row that a fast device clock stamped back to server time.
+ * The tolerance keeps the error of the clock offset from lowering a stamp that
+ * the server has already accepted.
+ */
+export const restampIfAhead = (
+  stored: StoredRow,
+  serverNow: number,
+): StoredRow => {
+  const {server, pending} = stored;
+  const updatedAt = getNextStamp(server, serverNow);
+  return pending && pending.row.updatedAt > updatedAt + CLOCK_TOLERANCE_MS
+    ? {
+        server,
+        pending: setVersion(pending, {ownerId: pending.row.ownerId, updatedAt}),
+      }
+    : stored;
 };
 
 /** Returns `stored` itself when `pulled` changes nothing. */

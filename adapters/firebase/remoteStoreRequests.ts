@@ -22,6 +22,7 @@ import type {
 import omit from 'lodash/omit';
 import {MEMBERSHIP_FIELDS} from '../../domain/rowSchemas';
 import type {TableName, TableRow} from '../../domain/rows';
+import {ServerError} from '../../domain/serverApi';
 import {RequestDeniedError} from '../../services/RemoteStore';
 import type {
   RemoteDocument,
@@ -59,9 +60,10 @@ const awaitReply = async <Result>(
   try {
     return await withTimeout(request, timeoutMs);
   } catch (error) {
-    throw error instanceof FirestoreError && DENIAL_CODES.includes(error.code)
-      ? new RequestDeniedError(error.message)
-      : error;
+    if (error instanceof FirestoreError && DENIAL_CODES.includes(error.code)) {
+      throw new RequestDeniedError(error.message);
+    }
+    throw new ServerError('unreachable', String(error));
   }
 };
 

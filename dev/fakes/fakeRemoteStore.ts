@@ -1,5 +1,6 @@
 import noop from 'lodash/noop';
 import type {Participant} from '../../domain/roles';
+import {ServerError} from '../../domain/serverApi';
 import type {RemoteStore} from '../../services/RemoteStore';
 import {createObservableValue} from './observableValue';
 
@@ -8,7 +9,9 @@ export interface FakeRemoteStore extends RemoteStore {
 }
 
 const rejectAsOffline = (): Promise<never> =>
-  Promise.reject(new Error('The fake remote store is unreachable'));
+  Promise.reject(
+    new ServerError('unreachable', 'The fake remote store is offline'),
+  );
 
 /** A server that is never reached: every change stays pending. */
 export const createFakeRemoteStore = (): FakeRemoteStore => {

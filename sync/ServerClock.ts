@@ -1,0 +1,46 @@
+import type {ServerFunctions} from '../services/ServerFunctions';
+import type {Account} from './Account';
+
+/** Server time, from the device's clock and an offset stored with the account. */
+export class ServerClock {
+  private readonly account: Account;
+  private readonly serverFunctions: ServerFunctions;
+  private measurement: Promise<number> | null = null;
+
+  constructor(account: Account, serverFunctions: ServerFunctions) {
+    this.account = account;
+    this.serverFunctions = serverFunctions;
+  }
+
+  getNow(): number {
+    return Date.now() + this.account.getRecord().clockOffsetMs;
+  }
+
+  /** Makes the next `synchronise` ask the server again. */
+  invalidate(): void {
+    this.measurement = null;
+  }
+
+  /**
+   * Measures the offset once per `invalidate`. Resolves to the time that the
+   * server reported then, which is never ahead of the server.
+   */
+  synchronise(): Promise<number> {
+    this.measurement ??= this.measureOffset().catch(error => {
+      this.invalidate();
+      throw error;
+    });
+    return this.measurement;
+  }
+
+  private async measureOffset(): Promise<number> {
+    const {serverTime} = await this.serverFunctions.callFunction(
+      'getServerTime',
+      {},
+    );
+    // A slow call is mostly a cold start, before the server reads its clock, so
+    // the time of the reply is closer than the middle of the round trip.
+    await this.account.updateRecord({clockOffsetMs: serverTime - Date.now()});
+    return serverTime;
+  }
+}

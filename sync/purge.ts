@@ -1,0 +1,93 @@
+import without from 'lodash/without';
+import {removeProjectLogos} from './logos';
+import type {Catalog} from './manifest';
+import {dequeueRows, readPendingRefs, removeQueueKeys} from './pendingQueue';
+import {getProjectKeys} from './storageKeys';
+import type {DataRemoval, SyncContext} from './SyncContext';
+import {keepUnsyncedTakes} from './unsyncedTakes';
+import type {KeptTakes} from './unsyncedTakes';
+import {removeKeysByPrefix} from './UserStorage';
+
+const addRecordIds = (catalog: Catalog, {recordIds}: KeptTakes): Catalog => ({
+  ...catalog,
+  unsyncedRecordIds: [...catalog.unsyncedRecordIds, ...recordIds],
+});
+
+/** Drops every pending change of a project, so the server's rows show again. */
+export const discardPendingChanges = async (
+  {rowStore, emitEvent}: SyncContext,
+  projectId: string,
+): Promise<void> => {
+  const {userStorage} = rowStore;
+  const {queueHead} = rowStore.getManifest(projectId);
+  const {removal} = await rowStore.transact(
+    projectId,
+    async transaction => {
+      const refs = await readPendingRefs(userStorage, transaction);
+      const keptTakes = await keepUnsyncedTakes(
+        userStorage,
+        transaction,
+        refs,
+        'readOnly',
+      );
+      for (const ref of refs) {
+        transaction.setRow(ref, {...transaction.getRow(ref), pending: null});
+      }
+      dequeueRows(transaction, Infinity);
+      transaction.updateManifest({refusedRows: []});
+      return keptTakes;
+    },
+    addRecordIds,
+  );
+  emitEvent({type: 'dataRemoved', removal});
+  await removeQueueKeys(rowStore, projectId, queueHead);
+};
+
+/** Removes the keys and logos of every project that has a purge marker. */
+export const finishPurges = async ({
+  rowStore,
+  mediaStore,
+}: SyncContext): Promise<void> => {
+  const {userStorage} = rowStore;
+  const {storage, userId, crashReporter} = userStorage;
+  for (const projectId of rowStore.getCatalog().purgedProjectIds) {
+    await removeProjectLogos(userStorage, mediaStore, projectId).catch(error =>
+      crashReporter.reportError(error),
+    );
+    await removeKeysByPrefix(storage, getProjectKeys(userId, projectId).prefix);
+    await rowStore.updateCatalog(catalog => ({
+      ...catalog,
+      purgedProjectIds: without(catalog.purgedProjectIds, projectId),
+    }));
+  }
+};
+
+/**
+ * One write keeps the unsynced takes, unlists the project and sets its purge
+ * marker, so an interrupted purge resumes at the next start.
+ */
+export const purgeProject = async (
+  context: SyncContext,
+  projectId: string,
+  reason: DataRemoval['reason'],
+): Promise<void> => {
+  const {rowStore, emitEvent} = context;
+  const {userStorage} = rowStore;
+  const {removal} = await rowStore.transact(
+    projectId,
+    async transaction =>
+      keepUnsyncedTakes(
+        userStorage,
+        transaction,
+        await readPendingRefs(userStorage, transaction),
+        reason,
+      ),
+    (catalog, keptTakes) => ({
+      ...addRecordIds(catalog, keptTakes),
+      projectIds: without(catalog.projectIds, projectId),
+      purgedProjectIds: [...catalog.purgedProjectIds, projectId],
+    }),
+  );
+  emitEvent({type: 'dataRemoved', removal});
+  await finishPurges(context);
+};

@@ -1,0 +1,127 @@
+import {getProjectRole} from '../domain/roles';
+import {isLiveRow} from '../domain/rows';
+import type {TableRow} from '../domain/rows';
+import {parseRow} from '../domain/rowSchemas';
+import {RequestDeniedError} from '../services/RemoteStore';
+import {getQueueLength} from './manifest';
+import {mergeServerRows} from './mergeRows';
+import {discardPendingChanges} from './purge';
+import {readBatch, settleBatch} from './pushBatch';
+import type {PushOutcome} from './pushBatch';
+import type {SyncContext} from './SyncContext';
+
+/** Returns false when the server denies the write. */
+const writeUnlessDenied = async (
+  {remoteStore}: SyncContext,
+  rows: readonly TableRow[],
+): Promise<boolean> => {
+  try {
+    if (rows.length > 0) {
+      await remoteStore.writeRows(rows);
+    }
+    return true;
+  } catch (error) {
+    if (error instanceof RequestDeniedError) {
+      return false;
+    }
+    throw error;
+  }
+};
+
+const fetchAccess = async (
+  {rowStore, remoteStore}: SyncContext,
+  projectId: string,
+): Promise<'write' | 'read' | 'none'> => {
+  const {userId} = rowStore.userStorage;
+  const documents = await remoteStore.fetchProjects(userId);
+  const document = documents.find(({id}) => id === projectId);
+  if (!document && rowStore.getManifest(projectId).isOnServer) {
+    return 'none';
+  }
+  const project = document && parseRow('projects', document);
+  if (!project) {
+    return 'write';
+  }
+  const role = getProjectRole(project.row, userId);
+  if (role !== 'owner' && !isLiveRow(project.row)) {
+    return 'none';
+  }
+  await mergeServerRows(rowStore, projectId, [project]);
+  return role === 'reader' ? 'read' : 'write';
+};
+
+const pushSingleRow = async (
+  context: SyncContext,
+  sent: TableRow,
+): Promise<PushOutcome> => {
+  const {rowStore, remoteStore} = context;
+  if (await writeUnlessDenied(context, [sent])) {
+    return {type: 'written', sent};
+  }
+  // The rules deny reading a project that does not exist.
+  const document = rowStore.getManifest(sent.row.projectId).isOnServer
+    ? await remoteStore.fetchVersion(sent)
+    : null;
+  const serverRow = document && parseRow(sent.table, document);
+  return serverRow && serverRow.row.updatedAt > sent.row.updatedAt
+    ? {type: 'superseded', sent, serverRow}
+    : {type: 'refused', sent};
+};
+
+/**
+ * Stale, invalid and unauthorised writes get the same denial, and one of them
+ * fails its whole batch. Returns false when the queue cannot go on.
+ */
+const resolveDeniedBatch = async (
+  context: SyncContext,
+  projectId: string,
+): Promise<boolean> => {
+  const access = await fetchAccess(context, projectId);
+  if (access === 'none') {
+    return false;
+  }
+  if (access === 'read') {
+    await discardPendingChanges(context, projectId);
+    return true;
+  }
+  // The device's clock may have been changed since it was measured.
+  context.clock.invalidate();
+  await context.clock.synchronise();
+  const batch = await readBatch(context, projectId);
+  const outcomes: PushOutcome[] = [];
+  for (const row of batch.rows) {
+    outcomes.push(await pushSingleRow(context, row));
+  }
+  await settleBatch(context, batch, outcomes);
+  return true;
+};
+
+/**
+ * Sends one project's queue in order. Resolves to whether the project needs a
+ * pull: it is new on the server, deleted, or no longer accessible.
+ */
+export const pushProject = async (
+  context: SyncContext,
+  projectId: string,
+): Promise<boolean> => {
+  const {rowStore, clock} = context;
+  let hasSentProjectRow = false;
+  while (getQueueLength(rowStore.getManifest(projectId)) > 0) {
+    await clock.synchronise();
+    const batch = await readBatch(context, projectId);
+    hasSentProjectRow ||= batch.rows.some(({table}) => table === 'projects');
+    if (await writeUnlessDenied(context, batch.rows)) {
+      await settleBatch(
+        context,
+        batch,
+        batch.rows.map(sent => ({type: 'written', sent})),
+      );
+    } else if (!(await resolveDeniedBatch(context, projectId))) {
+      return true;
+    }
+    if (!rowStore.getManifest(projectId).isOnServer) {
+      return false;
+    }
+  }
+  return hasSentProjectRow;
+};

@@ -1,0 +1,64 @@
+import isEqual from 'lodash/isEqual';
+import once from 'lodash/once';
+import {CHILD_TABLES} from '../domain/rows';
+import {parseRow} from '../domain/rowSchemas';
+import type {RemoteDocument} from '../services/RemoteStore';
+import type {Unsubscribe} from '../services/Unsubscribe';
+import {mergeDocuments} from './pullRows';
+import {readRows} from './readRows';
+import type {SyncContext} from './SyncContext';
+
+/**
+ * The SDK keeps every matching document in memory, so listeners use a short
+ * overlap. They never move a cursor: the next pull finds what they missed.
+ */
+const LISTENER_OVERLAP_MS = 10_000;
+
+interface SubscriptionHandlers {
+  /** The project row differs from the stored one; only a pull acts on that. */
+  onProjectChange: () => void;
+  /** Called at most once. */
+  onError: (error: unknown) => void;
+}
+
+/** Merges the rows that reach the server after the project's last pull. */
+export const subscribeToProject = (
+  context: SyncContext,
+  projectId: string,
+  handlers: SubscriptionHandlers,
+): Unsubscribe => {
+  const {rowStore, remoteStore} = context;
+  const {cursors} = rowStore.getManifest(projectId);
+  const onError = once(handlers.onError);
+
+  const compareProject = async (document: RemoteDocument): Promise<void> => {
+    const {rows} = await readRows(rowStore.userStorage, projectId, [
+      {table: 'projects', id: projectId},
+    ]);
+    const project = parseRow('projects', document);
+    if (project && !isEqual(project, rows[0])) {
+      handlers.onProjectChange();
+    }
+  };
+
+  const unsubscribers = [
+    remoteStore.subscribeToProject(
+      projectId,
+      document => compareProject(document).catch(onError),
+      onError,
+    ),
+    ...CHILD_TABLES.map(table =>
+      remoteStore.subscribeToRows(
+        {
+          projectId,
+          table,
+          minSyncedAt: Math.max((cursors[table] ?? 0) - LISTENER_OVERLAP_MS, 0),
+        },
+        documents =>
+          mergeDocuments(context, projectId, table, documents).catch(onError),
+        onError,
+      ),
+    ),
+  ];
+  return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+};
