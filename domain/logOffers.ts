@@ -8,7 +8,7 @@ import type {RowGroups} from './rowGroups';
 import type {ShootDay} from './rows';
 import {toShootDate} from './shootDate';
 import {getSlateKey} from './slate';
-import {hasNoteOrCircle} from './takeDraft';
+import {hasNoteOrCircle, isFalseClip} from './takeDraft';
 import {isSlateNumberUsed} from './takeIndex';
 
 const NEW_DAY_IDLE_MS = hoursToMilliseconds(6);
@@ -102,6 +102,26 @@ export const findUnloggedCameras = (
   return context.cameras.live
     .filter(camera => included.includes(camera))
     .map(camera => getCameraPosition(context, position, camera));
+};
+
+/** The other rolling cameras that lack the circle or a flag of the camera on screen. */
+export const findUnmarkedCameras = ({
+  current,
+  rolling,
+}: LogPosition): CameraPosition[] => {
+  if (
+    !current ||
+    !rolling.includes(current) ||
+    isFalseClip(current.state.draft)
+  ) {
+    return [];
+  }
+  const {circled, flags} = current.state.draft;
+  return rolling.filter(
+    ({state: {draft}}) =>
+      (circled && !draft.circled) ||
+      flags.some(flag => !draft.flags.includes(flag)),
+  );
 };
 
 /** A new UK scene takes the next slate number unless the current one is still unused. */

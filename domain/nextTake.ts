@@ -1,4 +1,4 @@
-import {RANGES} from './limits';
+import {MAX_LENGTH, RANGES} from './limits';
 import {getActiveCameras, getNextClipNumber} from './logPosition';
 import type {CameraPosition, LogPosition} from './logPosition';
 import type {LogState} from './logState';
@@ -60,7 +60,8 @@ export const findTakeBlocker = (
     ({takeNumber, clipNumber}) =>
       takeNumber > RANGES.takeNumber.max ||
       clipNumber > RANGES.clipNumber.max ||
-      (slate.slateNumber ?? 0) > RANGES.slateNumber.max,
+      (slate.slateNumber ?? 0) > RANGES.slateNumber.max ||
+      (slate.setupSuffix ?? '').length > MAX_LENGTH.setupSuffix,
   );
   return outOfRange
     ? {reason: 'numberOutOfRange', cameraId: outOfRange.camera.row.id}

@@ -1,0 +1,143 @@
+import {v4 as createId} from 'uuid';
+import {findUnloggedCameras} from '../domain/logOffers';
+import {getCameraState} from '../domain/logPosition';
+import type {LogState} from '../domain/logState';
+import {
+  correctSlate,
+  getNextSetupSlate,
+  patchCameraState,
+  startSetup,
+} from '../domain/logTransitions';
+import type {SlateCorrection} from '../domain/logTransitions';
+import {
+  buildNextTakes,
+  findTakeBlocker,
+  getNextTakeCameras,
+} from '../domain/nextTake';
+import type {TakeBlocker} from '../domain/nextTake';
+import type {Slate, Take, TakeSettings, UnstampedRow} from '../domain/rows';
+import {commitLogChanges} from './logCommit';
+import {selectCameraGroups, selectTake} from './rowSelectors';
+import {updateLogState} from './rowThunks';
+import {selectUser} from './session';
+import type {AppThunk} from './types';
+
+export interface LoggedTakes {
+  takes: UnstampedRow<Take>[];
+  camerasBefore: LogState['cameras'];
+  /** The takes can be undone while `LogState.cameras` is this object. */
+  camerasAfter: LogState['cameras'];
+}
+
+/** `unlogged`: the cameras whose draft has a note or circle. */
+export type LogScope = 'rolling' | 'unlogged';
+
+export type LogTakesResult = LoggedTakes | TakeBlocker;
+
+/** Next Take: logs one take for each camera of `scope`, in one transaction. */
+export const logTakes =
+  (
+    projectId: string,
+    scope: LogScope = 'rolling',
+  ): AppThunk<Promise<LogTakesResult>> =>
+  async dispatch => {
+    let result: LogTakesResult = {reason: 'noCamera'};
+    await dispatch(
+      commitLogChanges(projectId, (pinned, {context, position}, state) => {
+        const cameras =
+          scope === 'rolling'
+            ? getNextTakeCameras(position)
+            : findUnloggedCameras(context, position);
+        const blocker = findTakeBlocker(position, cameras);
+        if (blocker) {
+          result = blocker;
+          return null;
+        }
+        const authorId = selectUser(state)?.id;
+        if (authorId === undefined) {
+          throw new Error('logTakes requires a signed-in user.');
+        }
+        const {takes, logState} = buildNextTakes(pinned, position, cameras, {
+          authorId,
+          createId,
+          now: Date.now(),
+        });
+        result = {
+          takes,
+          camerasBefore: pinned.cameras,
+          camerasAfter: logState.cameras,
+        };
+        return {rows: takes.map(row => ({table: 'takes', row})), logState};
+      }),
+    );
+    return result;
+  };
+
+/** Deletes the takes and restores the drafts, unless another step has followed. */
+export const undoLoggedTakes = (
+  projectId: string,
+  {takes, camerasBefore, camerasAfter}: LoggedTakes,
+): AppThunk<Promise<void>> =>
+  commitLogChanges(projectId, (logState, {context}, state) => {
+    if (context.logState.cameras !== camerasAfter) {
+      return null;
+    }
+    const deletedAt = Date.now();
+    return {
+      rows: takes.map(take => ({
+        table: 'takes',
+        row: {...(selectTake(state, projectId, take.id) ?? take), deletedAt},
+      })),
+      logState: {...logState, cameras: camerasBefore},
+    };
+  });
+
+export const startNextSetup = (projectId: string): AppThunk<Promise<void>> =>
+  commitLogChanges(projectId, (logState, {position}) => ({
+    logState: startSetup(logState, position, getNextSetupSlate(position.slate)),
+  }));
+
+export const startScene = (
+  projectId: string,
+  slate: Slate,
+): AppThunk<Promise<void>> =>
+  commitLogChanges(projectId, (logState, {position}) => ({
+    logState: startSetup(logState, position, slate),
+  }));
+
+export const saveSlateCorrection = (
+  projectId: string,
+  correction: SlateCorrection,
+): AppThunk<Promise<void>> =>
+  commitLogChanges(projectId, (logState, {position}) => ({
+    logState: correctSlate(logState, position, correction),
+  }));
+
+export const setNextTakeNumber = (
+  projectId: string,
+  cameraId: string,
+  takeNumberOverride: number,
+): AppThunk<Promise<void>> =>
+  updateLogState(projectId, (logState, state) => {
+    const camera = selectCameraGroups(state, projectId).byRowId[cameraId];
+    return camera
+      ? patchCameraState(logState, camera, {takeNumberOverride})
+      : logState;
+  });
+
+export const updateDrafts = (
+  projectId: string,
+  cameraIds: readonly string[],
+  patch: Partial<TakeSettings>,
+): AppThunk<Promise<void>> =>
+  updateLogState(projectId, (logState, state) =>
+    cameraIds
+      .flatMap(id => selectCameraGroups(state, projectId).byRowId[id] ?? [])
+      .reduce(
+        (updated, camera) =>
+          patchCameraState(updated, camera, {
+            draft: {...getCameraState(updated, camera).draft, ...patch},
+          }),
+        logState,
+      ),
+  );

@@ -1,0 +1,64 @@
+import type {FC} from 'react';
+import {useIntl} from 'react-intl';
+import {LoadingState} from '../../components/LoadingState';
+import {Screen} from '../../components/Screen';
+import {TabHeader} from '../../components/TabHeader';
+import {isProjectSetUp} from '../../domain/logSetup';
+import type {RouteParams} from '../../services/RouteParams';
+import {useAppSelector} from '../../store/hooks';
+import {
+  selectLogSnapshot,
+  selectMissingLogDayIds,
+} from '../../store/logSelectors';
+import {selectCanWrite} from '../../store/rowSelectors';
+import {selectOpenProjectId} from '../../store/session';
+import {GuideLink} from '../shell/GuideLink';
+import {useVisibleSelector} from '../shell/useVisibleSelector';
+import {LogWorkspace} from './LogWorkspace';
+import {messages} from './messages';
+import {NoProjectState} from './NoProjectState';
+import {ProjectSetupState} from './ProjectSetupState';
+
+export const Log: FC<RouteParams['Log']> = () => {
+  const {formatMessage} = useIntl();
+  const projectId = useAppSelector(selectOpenProjectId);
+  const snapshot = useVisibleSelector(state =>
+    projectId === null ? null : selectLogSnapshot(state, projectId),
+  );
+  const isLoaded = useVisibleSelector(
+    state =>
+      projectId !== null &&
+      selectMissingLogDayIds(state, projectId).length === 0,
+  );
+  const canWrite = useVisibleSelector(
+    state => projectId !== null && selectCanWrite(state, projectId),
+  );
+  const current = snapshot?.position.current;
+
+  if (snapshot && current && isLoaded && isProjectSetUp(snapshot.context)) {
+    return (
+      <LogWorkspace
+        key={snapshot.context.project.id}
+        snapshot={snapshot}
+        current={current}
+        canWrite={canWrite}
+      />
+    );
+  }
+  return (
+    <Screen
+      header={
+        <TabHeader title={formatMessage(messages.title)}>
+          <GuideLink pageId="logging" />
+        </TabHeader>
+      }>
+      {!snapshot && <NoProjectState />}
+      {snapshot && !isLoaded && (
+        <LoadingState label={formatMessage(messages.loadingDay)} />
+      )}
+      {snapshot && isLoaded && (
+        <ProjectSetupState context={snapshot.context} canWrite={canWrite} />
+      )}
+    </Screen>
+  );
+};
