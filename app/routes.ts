@@ -1,6 +1,7 @@
 import type {ComponentType} from 'react';
 import type {Message} from '../i18n/createMessages';
 import type {RouteName, RouteParams} from '../services/RouteParams';
+import {Log} from '../views/log/Log';
 import {Paywall} from '../views/paywall/Paywall';
 import {SignIn} from '../views/sign-in/SignIn';
 import {messages} from './messages';
@@ -17,7 +18,7 @@ export interface RouteDefinition<Route extends RouteName> {
 export const routes: {[Route in RouteName]: RouteDefinition<Route>} = {
   SignIn: {getComponent: () => SignIn, hidesSlateBar: true},
   Projects: {getComponent: () => () => null},
-  Log: {getComponent: () => () => null, hidesSlateBar: true},
+  Log: {getComponent: () => Log, hidesSlateBar: true},
   Reports: {getComponent: () => () => null},
   Settings: {getComponent: () => () => null},
   ProjectEditor: {getComponent: () => () => null},
