@@ -1,6 +1,6 @@
 import keyBy from 'lodash/keyBy';
 import {buildDay} from '../dev/testing/builders';
-import {createDaySchema, proposeDay} from './days';
+import {createDaySchema, proposeDay, proposeScheduledDay} from './days';
 import {groupDays} from './rowGroups';
 
 const NOW = new Date(2027, 0, 14, 23, 30).getTime();
@@ -32,6 +32,18 @@ describe('proposeDay', () => {
   });
 });
 
+describe('proposeScheduledDay', () => {
+  it.each([
+    ['2027-01-10', '2027-01-14'],
+    ['2027-01-14', '2027-01-15'],
+    ['2027-01-31', '2027-02-01'],
+  ])('follows a last day on %s with %s', (date, expected) => {
+    const days = groupDays({'day-1': buildDay({date})});
+
+    expect(proposeScheduledDay(days, NOW, 'Main').date).toBe(expected);
+  });
+});
+
 describe('createDaySchema', () => {
   const validateDay = (dayNumber: string, unitName = 'Main') =>
     createDaySchema(['12/main']).validateSync({
@@ -56,6 +68,10 @@ describe('createDaySchema', () => {
 
   it('refuses a day number that the unit has, in any case', () => {
     expect(() => validateDay('12', ' MAIN ')).toThrow('dayNumberTaken');
+  });
+
+  it('normalises the case of the main unit', () => {
+    expect(validateDay('1', 'main').unitName).toBe('Main');
   });
 
   it('accepts the same day number in another unit', () => {

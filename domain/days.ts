@@ -1,3 +1,4 @@
+import {addDays} from 'date-fns/addDays';
 import max from 'lodash/max';
 import {number, object, string} from 'yup';
 import type {ObjectSchema} from 'yup';
@@ -6,7 +7,7 @@ import {getDayKey} from './rowGroups';
 import type {RowGroups} from './rowGroups';
 import {MAIN_UNIT_NAME} from './rows';
 import type {ShootDay, UnstampedRow} from './rows';
-import {isShootDate, toShootDate} from './shootDate';
+import {isShootDate, parseShootDate, toShootDate} from './shootDate';
 import {createRequiredLineSchema} from './textSchemas';
 
 export type DayFields = Pick<ShootDay, 'date' | 'dayNumber' | 'unitName'>;
@@ -37,6 +38,19 @@ export const proposeDay = (
   };
 };
 
+/** Like `proposeDay`, but dated after the days that are already scheduled. */
+export const proposeScheduledDay = (
+  days: RowGroups<ShootDay>,
+  now: number,
+  unitName: string,
+): DayFields => {
+  const proposal = proposeDay(days, now, unitName);
+  const lastDate = getUnitDays(days, unitName).at(-1)?.date;
+  return lastDate !== undefined && lastDate >= proposal.date
+    ? {...proposal, date: toShootDate(addDays(parseShootDate(lastDate), 1))}
+    : proposal;
+};
+
 export const createDayRow = (
   id: string,
   projectId: string,
@@ -65,6 +79,8 @@ export const createDaySchema = (
       MAX_LENGTH.name,
       'unitNameRequired',
       'unitNameTooLong',
+    ).transform((name: string) =>
+      isSameUnit(name, MAIN_UNIT_NAME) ? MAIN_UNIT_NAME : name,
     ),
     dayNumber: dayNumberSchema.when('unitName', ([unitName = ''], schema) =>
       schema.test(

@@ -10,7 +10,8 @@ import {
 } from './rollCode';
 import {getRollKey} from './rowGroups';
 import type {RowGroup, RowGroups} from './rowGroups';
-import type {Camera, Roll, UnstampedRow} from './rows';
+import {isLiveRow} from './rows';
+import type {Camera, CrewMember, Roll, RowsById, UnstampedRow} from './rows';
 import {createOptionalLineSchema} from './textSchemas';
 
 export type RollFields = Pick<
@@ -59,6 +60,18 @@ export const proposeRoll = (
     crewMemberIds: latestRoll?.crewMemberIds ?? [],
   };
 };
+
+/** Keeps a crew member who was deleted from the library off a new roll. */
+export const omitDeletedCrew = (
+  fields: RollFields,
+  crew: RowsById<CrewMember>,
+): RollFields => ({
+  ...fields,
+  crewMemberIds: fields.crewMemberIds.filter(id => {
+    const member = crew[id];
+    return member === undefined || isLiveRow(member);
+  }),
+});
 
 export const createRollRow = (
   id: string,

@@ -4,7 +4,8 @@ import mergeWith from 'lodash/mergeWith';
 import sumBy from 'lodash/sumBy';
 import type {Take} from '../domain/rows';
 import {selectTakeCountsByDay, selectTakesByDay} from './rowSelectors';
-import type {RootState} from './types';
+import {loadProjectTakes} from './rowThunks';
+import type {AppThunk, RootState} from './types';
 
 /** Live take counts by the id of the row that the takes refer to. */
 export type TakeCounts = Record<string, number>;
@@ -50,3 +51,18 @@ export const sumTakeCounts = (
   counts: TakeCounts,
   rowIds: readonly string[],
 ): number => sumBy(rowIds, id => counts[id] ?? 0);
+
+/** The number of takes that refer to `rowIds`, once all of them are known. */
+export const countGroupTakes =
+  (
+    projectId: string,
+    table: TakeParentTable,
+    rowIds: readonly string[],
+  ): AppThunk<Promise<number>> =>
+  async (dispatch, getState) => {
+    await dispatch(loadProjectTakes(projectId));
+    return sumTakeCounts(
+      selectTakeCounts(getState(), projectId, table),
+      rowIds,
+    );
+  };

@@ -1,6 +1,11 @@
 import type {RowGroup} from '../domain/rowGroups';
 import {isLiveRow} from '../domain/rows';
-import type {RowByTable, RowsById, UnstampedRow} from '../domain/rows';
+import type {
+  RowByTable,
+  RowsById,
+  RowWrite,
+  UnstampedRow,
+} from '../domain/rows';
 import {selectRowsById} from './rowSelectors';
 import {commitChanges} from './rowThunks';
 import type {AppThunk} from './types';
@@ -8,9 +13,14 @@ import type {AppThunk} from './types';
 /** The tables whose rows are grouped by a unique key. */
 export type GroupedTable = 'cameras' | 'rolls' | 'days' | 'recipients';
 
-/** Indexed by a type parameter, this stays assignable to `RowWrite`. */
-type WriteByTable = {
-  [Table in GroupedTable]: {table: Table; row: UnstampedRow<RowByTable[Table]>};
+/** TypeScript cannot pair a generic `table` with its `row` in an object literal. */
+const WRITE_BUILDERS: {
+  [Table in GroupedTable]: (row: RowByTable[Table]) => RowWrite;
+} = {
+  cameras: row => ({table: 'cameras', row}),
+  rolls: row => ({table: 'rolls', row}),
+  days: row => ({table: 'days', row}),
+  recipients: row => ({table: 'recipients', row}),
 };
 
 /**
@@ -21,15 +31,15 @@ export const patchGroup = <Table extends GroupedTable>(
   table: Table,
   group: RowGroup<RowByTable[Table]>,
   patch: Partial<UnstampedRow<RowByTable[Table]>>,
-): WriteByTable[Table][] =>
-  group.rows.map(row => ({table, row: {...row, ...patch}}));
+): RowWrite[] =>
+  group.rows.map(row => WRITE_BUILDERS[table]({...row, ...patch}));
 
 /** Like `patchGroup`, and restores a group that was deleted during the edit. */
 export const editGroup = <Table extends GroupedTable>(
   table: Table,
   group: RowGroup<RowByTable[Table]>,
   patch: Partial<UnstampedRow<RowByTable[Table]>>,
-): WriteByTable[Table][] =>
+): RowWrite[] =>
   patchGroup(
     table,
     {
@@ -56,9 +66,9 @@ const setDeletedAt =
           projectId,
           table,
         );
-        const rows: WriteByTable[Table][] = rowIds
+        const rows = rowIds
           .flatMap(id => rowsById[id] ?? [])
-          .map(row => ({table, row: {...row, deletedAt}}));
+          .map(row => WRITE_BUILDERS[table]({...row, deletedAt}));
         return {rows};
       }),
     );
