@@ -1,8 +1,14 @@
 import type {ComponentType} from 'react';
 import type {Message} from '../i18n/createMessages';
 import type {RouteName, RouteParams} from '../services/RouteParams';
+import {CameraEditor} from '../views/cameras/CameraEditor';
+import {Cameras} from '../views/cameras/Cameras';
+import {DayEditor} from '../views/days/DayEditor';
+import {Days} from '../views/days/Days';
 import {Log} from '../views/log/Log';
 import {Paywall} from '../views/paywall/Paywall';
+import {RollEditor} from '../views/rolls/RollEditor';
+import {Rolls} from '../views/rolls/Rolls';
 import {SignIn} from '../views/sign-in/SignIn';
 import {messages} from './messages';
 
@@ -23,12 +29,12 @@ export const routes: {[Route in RouteName]: RouteDefinition<Route>} = {
   Settings: {getComponent: () => () => null},
   ProjectEditor: {getComponent: () => () => null},
   ProjectHome: {getComponent: () => () => null, hidesSlateBar: true},
-  Cameras: {getComponent: () => () => null, title: messages.cameras},
-  CameraEditor: {getComponent: () => () => null},
-  Rolls: {getComponent: () => () => null, title: messages.rolls},
-  RollEditor: {getComponent: () => () => null},
-  Days: {getComponent: () => () => null, title: messages.days},
-  DayEditor: {getComponent: () => () => null},
+  Cameras: {getComponent: () => Cameras, title: messages.cameras},
+  CameraEditor: {getComponent: () => CameraEditor},
+  Rolls: {getComponent: () => Rolls, title: messages.rolls},
+  RollEditor: {getComponent: () => RollEditor},
+  Days: {getComponent: () => Days, title: messages.days},
+  DayEditor: {getComponent: () => DayEditor},
   Library: {getComponent: () => () => null, title: messages.library},
   LensSetEditor: {
     getComponent: () => () => null,
