@@ -7,7 +7,7 @@ export interface PreferencesState {
   reportFormats: ReportFormat[];
 }
 
-const initialState: PreferencesState = {reportFormats: ['pdf', 'csv']};
+const initialState: PreferencesState = {reportFormats: ['pdf']};
 
 export const preferencesSlice = createSlice({
   name: 'preferences',

@@ -17,18 +17,24 @@ const STEPS_PER_POINT = 10;
 const formatNumbers = (...values: number[]): string =>
   values.map(value => Math.round(value * 100) / 100).join(' ');
 
-const formatColor = memoize((hexColor: string): string =>
-  formatNumbers(
-    ...[1, 3, 5].map(
-      index => parseInt(hexColor.slice(index, index + 2), 16) / 255,
-    ),
-  ),
-);
+/** A grey uses the one-component operator, which prints with black ink only. */
+const formatFillColor = memoize((hexColor: string): string => {
+  const components = [1, 3, 5].map(
+    index => parseInt(hexColor.slice(index, index + 2), 16) / 255,
+  );
+  const [grey = 0] = components;
+  return components.every(component => component === grey)
+    ? `${formatNumbers(grey)} g`
+    : `${formatNumbers(...components)} rg`;
+});
+
+/** PDF spells a stroke operator as its fill operator in upper case. */
+const formatStrokeColor = (hexColor: string): string =>
+  formatFillColor(hexColor).toUpperCase();
 
 /**
  * Builds the content stream of one page. All text goes into one text object,
- * above the shapes, with relative moves and no repeated state, because the size
- * of the stream determines the time to compress it.
+ * above the shapes, with relative moves and no repeated state, to keep it small.
  */
 export class PageCanvas {
   private readonly pageHeight: number;
@@ -45,13 +51,13 @@ export class PageCanvas {
 
   fillBox(box: Box, color: string, radius = 0): void {
     this.shapeOperators.push(
-      `${formatColor(color)} rg ${this.formatPath(box, radius)} f`,
+      `${formatFillColor(color)} ${this.formatPath(box, radius)} f`,
     );
   }
 
   strokeBox(box: Box, color: string, radius: number): void {
     this.shapeOperators.push(
-      `${formatColor(color)} RG .8 w ${this.formatPath(box, radius)} S`,
+      `${formatStrokeColor(color)} .8 w ${this.formatPath(box, radius)} S`,
     );
   }
 
@@ -83,7 +89,7 @@ export class PageCanvas {
     this.textStepsY = stepsY;
     if (color !== this.textColor) {
       this.textColor = color;
-      operators += ` ${formatColor(color)} rg`;
+      operators += ` ${formatFillColor(color)}`;
     }
     for (const run of runs) {
       const {fontKey, style, code} = run;

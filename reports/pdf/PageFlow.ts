@@ -13,7 +13,7 @@ interface FinishedPage {
   drawFooter: FooterPainter;
 }
 
-/** The current page and vertical position. A finished page is compressed at once. */
+/** The current page and the vertical position on it. */
 export class PageFlow {
   readonly left = MARGINS.side;
   readonly width: number;
@@ -38,10 +38,8 @@ export class PageFlow {
   }
 
   finishPage(): void {
-    const {context} = this.document;
-    const content = utf8fromString(this.canvas.getContent());
     this.pages.push({
-      contentRef: context.register(context.flateStream(content)),
+      contentRef: this.registerContent(this.canvas),
       drawFooter: this.drawFooter,
     });
     this.canvas = new PageCanvas(this.pageSize.height);
@@ -58,17 +56,24 @@ export class PageFlow {
     for (const [index, {contentRef, drawFooter}] of this.pages.entries()) {
       const footer = new PageCanvas(height);
       drawFooter(footer, `Page ${index + 1} of ${this.pages.length}`);
-      const footerRef = context.register(context.stream(footer.getContent()));
       const page = context.obj({
         Type: 'Page',
         Parent: catalog.get(PDFName.of('Pages')),
         MediaBox: [0, 0, width, height],
         Resources: resourcesRef,
-        Contents: [contentRef, footerRef],
+        Contents: [contentRef, this.registerContent(footer)],
       });
       // `PDFDocument.addPage` scans every earlier page, which is quadratic.
       catalog.Pages().pushLeafNode(context.register(page));
       await onPageAdded();
     }
+  }
+
+  /** Not compressed: deflate would double the time of a report. */
+  private registerContent(canvas: PageCanvas): PDFRef {
+    const {context} = this.document;
+    return context.register(
+      context.stream(utf8fromString(canvas.getContent())),
+    );
   }
 }

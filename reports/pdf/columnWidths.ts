@@ -12,8 +12,8 @@ const NOTES_WEIGHT = 1.4;
 
 /**
  * Whole-point widths that add up to at most `totalWidth`. Narrow columns keep
- * their natural width and the widest share the rest. Spare width goes to the
- * notes, or evenly to every column of a table without notes.
+ * their natural width and the widest share the rest. Half of any spare width
+ * goes to the notes, and the remainder evenly to every column.
  */
 export const allocateColumnWidths = (
   demands: readonly ColumnDemand[],
@@ -32,10 +32,11 @@ export const allocateColumnWidths = (
     remainingWidth -= column.width;
     remainingWeight -= column.weight;
   }
-  const notesColumns = columns.filter(({isNotes}) => isNotes);
-  const flexibleColumns = notesColumns.length > 0 ? notesColumns : columns;
-  for (const column of flexibleColumns) {
-    column.width += Math.floor(remainingWidth / flexibleColumns.length);
+  const notesColumn = columns.find(({isNotes}) => isNotes);
+  const sharedWidth = notesColumn ? remainingWidth / 2 : remainingWidth;
+  const extraWidth = Math.floor(sharedWidth / columns.length);
+  if (notesColumn) {
+    notesColumn.width += remainingWidth - extraWidth * columns.length;
   }
-  return columns.map(({width}) => width);
+  return columns.map(({width}) => width + extraWidth);
 };

@@ -39,7 +39,30 @@ const escapeByte = (byte: number): string => {
     : character;
 };
 
-/** Shaping dominates the cost of text, so each character is encoded once. */
+/**
+ * Hands pdf-lib the parsed `font`, with one glyph a character. OpenType shaping
+ * would dominate the cost of a report, and the bundled scripts do not need it.
+ */
+const createUnshapedFontkit = (
+  font: Font,
+): Parameters<PDFDocument['registerFontkit']>[0] => ({
+  create: () => ({
+    postscriptName: font.postscriptName,
+    unitsPerEm: font.unitsPerEm,
+    ascent: font.ascent,
+    descent: font.descent,
+    italicAngle: 0,
+    capHeight: font.capHeight,
+    xHeight: font.xHeight,
+    bbox: font.bbox,
+    // Read only when a whole font is embedded.
+    characterSet: [],
+    glyphForCodePoint: codePoint => font.glyphForCodePoint(codePoint),
+    layout: text => ({glyphs: font.glyphsForString(text)}),
+    createSubset: () => font.createSubset(),
+  }),
+});
+
 const encodeGlyph = (
   {key, pdfFont, font, glyphs}: EmbeddedFont,
   character: string,
@@ -70,14 +93,10 @@ export const createGlyphSource = async (
     bytes,
     font,
   }: LoadedFont): Promise<EmbeddedFont> => {
-    // Reuses the parsed font, whose glyph cache then serves every file of a job.
-    document.registerFontkit({create: () => font});
-    const features = Object.fromEntries(
-      font.availableFeatures.map(feature => [feature, false]),
-    );
+    document.registerFontkit(createUnshapedFontkit(font));
     const embeddedFont = {
       key: `F${fontsByFileName.size}`,
-      pdfFont: await document.embedFont(bytes, {subset: true, features}),
+      pdfFont: await document.embedFont(bytes, {subset: true}),
       font,
       glyphs: new Map(),
     };
