@@ -11,6 +11,10 @@ export interface InboxMessage {
   receivedAt: number;
 }
 
+/** Matches the start of a subject. */
+export const SIGN_IN_CODE_PATTERN = /^\d{6}\b/;
+export const INVITE_LINK_PATTERN = /http\S+\/invite\S+/;
+
 export interface TestLogin extends AuthUser {
   customToken: string;
 }

@@ -47,6 +47,7 @@ const createConfig = async (ports: BackendPorts): Promise<object> => {
         websocketPort: await getFreePort(),
       },
       hub: await getAddress(),
+      logging: await getAddress(),
       eventarc: await getAddress(),
       tasks: await getAddress(),
     },

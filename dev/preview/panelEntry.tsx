@@ -1,0 +1,2 @@
+import {mountPage} from './mountPage';
+mountPage(null);

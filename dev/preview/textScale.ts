@@ -1,0 +1,51 @@
+import {Dimensions} from 'react-native';
+
+const TEXT_SELECTOR =
+  '.fill :is([dir=auto], input, textarea), [aria-modal] :is([dir=auto], input, textarea), .notice [dir=auto]';
+
+/**
+ * Simulates the system's text size, which react-native-web ignores: it scales
+ * each text element and reports the scale as `fontScale`.
+ */
+export const installTextScale = (): ((scale: number) => void) => {
+  let currentScale = 1;
+  const scaledElements = new Map<Element, Animation>();
+
+  const scaleNewElements = (): void => {
+    // Every size is read before the first write, because nested text inherits it.
+    const sizes = [...document.querySelectorAll(TEXT_SELECTOR)]
+      .filter(element => !scaledElements.has(element))
+      .map(element => {
+        const {fontSize, lineHeight} = getComputedStyle(element);
+        return {element, fontSize, lineHeight};
+      });
+    const scaleLength = (length: string): string =>
+      length.endsWith('px') ? `${parseFloat(length) * currentScale}px` : length;
+    for (const {element, fontSize, lineHeight} of sizes) {
+      // A finished animation overrides the inline style and leaves it to React.
+      const keyframe = {
+        fontSize: scaleLength(fontSize),
+        lineHeight: scaleLength(lineHeight),
+      };
+      scaledElements.set(element, element.animate(keyframe, {fill: 'both'}));
+    }
+  };
+  const observer = new MutationObserver(scaleNewElements);
+
+  // Registered before any view's listener, which receives the same object.
+  Dimensions.addEventListener('change', ({window}) => {
+    window.fontScale = currentScale;
+  });
+
+  return scale => {
+    currentScale = scale;
+    observer.disconnect();
+    scaledElements.forEach(animation => animation.cancel());
+    scaledElements.clear();
+    if (scale !== 1) {
+      scaleNewElements();
+      observer.observe(document.body, {childList: true, subtree: true});
+    }
+    visualViewport?.dispatchEvent(new Event('resize'));
+  };
+};
