@@ -3,7 +3,7 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver.js',
   transform: {'^.+\\.(js|mjs|ts|tsx)$': 'babel-jest'},
   transformIgnorePatterns: [
-    'node_modules/(?!(.*react-native.*|uilib-native|@shopify|@noble|@exodus|@formatjs|react-intl|intl-messageformat|react-error-boundary|uuid|immer|react-redux|@reduxjs|fast-png|iobuffer|firebase|@firebase)/)',
+    'node_modules/(?!(.*react-native.*|uilib-native|@shopify|@noble|@exodus|@formatjs|react-intl|intl-messageformat|react-error-boundary|uuid|immer|react-redux|@reduxjs|@sentry|fast-png|iobuffer|firebase|@firebase)/)',
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpJest.js'],

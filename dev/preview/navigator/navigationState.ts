@@ -43,6 +43,7 @@ export const createStackEntry = <Route extends RouteName>(
     createElement(withProviders(route, app), {
       ...params,
       componentId: screenId,
+      key: screenId,
     }),
   ),
 });
