@@ -1,28 +1,47 @@
-import {useEffect, useState} from 'react';
+import {useContext, useEffect, useState} from 'react';
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
-import {KeyboardAvoidingView, Pressable, StyleSheet} from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+} from 'react-native';
 import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
 import Modal from 'react-native-ui-lib/modal';
 import {colors} from '../helpers/colors';
 import {spacing} from '../helpers/metrics';
+import {
+  isSheetDismissing,
+  recordSheetDismissal,
+  waitForSheetDismissal,
+} from '../helpers/sheetDismissal';
 import {messages} from './messages';
+import {SheetOverlayContext} from './SheetOverlayContext';
 import {SheetPanel} from './SheetPanel';
 import type {SheetProps} from './SheetPanel';
 
 /** A bottom sheet, open while it is mounted. Render one at a time. */
 export const Sheet: FC<SheetProps> = props => {
   const {formatMessage} = useIntl();
-  // iOS refuses to present a modal in the frame that dismisses another one.
+  const overlay = useContext(SheetOverlayContext);
   const [isPresented, setIsPresented] = useState(false);
   useEffect(() => {
-    const frameId = requestAnimationFrame(() => setIsPresented(true));
-    return () => cancelAnimationFrame(frameId);
+    // A keyboard that is already open would cover the sheet.
+    Keyboard.dismiss();
+    if (isSheetDismissing()) {
+      void waitForSheetDismissal().then(() => setIsPresented(true));
+    } else {
+      setIsPresented(true);
+    }
+    return recordSheetDismissal;
   }, []);
 
   return (
     <Modal
       visible={isPresented}
+      // The kit's wrapper view would add a gap to the screen on Android.
+      fixReanimatedInteraction={false}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -43,6 +62,7 @@ export const Sheet: FC<SheetProps> = props => {
             <SheetPanel {...props} />
           </SafeAreaView>
         </KeyboardAvoidingView>
+        {overlay}
       </SafeAreaProvider>
     </Modal>
   );

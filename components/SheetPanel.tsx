@@ -1,10 +1,11 @@
 import type {FC, ReactNode} from 'react';
-import {Animated, ScrollView, StyleSheet, View} from 'react-native';
+import {Animated, StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {colors} from '../helpers/colors';
 import {radii, sizes, spacing} from '../helpers/metrics';
 import {AppText} from './AppText';
 import {Button} from './Button';
+import {FormScrollView} from './FormScrollView';
 import {useSheetMotion} from './useSheetMotion';
 
 export interface SheetProps {
@@ -51,13 +52,11 @@ export const SheetPanel: FC<SheetProps> = ({
         </View>
       </View>
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          tabIndex={0}
+        <FormScrollView
           style={styles.body}
           contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[styles.body, styles.content]}>{children}</View>
       )}
