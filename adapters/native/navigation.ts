@@ -1,0 +1,164 @@
+import uniqueId from 'lodash/uniqueId';
+import {
+  Navigation,
+  OptionsModalPresentationStyle,
+} from 'react-native-navigation';
+import type {NavigationService} from '../../services/NavigationService';
+import {TAB_NAMES} from '../../services/RouteParams';
+import type {RouteName} from '../../services/RouteParams';
+import {createScreenEvents} from './screenEvents';
+import {
+  BUTTON_IDS,
+  createCloseButton,
+  toNavigationOptions,
+} from './topBarOptions';
+import {waitForSheetDismissal} from '../../helpers/sheetDismissal';
+
+const MODAL_STACK_PREFIX = 'modal:';
+/** A command that is interrupted by a new root may never settle. */
+const MAX_TRANSITION_MS = 1000;
+
+interface OpenScreen {
+  /** The screen that pushed it; `null` for the root of a modal. */
+  parentId: string | null;
+  isCloseIntercepted: boolean;
+}
+
+export const createNavigation = (): NavigationService => {
+  const screenEvents = createScreenEvents();
+  /** Pushed and modal screens by id; tab roots are never in it. */
+  const openScreens = new Map<string, OpenScreen>();
+  const commandStartTimes = new Map<string, number>();
+
+  const addScreen = (route: RouteName, parentId: string | null): string => {
+    const screenId = uniqueId(route);
+    openScreens.set(screenId, {parentId, isCloseIntercepted: false});
+    return screenId;
+  };
+
+  /** Forgets the screens above `screenId`; returns whether there were any. */
+  const removeChildScreens = (screenId: string): boolean => {
+    const childIds = [...openScreens.keys()].filter(
+      id => openScreens.get(id)?.parentId === screenId,
+    );
+    childIds.forEach(removeScreen);
+    return childIds.length > 0;
+  };
+
+  const removeScreen = (screenId: string): void => {
+    removeChildScreens(screenId);
+    openScreens.delete(screenId);
+  };
+
+  /** Drops a repeat during the transition, so a double tap opens one screen. */
+  const runExclusively = async (
+    commandKey: string,
+    runCommand: () => Promise<unknown>,
+  ): Promise<void> => {
+    const startTime = commandStartTimes.get(commandKey) ?? -Infinity;
+    if (Math.abs(Date.now() - startTime) < MAX_TRANSITION_MS) {
+      return;
+    }
+    commandStartTimes.set(commandKey, Date.now());
+    try {
+      await runCommand();
+    } finally {
+      commandStartTimes.delete(commandKey);
+    }
+  };
+
+  const push: NavigationService['push'] = (screenId, route, params) =>
+    runExclusively(`push ${screenId}`, () =>
+      Navigation.push(screenId, {
+        component: {
+          id: addScreen(route, screenId),
+          name: route,
+          passProps: params,
+        },
+      }),
+    );
+
+  const close: NavigationService['close'] = async screenId => {
+    const screen = openScreens.get(screenId);
+    // A save can finish after the user has already left its screen.
+    if (!screen) {
+      return;
+    }
+    const isCovered = removeChildScreens(screenId);
+    openScreens.delete(screenId);
+    if (screen.parentId === null) {
+      await waitForSheetDismissal();
+      await Navigation.dismissModal(screenId);
+    } else if (isCovered) {
+      // `pop` removes the top of the stack, whichever screen it is given.
+      await Navigation.popTo(screen.parentId);
+    } else {
+      await Navigation.pop(screenId);
+    }
+  };
+
+  const events = Navigation.events();
+  events.registerScreenPoppedListener(event => removeScreen(event.componentId));
+  events.registerModalDismissedListener(event =>
+    removeScreen(event.componentId.replace(MODAL_STACK_PREFIX, '')),
+  );
+  events.registerNavigationButtonPressedListener(({componentId, buttonId}) => {
+    if (buttonId === BUTTON_IDS.action) {
+      screenEvents.emit(componentId, 'actionPress');
+    } else if (openScreens.get(componentId)?.isCloseIntercepted) {
+      screenEvents.emit(componentId, 'closeRequest');
+    } else if (buttonId === BUTTON_IDS.close) {
+      void close(componentId);
+    }
+  });
+
+  return {
+    push,
+    close,
+    async replace(screenId, route, params) {
+      const parentId = openScreens.get(screenId)?.parentId;
+      if (!parentId) {
+        return;
+      }
+      removeScreen(screenId);
+      await Navigation.pop(screenId, {animations: {pop: {enabled: false}}});
+      await push(parentId, route, params);
+    },
+    showModal: (route, params) =>
+      runExclusively(`showModal ${route}`, async () => {
+        await waitForSheetDismissal();
+        const component = {
+          id: addScreen(route, null),
+          name: route,
+          passProps: params,
+          options: {topBar: {leftButtons: [createCloseButton()]}},
+        };
+        await Navigation.showModal({
+          stack: {
+            id: MODAL_STACK_PREFIX + component.id,
+            children: [{component}],
+            options: {
+              modalPresentationStyle: OptionsModalPresentationStyle.fullScreen,
+            },
+          },
+        });
+      }),
+    async popToRoot(tab) {
+      if (removeChildScreens(tab)) {
+        await Navigation.popToRoot(tab);
+      }
+    },
+    selectTab: tab =>
+      Navigation.mergeOptions(tab, {
+        bottomTabs: {currentTabIndex: TAB_NAMES.indexOf(tab)},
+      }),
+    setTopBar(screenId, options) {
+      const screen = openScreens.get(screenId);
+      if (screen && options.isCloseIntercepted !== undefined) {
+        screen.isCloseIntercepted = options.isCloseIntercepted;
+      }
+      Navigation.mergeOptions(screenId, toNavigationOptions(options));
+    },
+    subscribeToScreen: screenEvents.subscribe,
+  };
+};

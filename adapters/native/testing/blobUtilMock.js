@@ -1,0 +1,12 @@
+/* eslint-env jest */
+module.exports = {
+  fs: {
+    dirs: {CacheDir: '/cache', DocumentDir: '/data', MainBundleDir: '/app'},
+    asset: path => `bundle-assets://${path}`,
+    exists: jest.fn(),
+    readFile: jest.fn(),
+    unlink: jest.fn(),
+    writeFile: jest.fn(),
+  },
+  ios: {excludeFromBackupKey: jest.fn()},
+};

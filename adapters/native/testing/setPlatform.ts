@@ -1,0 +1,5 @@
+import {Platform} from 'react-native';
+
+export const setPlatform = (platformName: 'ios' | 'android'): void => {
+  Object.assign(Platform, {OS: platformName});
+};
