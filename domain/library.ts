@@ -1,7 +1,15 @@
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
-import type {BaseRow, CrewMember, Lens, NamedRow, RowByTable} from './rows';
+import type {
+  BaseRow,
+  CrewMember,
+  Lens,
+  NamedRow,
+  RowByTable,
+  RowWrite,
+} from './rows';
 import {formatFocalRange} from './takeLabels';
+import {collapseWhitespace} from './textSchemas';
 
 export const LIBRARY_TABLES = ['lenses', 'filters', 'luts', 'crew'] as const;
 export type LibraryTable = (typeof LIBRARY_TABLES)[number];
@@ -14,7 +22,7 @@ export type LibraryValues<Table extends LibraryTable> = Omit<
 export type LensValues = LibraryValues<'lenses'>;
 
 export const normalizeName = (text: string): string =>
-  text.normalize('NFC').replace(/\s+/g, ' ').trim();
+  collapseWhitespace(text.normalize('NFC'));
 
 /** Drops a leading `#` or `S/N`, which screens and reports add themselves. */
 export const normalizeSerial = (text: string): string | null =>
@@ -37,6 +45,18 @@ export const getCrewKey = ({
   role,
 }: Pick<CrewMember, 'name' | 'role'>): string =>
   `${name}\n${role}`.toLowerCase();
+
+/** Equal for two writes that would put the same entry into the library. */
+export const getLibraryKey = (write: RowWrite<LibraryTable>): string => {
+  switch (write.table) {
+    case 'lenses':
+      return `${write.table}\n${getLensKey(write.row)}`;
+    case 'crew':
+      return `${write.table}\n${getCrewKey(write.row)}`;
+    default:
+      return `${write.table}\n${getNameKey(write.row)}`;
+  }
+};
 
 /** Pads whole numbers, so that `Set 2` sorts before `Set 10`; `.6` stays. */
 const getSortText = (text: string): string =>

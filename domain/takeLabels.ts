@@ -60,3 +60,12 @@ export const formatHeight = (
   const text = formatDistance(heightCm / CENTIMETRES_PER_METRE, distanceUnit);
   return text.endsWith('′') ? `${text} 0″` : text;
 };
+
+/** `50 mm, Set 2, #50-1187`: enough to tell matching lenses apart. */
+export const formatLensName = (
+  lens: FocalRange & Pick<Lens, 'setName' | 'serial'>,
+  focalMm: number | null = null,
+): string =>
+  [formatFocalLength(lens, focalMm), lens.setName, formatSerial(lens.serial)]
+    .filter(Boolean)
+    .join(', ');

@@ -1,0 +1,84 @@
+import deburr from 'lodash/deburr';
+import type {Lens, RowsById, Take} from './rows';
+import {formatSlateLabel} from './slate';
+import {formatClip, formatFocalLength, TAKE_FLAG_CODES} from './takeLabels';
+
+/** Lower case without accents, with one space before every word. */
+const normalizeSearchText = (text: string): string =>
+  ` ${deburr(text).toLowerCase()}`
+    .replace(/(\d)mm\b/g, '$1 mm')
+    .replace(/[\s/#,()–-]+/g, ' ');
+
+/** A number matches only the start of a word, so `24` does not find `124`. */
+const getSearchTerm = (words: string): string =>
+  /^\d/.test(words) ? ` ${words}` : words;
+
+/**
+ * Keeps the `items` that contain `query` as a phrase or, if none does, that
+ * contain each of its words. So `set 2` does not find slate 24 on Set 1.
+ */
+const searchItems = <Item>(
+  items: Item[],
+  query: string,
+  includesTerm: (item: Item, term: string) => boolean,
+): Item[] => {
+  const phrase = normalizeSearchText(query).trim();
+  if (phrase === '') {
+    return items;
+  }
+  const phraseTerm = getSearchTerm(phrase);
+  const phraseMatches = items.filter(item => includesTerm(item, phraseTerm));
+  const terms = phrase.split(' ').map(getSearchTerm);
+  return phraseMatches.length > 0 || terms.length === 1
+    ? phraseMatches
+    : items.filter(item => terms.every(term => includesTerm(item, term)));
+};
+
+/** Rows are immutable, so the text of each is built once. */
+const cacheSearchText = <Row extends object>(
+  getParts: (row: Row) => (string | number | null)[],
+): ((row: Row) => string) => {
+  const textsByRow = new WeakMap<Row, string>();
+  return row => {
+    let text = textsByRow.get(row);
+    if (text === undefined) {
+      text = normalizeSearchText(getParts(row).join(' '));
+      textsByRow.set(row, text);
+    }
+    return text;
+  };
+};
+
+const getLensText = cacheSearchText<Lens>(lens => [
+  formatFocalLength(lens),
+  lens.setName,
+  lens.make,
+  lens.serial,
+]);
+
+const getTakeText = cacheSearchText<Take>(take => [
+  formatSlateLabel(take),
+  take.takeNumber,
+  formatClip(take.clipNumber),
+  take.slateNumber === null ? null : take.scene,
+  take.focalMm === null ? null : `${take.focalMm} mm`,
+  ...take.flags.map(flag => TAKE_FLAG_CODES[flag]),
+  take.notes,
+]);
+
+export const searchLenses = (lenses: Lens[], query: string): Lens[] =>
+  searchItems(lenses, query, (lens, term) => getLensText(lens).includes(term));
+
+/** Searches the slate, clip, flags, notes and lens. Keeps the order of `takes`. */
+export const searchTakes = (
+  takes: Take[],
+  query: string,
+  lenses: RowsById<Lens>,
+): Take[] =>
+  searchItems(takes, query, (take, term) => {
+    const lens = take.lensId === null ? undefined : lenses[take.lensId];
+    return (
+      (lens !== undefined && getLensText(lens).includes(term)) ||
+      getTakeText(take).includes(term)
+    );
+  });
