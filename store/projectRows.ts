@@ -1,3 +1,4 @@
+import findLast from 'lodash/findLast';
 import {isLiveRow} from '../domain/rows';
 import type {Project, ProjectTables, TableRow, Take} from '../domain/rows';
 import {EMPTY_MANIFEST} from '../sync/manifest';
@@ -5,6 +6,7 @@ import type {Manifest} from '../sync/manifest';
 import type {RowChange} from '../sync/ProjectTransaction';
 import {isSameRow} from '../sync/storageKeys';
 import type {RowRef} from '../sync/storageKeys';
+import {getRowRef} from '../sync/storedRow';
 
 /** One project's rows in memory. */
 export interface ProjectRows {
@@ -106,7 +108,7 @@ export const applyRowChanges = (
   changes: readonly RowChange[],
   manifest: Manifest,
 ): ProjectRows => {
-  const projectRow = changes.find(({table}) => table === 'projects')?.current;
+  const projectRow = findLast(changes, {table: 'projects'})?.current;
   const hasLogoChanged = changes.some(({table}) => table === 'logoFiles');
   return {
     project:
@@ -120,3 +122,10 @@ export const applyRowChanges = (
     logoRevision: projectRows.logoRevision + (hasLogoChanged ? 1 : 0),
   };
 };
+
+export const createProjectRows = (rows: readonly TableRow[]): ProjectRows =>
+  applyRowChanges(
+    EMPTY_PROJECT_ROWS,
+    rows.map(current => ({...getRowRef(current), previous: null, current})),
+    EMPTY_MANIFEST,
+  );

@@ -6,8 +6,12 @@ import type {Catalog, Manifest} from '../sync/manifest';
 import type {ReadResult} from '../sync/readRows';
 import type {ProjectCommit} from '../sync/RowStore';
 import type {RowRef} from '../sync/storageKeys';
-import {getRowRef} from '../sync/storedRow';
-import {applyRowChanges, compareTakes, EMPTY_PROJECT_ROWS} from './projectRows';
+import {
+  applyRowChanges,
+  compareTakes,
+  createProjectRows,
+  EMPTY_PROJECT_ROWS,
+} from './projectRows';
 import type {ProjectRows} from './projectRows';
 import {signedOut} from './session';
 
@@ -47,13 +51,10 @@ export const rowsReducer = (
   }
   if (projectLoaded.match(action)) {
     const {projectId, rows, unreadableRows, manifest} = action.payload;
-    const changes = rows.map(current => ({
-      ...getRowRef(current),
-      previous: null,
-      current,
-    }));
-    const projectRows = applyRowChanges(EMPTY_PROJECT_ROWS, changes, manifest);
-    return {...state, [projectId]: {...projectRows, unreadableRows}};
+    return {
+      ...state,
+      [projectId]: {...createProjectRows(rows), manifest, unreadableRows},
+    };
   }
   if (dayLoaded.match(action)) {
     const {projectId, dayId, takes, unreadableRows} = action.payload;

@@ -4,6 +4,7 @@ import sumBy from 'lodash/sumBy';
 import {shallowEqual} from 'react-redux';
 import {getQueueLength} from '../sync/manifest';
 import type {Manifest} from '../sync/manifest';
+import type {RowRef} from '../sync/storageKeys';
 import type {Connection, DownloadProgress} from '../sync/SyncContext';
 import {selectProjectRows} from './rowSelectors';
 import type {RootState} from './types';
@@ -96,5 +97,11 @@ export const selectDownloadProgress = (
 export const selectIsConnecting = (state: RootState): boolean =>
   selectConnection(state) === 'connecting';
 
+export const selectRefusedRefs = (
+  state: RootState,
+  projectId: string,
+): RowRef[] => selectProjectRows(state, projectId).manifest.refusedRows;
+
+/** Oldest first. */
 export const selectUnsyncedRecordIds = (state: RootState): string[] =>
   state.sync.unsyncedRecordIds;

@@ -96,14 +96,11 @@ export const keepUnsyncedTakes = async (
   };
 };
 
-/** Oldest first. */
 export const readUnsyncedRecords = async (
-  rowStore: RowStore,
+  userStorage: UserStorage,
+  recordIds: readonly string[],
 ): Promise<UnsyncedRecord[]> => {
-  const {userStorage} = rowStore;
-  const keys = rowStore
-    .getCatalog()
-    .unsyncedRecordIds.map(getUserKeys(userStorage.userId).getUnsyncedKey);
+  const keys = recordIds.map(getUserKeys(userStorage.userId).getUnsyncedKey);
   const values = await userStorage.storage.getMany(keys);
   return keys.flatMap(
     key => decryptOrSkip<UnsyncedRecord>(userStorage, values[key]) ?? [],
