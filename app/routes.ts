@@ -10,6 +10,7 @@ import {Paywall} from '../views/paywall/Paywall';
 import {RollEditor} from '../views/rolls/RollEditor';
 import {Rolls} from '../views/rolls/Rolls';
 import {SignIn} from '../views/sign-in/SignIn';
+import {UnsyncedTakes} from '../views/sync-status/UnsyncedTakes';
 import {messages} from './messages';
 
 export interface RouteDefinition<Route extends RouteName> {
@@ -54,7 +55,7 @@ export const routes: {[Route in RouteName]: RouteDefinition<Route>} = {
   Paywall: {getComponent: () => Paywall, hidesSlateBar: true},
   Backups: {getComponent: () => () => null, title: messages.backups},
   UnsyncedTakes: {
-    getComponent: () => () => null,
+    getComponent: () => UnsyncedTakes,
     title: messages.unsyncedTakes,
   },
   DeleteAccount: {
