@@ -2,6 +2,7 @@ import {combineSlices} from '@reduxjs/toolkit';
 import {inviteSlice} from './invite';
 import {logStatesSlice} from './logStates';
 import {preferencesSlice} from './preferences';
+import {reportSelectionSlice} from './reportSelection';
 import {rowsReducer} from './rows';
 import {sessionSlice} from './session';
 import {subscriptionSlice} from './subscription';
@@ -12,6 +13,7 @@ export const rootReducer = combineSlices(
   subscriptionSlice,
   inviteSlice,
   preferencesSlice,
+  reportSelectionSlice,
   logStatesSlice,
   syncSlice,
   {rows: rowsReducer},

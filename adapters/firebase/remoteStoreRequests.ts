@@ -23,6 +23,7 @@ import omit from 'lodash/omit';
 import {MEMBERSHIP_FIELDS} from '../../domain/rowSchemas';
 import type {TableName, TableRow} from '../../domain/rows';
 import {ServerError} from '../../domain/serverApi';
+import {withTimeout} from '../../domain/timeout';
 import {RequestDeniedError} from '../../services/RemoteStore';
 import type {
   RemoteDocument,
@@ -30,7 +31,6 @@ import type {
   RowPage,
   RowQuery,
 } from '../../services/RemoteStore';
-import {withTimeout} from './withTimeout';
 
 type RemoteRequests = Pick<
   RemoteStore,
