@@ -3,6 +3,7 @@ import type {Services} from '../services/Services';
 import {receiveInviteLink, restorePendingInvite} from '../store/inviteThunks';
 import {restoreSession} from '../store/sessionThunks';
 import {createStore} from '../store/store';
+import {syncNow} from '../store/syncThunks';
 import type {AppStore, RootState} from '../store/types';
 import {selectSessionStatus, selectUser} from '../store/session';
 import {refreshSubscription} from '../store/subscriptionThunks';
@@ -49,6 +50,7 @@ export const createApp = (services: Services): App => {
     refreshSubscriptionOnSignIn(store);
     AppState.addEventListener('change', appState => {
       if (appState === 'active' && selectUser(store.getState())) {
+        store.dispatch(syncNow()).catch(reportError);
         store.dispatch(refreshSubscription());
       }
     });

@@ -1,4 +1,4 @@
-import {string} from 'yup';
+import {object, string} from 'yup';
 
 /** The app link `rollsheet://invite/<token>`, or the mailed `https://…#<token>`. */
 const INVITE_LINK_PATTERN =
@@ -9,10 +9,12 @@ const MAX_LINK_TEXT_LENGTH = 10_000;
 export const parseInviteToken = (text: string): string | null =>
   INVITE_LINK_PATTERN.exec(text.slice(0, MAX_LINK_TEXT_LENGTH))?.[1] ?? null;
 
-export const inviteLinkSchema = string()
-  .required('linkRequired')
-  .test(
-    'inviteLink',
-    'linkInvalid',
-    text => !text || parseInviteToken(text) !== null,
-  );
+export const inviteLinkSchema = object({
+  link: string()
+    .required('linkRequired')
+    .test(
+      'inviteLink',
+      'linkInvalid',
+      text => !text || parseInviteToken(text) !== null,
+    ),
+});

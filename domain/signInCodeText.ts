@@ -1,3 +1,8 @@
+import {object} from 'yup';
+import {emailSchema} from './emailAddresses';
+
+export const codeRequestSchema = object({email: emailSchema});
+
 export const SIGN_IN_CODE_LENGTH = 6;
 
 /** Six digits, with at most one space or hyphen between them, as in `123 456`. */

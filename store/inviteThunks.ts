@@ -1,6 +1,11 @@
 import {parseInviteToken} from '../domain/inviteLink';
-import {pendingTokenChanged, selectPendingInviteToken} from './invite';
-import {openProject} from './sessionThunks';
+import {
+  inviteScreenToggled,
+  pendingTokenChanged,
+  selectPendingInviteToken,
+} from './invite';
+import {selectUser} from './session';
+import {pullProject} from './syncThunks';
 import type {AppThunk} from './types';
 
 const TOKEN_ITEM_NAME = 'pendingInviteToken';
@@ -28,6 +33,14 @@ export const receiveInviteLink =
 
 export const dismissInvite = (): AppThunk<void> => setPendingToken(null);
 
+/** Closing the screen dismisses the invite, unless a sign-out closed it. */
+export const closeInviteScreen = (): AppThunk<void> => (dispatch, getState) => {
+  if (selectUser(getState()) !== null) {
+    dispatch(dismissInvite());
+  }
+  dispatch(inviteScreenToggled(false));
+};
+
 export const restorePendingInvite =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, {secureStorage}) => {
@@ -45,6 +58,6 @@ export const acceptInvite =
     const {projectId} = await serverFunctions.callFunction('acceptInvite', {
       token,
     });
-    await dispatch(openProject(projectId));
+    await dispatch(pullProject(projectId));
     return projectId;
   };

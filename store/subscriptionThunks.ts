@@ -9,6 +9,7 @@ import {
   selectBillingStatus,
   selectRenewal,
 } from './subscription';
+import {selectIsOnline} from './syncStatus';
 import type {AppThunk} from './types';
 
 /** Set Wi-Fi often has no internet; a press must not wait longer than this. */
@@ -75,7 +76,9 @@ export const refreshSubscription =
 /** Asks the server, and uses the last known status when it does not answer. */
 export const checkSubscriptionAccess =
   (): AppThunk<Promise<boolean>> => async (dispatch, getState) => {
-    const serverStatus = await dispatch(refreshSubscription());
+    const serverStatus = selectIsOnline(getState())
+      ? await dispatch(refreshSubscription())
+      : null;
     if (serverStatus !== null) {
       return hasSubscriptionAccess(serverStatus, Date.now(), 'server');
     }

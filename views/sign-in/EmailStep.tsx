@@ -3,21 +3,18 @@ import Mail from 'lucide-react-native/icons/mail';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
-import {object} from 'yup';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {EMAIL_INPUT_PROPS} from '../../components/forms/emailInputProps';
 import {Form} from '../../components/forms/Form';
 import {TextField} from '../../components/forms/TextField';
-import {emailSchema} from '../../domain/emailAddresses';
+import {codeRequestSchema} from '../../domain/signInCodeText';
 import {useAppSelector, useServices} from '../../store/hooks';
 import {selectPendingInviteToken} from '../../store/invite';
 import {selectUser} from '../../store/session';
 import {useInlineAction} from '../shell/useInlineAction';
 import {messages, reasonMessages} from './messages';
 import {SignInLayout} from './SignInLayout';
-
-const schema = object({email: emailSchema});
 
 interface EmailStepProps {
   initialEmail: string;
@@ -36,10 +33,10 @@ export const EmailStep: FC<EmailStepProps> = ({initialEmail, onCodeSent}) => {
   } = useInlineAction(reasonMessages);
   const formik = useFormik({
     initialValues: {email: initialEmail},
-    validationSchema: schema,
+    validationSchema: codeRequestSchema,
     onSubmit: values =>
       runRequest(async () => {
-        const {email} = schema.cast(values);
+        const {email} = codeRequestSchema.cast(values);
         await serverFunctions.callFunction('requestCode', {email});
         onCodeSent(email);
       }),
