@@ -1,5 +1,4 @@
-import {createElement} from 'react';
-import type {FC} from 'react';
+import type {Attributes, FC} from 'react';
 import {TAB_NAMES} from '../services/RouteParams';
 import type {RouteName, RouteParams} from '../services/RouteParams';
 import {ScreenErrorBoundary} from '../views/shell/ScreenErrorBoundary';
@@ -11,7 +10,7 @@ import type {App} from './createApp';
 import {routes} from './routes';
 import {TabsCoordinator} from './TabsCoordinator';
 
-export type ScreenProps<Route extends RouteName> = RouteParams[Route] & {
+export type ScreenProps<Route extends RouteName> = RouteParams[Route] & Attributes & {
   componentId: string;
 };
 
@@ -32,6 +31,7 @@ export const withProviders = <Route extends RouteName>(
 ): FC<ScreenProps<Route>> => {
   const {getComponent} = routes[route];
   const RouteScreen: FC<ScreenProps<Route>> = props => {
+    const Component = getComponent();
     return (
       <AppProviders
         store={store}
@@ -40,7 +40,7 @@ export const withProviders = <Route extends RouteName>(
         <ScreenVisibility isInitiallyVisible={!isBackgroundTab(route)}>
           <ScreenFrame>
             <ScreenErrorBoundary exit={getScreenExit(route)}>
-              {createElement<RouteParams[Route]>(getComponent(), props)}
+              <Component {...props} />
             </ScreenErrorBoundary>
           </ScreenFrame>
           {route === 'Projects' && <TabsCoordinator />}
