@@ -50,7 +50,7 @@ export const createApp = (services: Services): App => {
     refreshSubscriptionOnSignIn(store);
     AppState.addEventListener('change', appState => {
       if (appState === 'active' && selectUser(store.getState())) {
-        store.dispatch(syncNow()).catch(reportError);
+        store.dispatch(syncNow());
         store.dispatch(refreshSubscription());
       }
     });

@@ -5,14 +5,16 @@ import {ScreenErrorBoundary} from '../views/shell/ScreenErrorBoundary';
 import type {ScreenExit} from '../views/shell/ScreenErrorBoundary';
 import {ScreenFrame} from '../views/shell/ScreenFrame';
 import {ScreenVisibility} from '../views/shell/ScreenVisibility';
+import {SlateBar} from '../views/slate-bar/SlateBar';
 import {AppProviders} from './AppProviders';
 import type {App} from './createApp';
 import {routes} from './routes';
 import {TabsCoordinator} from './TabsCoordinator';
 
-export type ScreenProps<Route extends RouteName> = RouteParams[Route] & Attributes & {
-  componentId: string;
-};
+export type ScreenProps<Route extends RouteName> = RouteParams[Route] &
+  Attributes & {
+    componentId: string;
+  };
 
 const isBackgroundTab = (route: RouteName): boolean =>
   route !== 'Projects' && TAB_NAMES.some(tab => tab === route);
@@ -29,7 +31,7 @@ export const withProviders = <Route extends RouteName>(
   route: Route,
   {store, services}: Pick<App, 'store' | 'services'>,
 ): FC<ScreenProps<Route>> => {
-  const {getComponent} = routes[route];
+  const {getComponent, hidesSlateBar} = routes[route];
   const RouteScreen: FC<ScreenProps<Route>> = props => {
     const Component = getComponent();
     return (
@@ -38,7 +40,7 @@ export const withProviders = <Route extends RouteName>(
         services={services}
         screenId={props.componentId}>
         <ScreenVisibility isInitiallyVisible={!isBackgroundTab(route)}>
-          <ScreenFrame>
+          <ScreenFrame bottomBar={hidesSlateBar ? null : <SlateBar />}>
             <ScreenErrorBoundary exit={getScreenExit(route)}>
               <Component {...props} />
             </ScreenErrorBoundary>

@@ -2,8 +2,7 @@ import sortBy from 'lodash/sortBy';
 import {useEffect, useState} from 'react';
 import type {Participant} from '../../domain/roles';
 import {useAppSelector, useServices} from '../../store/hooks';
-import {selectProject} from '../../store/rowSelectors';
-import {selectProjectSyncStatus} from '../../store/syncStatus';
+import {selectProjectRows} from '../../store/rowSelectors';
 import type {ServerData} from '../shell/useServerData';
 
 /** The invited and active participants, live from the server. */
@@ -17,9 +16,7 @@ export const useParticipants = (
   const [retryCount, setRetryCount] = useState(0);
   // The rules deny the query until the project itself has been pushed.
   const isOnServer = useAppSelector(
-    state =>
-      selectProject(state, projectId)?.isShared === true ||
-      selectProjectSyncStatus(state, projectId).lastSyncedAt !== null,
+    state => selectProjectRows(state, projectId).manifest.isOnServer,
   );
 
   useEffect(() => {

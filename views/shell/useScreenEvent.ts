@@ -3,6 +3,7 @@ import type {ScreenEvent} from '../../services/NavigationService';
 import {useServices} from '../../store/hooks';
 import {useScreenId} from './ScreenContext';
 
+/** Not for `memo` components, in which React 19.2 keeps a stale effect event. */
 export const useScreenEvent = (
   expectedEvent: ScreenEvent,
   listener: () => void,

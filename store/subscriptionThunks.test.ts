@@ -1,0 +1,60 @@
+import {createTestStore} from '../dev/testing/createTestStore';
+import {signOut} from './sessionThunks';
+import {selectBillingStatus} from './subscription';
+import {
+  checkSubscriptionAccess,
+  refreshSubscription,
+} from './subscriptionThunks';
+
+const DAY_MS = 86_400_000;
+
+const createStoreWithCachedStatus = async status => {
+  const testStore = await createTestStore();
+  testStore.services.billing.setStatus(status);
+  await testStore.store.dispatch(refreshSubscription());
+  return testStore;
+};
+
+it('prefers the server status to the cached one', async () => {
+  const {store, services} = await createStoreWithCachedStatus({
+    status: 'active',
+  });
+  services.billing.setStatus({status: 'expired'});
+  expect(await store.dispatch(checkSubscriptionAccess())).toBe(false);
+});
+
+it.each([
+  [2, true],
+  [4, false],
+])(
+  'offline, %i days after the period end, access is %s',
+  async (dayCount, expected) => {
+    const {store, services} = await createStoreWithCachedStatus({
+      status: 'active',
+      currentPeriodEnd: Date.now() - dayCount * DAY_MS,
+    });
+    services.connectivity.setConnected(false);
+    expect(await store.dispatch(checkSubscriptionAccess())).toBe(expected);
+  },
+);
+
+it('uses the cached status when the server is unreachable', async () => {
+  const {store, services} = await createStoreWithCachedStatus({
+    status: 'active',
+  });
+  services.billing.faults.failCalls('getStatus');
+  expect(await store.dispatch(checkSubscriptionAccess())).toBe(true);
+});
+
+it('keeps the cached status across a restart', async () => {
+  const {services} = await createStoreWithCachedStatus({status: 'active'});
+  await new Promise(resolve => setTimeout(resolve, 20));
+  const {store} = await createTestStore({services, user: null});
+  expect(selectBillingStatus(store.getState()).status).toBe('active');
+});
+
+it('forgets the cached status on sign-out', async () => {
+  const {store} = await createStoreWithCachedStatus({status: 'active'});
+  await store.dispatch(signOut());
+  expect(selectBillingStatus(store.getState())).toBeNull();
+});

@@ -1,0 +1,101 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {createFakeServices} from '../../dev/fakes/createFakeServices';
+import {renderScreen} from '../../dev/testing/renderScreen';
+import {ServerError} from '../../domain/serverApi';
+import {Paywall} from './Paywall';
+
+const PERIOD_END = new Date(2099, 0, 28, 12).getTime();
+const press = (name, role = 'button') =>
+  act(async () => fireEvent.press(screen.getAllByRole(role, {name})[0]));
+
+const renderPaywall = async ({status = {}, renewal, onSubscribed} = {}) => {
+  const services = createFakeServices();
+  services.billing.setStatus(status);
+  services.serverFunctions.handlers.getRenewal = () => ({
+    planId: 'annual',
+    willRenew: false,
+    isCancelled: false,
+    ...renewal,
+  });
+  await renderScreen(<Paywall onSubscribed={onSubscribed} />, {services});
+  return services;
+};
+
+it('purchases the chosen plan', async () => {
+  const services = await renderPaywall();
+  await press(/6 months/, 'radio');
+  await press('Start 14-day free trial');
+  expect(services.billing.purchasedPlanIds).toEqual(['semiannual']);
+});
+
+it('carries on with the gated action after a purchase', async () => {
+  const onSubscribed = jest.fn();
+  await renderPaywall({onSubscribed});
+  await press('Start 14-day free trial');
+  expect(onSubscribed).toHaveBeenCalledTimes(1);
+});
+
+it('does not carry on after a failed purchase', async () => {
+  const onSubscribed = jest.fn();
+  const services = await renderPaywall({onSubscribed});
+  services.billing.faults.failNextCall('purchase');
+  await press('Start 14-day free trial');
+  expect(onSubscribed).not.toHaveBeenCalled();
+});
+
+it('says that nothing was charged when payment is unavailable', async () => {
+  const services = await renderPaywall({status: {status: 'expired'}});
+  jest
+    .spyOn(services.billing, 'purchase')
+    .mockRejectedValue(new ServerError('paymentUnavailable', 'No vendor'));
+  await press('Subscribe for $39.99');
+  expect(
+    screen.getByText(
+      /Payment is not available in this version, and nothing was charged/,
+    ),
+  ).toBeOnTheScreen();
+});
+
+it('says when there is nothing to restore', async () => {
+  await renderPaywall();
+  await press('Restore purchase');
+  expect(
+    screen.getByText(/No active subscription was found/),
+  ).toBeOnTheScreen();
+});
+
+it('loads the plans on a retry', async () => {
+  const services = createFakeServices();
+  services.billing.faults.failNextCall('getPlans');
+  await renderScreen(<Paywall />, {services});
+  await press('Try again');
+  expect(screen.getAllByRole('radio')).toHaveLength(3);
+});
+
+it.each([
+  [true, 'Renews on'],
+  [false, 'Ends on'],
+])(
+  'with willRenew %s labels the date "%s"',
+  async (willRenew, expectedLabel) => {
+    await renderPaywall({
+      status: {status: 'active', currentPeriodEnd: PERIOD_END},
+      renewal: {willRenew},
+    });
+    expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+  },
+);
+
+it('names the last day of access after a cancellation', async () => {
+  const services = await renderPaywall({
+    status: {status: 'trialing', currentPeriodEnd: PERIOD_END},
+  });
+  services.serverFunctions.handlers.cancelSubscription = () =>
+    services.billing.getStatus();
+  await press('Cancel trial');
+  await screen.findByText('Cancel your trial?');
+  await press('Cancel trial');
+  expect(services.notices.shownNotices[0].message).toBe(
+    'Cancelled. You can send and share until 28 January 2099.',
+  );
+});
