@@ -1,5 +1,5 @@
 import type {Permission} from '../domain/roles';
-import {syncNow} from './syncThunks';
+import {pullProject, syncNow} from './syncThunks';
 import type {AppThunk} from './types';
 
 /** Syncs first: the server invites only to a project that it already has. */
@@ -18,11 +18,11 @@ export const sendInvite =
     });
   };
 
-/** Syncs first to hand over pending takes, and again to purge the project. */
+/** Syncs first to hand over pending takes, and pulls to purge the project. */
 export const leaveProject =
   (projectId: string): AppThunk<Promise<void>> =>
   async (dispatch, _, {serverFunctions}) => {
     await dispatch(syncNow());
     await serverFunctions.callFunction('leaveProject', {projectId});
-    await dispatch(syncNow());
+    await dispatch(pullProject(projectId));
   };
