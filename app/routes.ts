@@ -1,14 +1,19 @@
 import type {ComponentType} from 'react';
 import type {Message} from '../i18n/createMessages';
 import type {RouteName, RouteParams} from '../services/RouteParams';
+import {Backups} from '../views/backups/Backups';
 import {CameraEditor} from '../views/cameras/CameraEditor';
 import {Cameras} from '../views/cameras/Cameras';
 import {DayEditor} from '../views/days/DayEditor';
 import {Days} from '../views/days/Days';
+import {AcceptInvite} from '../views/invite/AcceptInvite';
 import {Log} from '../views/log/Log';
 import {Paywall} from '../views/paywall/Paywall';
 import {RollEditor} from '../views/rolls/RollEditor';
 import {Rolls} from '../views/rolls/Rolls';
+import {DeleteAccount} from '../views/settings/DeleteAccount';
+import {Settings} from '../views/settings/Settings';
+import {Sharing} from '../views/sharing/Sharing';
 import {SignIn} from '../views/sign-in/SignIn';
 import {UnsyncedTakes} from '../views/sync-status/UnsyncedTakes';
 import {messages} from './messages';
@@ -27,7 +32,7 @@ export const routes: {[Route in RouteName]: RouteDefinition<Route>} = {
   Projects: {getComponent: () => () => null},
   Log: {getComponent: () => Log, hidesSlateBar: true},
   Reports: {getComponent: () => () => null},
-  Settings: {getComponent: () => () => null},
+  Settings: {getComponent: () => Settings},
   ProjectEditor: {getComponent: () => () => null},
   ProjectHome: {getComponent: () => () => null, hidesSlateBar: true},
   Cameras: {getComponent: () => Cameras, title: messages.cameras},
@@ -50,16 +55,16 @@ export const routes: {[Route in RouteName]: RouteDefinition<Route>} = {
   },
   ReportChecks: {getComponent: () => () => null, title: messages.reportChecks},
   Distribution: {getComponent: () => () => null, title: messages.distribution},
-  Sharing: {getComponent: () => () => null, title: messages.sharing},
-  AcceptInvite: {getComponent: () => () => null, hidesSlateBar: true},
+  Sharing: {getComponent: () => Sharing, title: messages.sharing},
+  AcceptInvite: {getComponent: () => AcceptInvite, hidesSlateBar: true},
   Paywall: {getComponent: () => Paywall, hidesSlateBar: true},
-  Backups: {getComponent: () => () => null, title: messages.backups},
+  Backups: {getComponent: () => Backups, title: messages.backups},
   UnsyncedTakes: {
     getComponent: () => UnsyncedTakes,
     title: messages.unsyncedTakes,
   },
   DeleteAccount: {
-    getComponent: () => () => null,
+    getComponent: () => DeleteAccount,
     title: messages.deleteAccount,
   },
   Guide: {getComponent: () => () => null, title: messages.guide},
