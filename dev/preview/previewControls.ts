@@ -6,6 +6,8 @@ import {commitChanges} from '../../store/rowThunks';
 import {selectUser} from '../../store/session';
 import {completeSignIn, openProject} from '../../store/sessionThunks';
 import {refreshSubscription} from '../../store/subscriptionThunks';
+import {selectPendingChangeCount} from '../../store/syncStatus';
+import {pullProject} from '../../store/syncThunks';
 import {listRows} from '../testing/rowSet';
 import type {RowSet} from '../testing/rowSet';
 import {getVisibleEntry} from './navigator/navigationState';
@@ -26,6 +28,9 @@ export interface PreviewControls extends Pick<App, 'store' | 'handleLink'> {
   refreshSubscription(): Promise<unknown>;
   /** Writes the rows as the user's own pending changes and opens the project. */
   addProject(project: SeededProject): Promise<void>;
+  getPendingChangeCount(): number;
+  /** Accepts an invite, downloads its project and opens it, with no screen. */
+  joinProject(token: string): Promise<void>;
   pushScreen<Route extends RouteName>(
     route: Route,
     params: RouteParams[Route],
@@ -54,6 +59,15 @@ export const createPreviewControls = (
     await store.dispatch(
       commitChanges(projectId, () => ({rows: listRows(rows), logState})),
     );
+    await store.dispatch(openProject(projectId));
+  },
+  getPendingChangeCount: () => selectPendingChangeCount(store.getState()),
+  async joinProject(token) {
+    const {projectId} = await services.serverFunctions.callFunction(
+      'acceptInvite',
+      {token},
+    );
+    await store.dispatch(pullProject(projectId));
     await store.dispatch(openProject(projectId));
   },
   async pushScreen(route, params) {

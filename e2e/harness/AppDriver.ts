@@ -17,6 +17,8 @@ import type {MailDraft} from '../../services/ShareService';
 import {assignProject} from './assignProject';
 import {createEmailAddress} from './inbox';
 
+const SYNC_TIMEOUT_MS = 60_000;
+
 interface SignInOptions {
   email?: string;
   billing?: Partial<BillingStatus>;
@@ -100,6 +102,15 @@ export class AppDriver {
     const sample = buildSampleProject({...options, userId: id});
     await this.addProject(sample);
     return sample;
+  }
+
+  /** Waits until the server has every change. */
+  async waitForSync(): Promise<void> {
+    await this.page.waitForFunction(
+      () => window.previewControls.getPendingChangeCount() === 0,
+      null,
+      {polling: 100, timeout: SYNC_TIMEOUT_MS},
+    );
   }
 
   async selectTab(tab: TabName): Promise<void> {
