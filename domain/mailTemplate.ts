@@ -1,6 +1,7 @@
 import {object, string} from 'yup';
 import {MAX_LENGTH} from './limits';
 import type {DistroTemplate} from './rows';
+import {formatShootDate} from './shootDate';
 import {collapseWhitespace, createRequiredLineSchema} from './textSchemas';
 
 export type MailTemplate = Pick<DistroTemplate, 'subject' | 'message'>;
@@ -13,6 +14,10 @@ export const DEFAULT_MAIL_TEMPLATE: MailTemplate = {
   message:
     'Hello,\n\nAttached is the camera report for {project}, Day {day} ({date}).\n\nCamera department',
 };
+
+/** The value of `{date}`; the month is a word, so no region misreads it. */
+export const formatMailDate = (date: string): string =>
+  formatShootDate(date, 'd MMM yyyy');
 
 const TOKEN_PATTERN = /\{ *(\w+) *\}/g;
 
