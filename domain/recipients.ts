@@ -4,7 +4,7 @@ import type {ObjectSchema} from 'yup';
 import {parseEmailAddresses} from './emailAddresses';
 import {MAX_PASTE_LENGTH, MAX_PASTE_ROWS, MAX_RECIPIENTS} from './limits';
 
-const isPasteTooLarge = (text: string): boolean =>
+export const isPasteTooLarge = (text: string): boolean =>
   text.length > MAX_PASTE_LENGTH ||
   text.trim().split(/[\r\n]+/, MAX_PASTE_ROWS + 1).length > MAX_PASTE_ROWS;
 

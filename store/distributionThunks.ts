@@ -3,7 +3,7 @@ import {v4 as createUuid} from 'uuid';
 import {MAX_RECIPIENTS} from '../domain/limits';
 import type {MailTemplate} from '../domain/mailTemplate';
 import {selectRecipientAddresses, selectRecipients} from './distribution';
-import {patchGroup} from './rowGroupThunks';
+import {deleteGroup, patchGroup} from './rowGroupThunks';
 import {commitChanges} from './rowThunks';
 import type {AppThunk} from './types';
 
@@ -38,6 +38,19 @@ export const addRecipients = (
       })),
     };
   });
+
+/** Resolves to the undo function, or to `null` if `address` is not listed. */
+export const removeRecipient =
+  (
+    projectId: string,
+    address: string,
+  ): AppThunk<Promise<(() => Promise<void>) | null>> =>
+  async (dispatch, getState) => {
+    const recipient = selectRecipients(getState(), projectId).find(
+      ({row}) => row.email === address,
+    );
+    return recipient ? dispatch(deleteGroup('recipients', recipient)) : null;
+  };
 
 /** Swaps `address` with its neighbour and numbers the list from zero. */
 export const moveRecipient = (

@@ -1,15 +1,19 @@
-import {toBase64} from '@exodus/bytes/base64.js';
+import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
 import {v4 as createUuid} from 'uuid';
 import {convertToLogoJpeg} from '../domain/logoImage';
-import type {RowWrite} from '../domain/rows';
+import type {LogoFile, RowWrite, UnstampedRow} from '../domain/rows';
 import type {ImagePickerResult} from '../services/ImagePicker';
 import {selectProject} from './rowSelectors';
 import {commitChanges} from './rowThunks';
 import type {AppThunk} from './types';
 
-/** Opens the photo picker. The `bytes` of a picked image are the logo JPEG. */
+export type LogoPickResult =
+  | {status: 'picked'; jpegBase64: string}
+  | Exclude<ImagePickerResult, {status: 'picked'}>;
+
+/** Opens the photo picker and converts the image. Stores nothing. */
 export const pickLogo =
-  (): AppThunk<Promise<ImagePickerResult>> =>
+  (): AppThunk<Promise<LogoPickResult>> =>
   async (_dispatch, _getState, {imagePicker, crashReporter}) => {
     try {
       const result = await imagePicker.pickImage();
@@ -17,7 +21,8 @@ export const pickLogo =
         return result;
       }
       // Metro inlines the require, so the codecs are first evaluated here.
-      return {status: 'picked', bytes: await convertToLogoJpeg(result.bytes)};
+      const jpeg = await convertToLogoJpeg(result.bytes);
+      return {status: 'picked', jpegBase64: toBase64(jpeg)};
     } catch (error) {
       crashReporter.reportError(error);
       return {status: 'unreadable'};
@@ -30,23 +35,11 @@ const removeUnusedFile =
   (_dispatch, _getState, {mediaStore, crashReporter}) =>
     mediaStore.remove(logoKey).catch(error => crashReporter.reportError(error));
 
-const buildLogoWrite = (
-  projectId: string,
-  id: string,
-  jpeg: Uint8Array | null,
-): RowWrite => ({
-  table: 'logoFiles',
-  row: jpeg
-    ? {id, projectId, deletedAt: null, jpegBase64: toBase64(jpeg)}
-    : {id, projectId, deletedAt: Date.now(), jpegBase64: ''},
-});
-
-/** Points the project at `logoKey` and tombstones its previous logo. */
+/** Points the project at `logo` and tombstones its previous logo. */
 const commitLogo =
   (
     projectId: string,
-    logoKey: string | null,
-    logoWrites: RowWrite[],
+    logo: UnstampedRow<LogoFile> | null,
   ): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
     const previousKey = selectProject(getState(), projectId)?.logoKey;
@@ -56,16 +49,23 @@ const commitLogo =
         if (!project) {
           throw new Error(`Project ${projectId} does not exist`);
         }
-        const tombstones = project.logoKey
-          ? [buildLogoWrite(projectId, project.logoKey, null)]
-          : [];
-        return {
-          rows: [
-            ...logoWrites,
-            {table: 'projects', row: {...project, logoKey}},
-            ...tombstones,
-          ],
-        };
+        const rows: RowWrite[] = logo ? [{table: 'logoFiles', row: logo}] : [];
+        rows.push({
+          table: 'projects',
+          row: {...project, logoKey: logo?.id ?? null},
+        });
+        if (project.logoKey !== null) {
+          rows.push({
+            table: 'logoFiles',
+            row: {
+              id: project.logoKey,
+              projectId,
+              deletedAt: Date.now(),
+              jpegBase64: '',
+            },
+          });
+        }
+        return {rows};
       }),
     );
     if (previousKey) {
@@ -73,21 +73,20 @@ const commitLogo =
     }
   };
 
-/** Sets the logo, or removes it if `jpeg` is `null`. A failure changes nothing. */
+/** Sets the logo, or removes it for `null`. A failure changes nothing. */
 export const saveLogo =
-  (projectId: string, jpeg: Uint8Array | null): AppThunk<Promise<void>> =>
+  (projectId: string, jpegBase64: string | null): AppThunk<Promise<void>> =>
   async (dispatch, _getState, {mediaStore}) => {
-    if (jpeg === null) {
-      await dispatch(commitLogo(projectId, null, []));
+    if (jpegBase64 === null) {
+      await dispatch(commitLogo(projectId, null));
       return;
     }
-    const logoKey = createUuid();
-    await mediaStore.put(logoKey, jpeg);
+    const logo = {id: createUuid(), projectId, deletedAt: null, jpegBase64};
+    await mediaStore.put(logo.id, fromBase64(jpegBase64));
     try {
-      const logoWrite = buildLogoWrite(projectId, logoKey, jpeg);
-      await dispatch(commitLogo(projectId, logoKey, [logoWrite]));
+      await dispatch(commitLogo(projectId, logo));
     } catch (error) {
-      await dispatch(removeUnusedFile(logoKey));
+      await dispatch(removeUnusedFile(logo.id));
       throw error;
     }
   };

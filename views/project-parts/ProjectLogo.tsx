@@ -1,7 +1,9 @@
+import ImageGlyph from 'lucide-react-native/icons/image';
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
 import {Image, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {Icon} from '../../components/Icon';
 import {getProjectTile} from '../../domain/projectTile';
 import {radii} from '../../helpers/metrics';
 import {messages} from './messages';
@@ -35,12 +37,16 @@ export const ProjectLogo: FC<ProjectLogoProps> = ({projectId, name, uri}) => {
   const {initials, color} = getProjectTile({id: projectId, name});
   return (
     <View aria-hidden style={[styles.tile, {backgroundColor: color}]}>
-      <AppText
-        variant="figure"
-        allowFontScaling={false}
-        style={styles.initials}>
-        {initials}
-      </AppText>
+      {initials.trim() === '' ? (
+        <Icon glyph={ImageGlyph} />
+      ) : (
+        <AppText
+          variant="figure"
+          allowFontScaling={false}
+          style={styles.initials}>
+          {initials}
+        </AppText>
+      )}
     </View>
   );
 };

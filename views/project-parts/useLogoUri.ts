@@ -4,8 +4,8 @@ import {useAppDispatch, useAppSelector, useServices} from '../../store/hooks';
 import {selectLogoRevision} from '../../store/rowSelectors';
 import {readLogo} from '../../store/rowThunks';
 
-export const toJpegUri = (jpeg: Uint8Array): string =>
-  `data:image/jpeg;base64,${toBase64(jpeg)}`;
+export const toJpegUri = (jpegBase64: string): string =>
+  `data:image/jpeg;base64,${jpegBase64}`;
 
 /** `null` without a logo, and while its file is unreadable or has not synced. */
 export const useLogoUri = (
@@ -25,7 +25,7 @@ export const useLogoUri = (
       dispatch(readLogo(projectId, logoKey))
         .then(jpeg => {
           if (isCurrent && jpeg) {
-            setLogo({key: logoKey, uri: toJpegUri(jpeg)});
+            setLogo({key: logoKey, uri: toJpegUri(toBase64(jpeg))});
           }
         })
         .catch(error => crashReporter.reportError(error));

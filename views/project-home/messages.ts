@@ -1,0 +1,40 @@
+import {createMessages} from '../../i18n/createMessages';
+
+export const messages = createMessages('projectHome', {
+  edit: 'Edit',
+  details: 'Details',
+  day: 'Day',
+  camera: 'Camera',
+  roll: 'Roll',
+  slate: 'Slate',
+  notSet: '–',
+  position: '{label} {value}',
+  positionNotSet: '{label} not set',
+  startLogging: 'Start logging',
+  continueLogging: 'Continue logging',
+  viewLog: 'View log',
+  takesPerDay: 'Takes per day',
+  todaySummary: 'Today {takeCount, number} · {circledCount, number} circled',
+  daySummary:
+    'Day {dayNumber}: {takeCount, number} · {circledCount, number} circled',
+  chartLabel: 'Takes per day. {summary}. Show all takes',
+  cameras: 'Cameras',
+  cameraCount: '{count} cameras',
+  rolls: 'Rolls',
+  openRollCount: '{count, plural, =0 {All closed} other {# open}}',
+  days: 'Days',
+  takes: 'Takes',
+  library: 'Library',
+  lensCount: '{count, plural, =0 {No lenses} one {# lens} other {# lenses}}',
+  distribution: 'Distribution',
+  recipientCount:
+    '{count, plural, =0 {No recipients} one {# recipient} other {# recipients}}',
+  sharing: 'Sharing',
+  peopleCount: '{count, plural, one {Only you} other {# people}}',
+  none: 'None',
+  delete: 'Delete project',
+  deleteTitle: 'Delete {name}?',
+  deleteMessage:
+    'The project{takeCount, plural, =0 {} one { and its take} other { and its # takes}} will be removed from all your devices{memberCount, plural, =0 {} one { and from the person you share it with} other { and from the # people you share it with}}. Only a backup, in Settings, can bring it back.',
+  deleted: '{name} deleted.',
+});
