@@ -9,6 +9,7 @@ import {ReadOnlyBanner} from '../project-parts/ReadOnlyBanner';
 import {LeaveProjectButton} from '../sharing/LeaveProjectButton';
 import {useNavigation} from '../shell/useNavigation';
 import {useTopBar} from '../shell/useTopBar';
+import {TakeLoadProgress} from '../sync-status/TakeLoadProgress';
 import {DeleteProjectButton} from './DeleteProjectButton';
 import {messages} from './messages';
 import {PositionCard} from './PositionCard';
@@ -36,6 +37,7 @@ export const ProjectHome: FC<RouteParams['ProjectHome']> = ({projectId}) => {
     <Screen>
       {role === 'reader' && <ReadOnlyBanner />}
       <PositionCard projectId={projectId} />
+      <TakeLoadProgress projectId={projectId} />
       <TakeChartCard projectId={projectId} />
       <ProjectLinks project={project} isOwner={isOwner} />
       {isOwner ? (
