@@ -15,8 +15,8 @@ import type {
   Take,
 } from './rows';
 import {getSlateKey} from './slate';
-import {findHighestClip, findHighestSlateNumber} from './takeIndex';
-import type {HighestClip, TakesByDay} from './takeIndex';
+import {findHighestSlateNumber, listHighestClips} from './takeIndex';
+import type {TakesByDay} from './takeIndex';
 
 /** Everything that slating reads. */
 export interface LogContext {
@@ -36,7 +36,9 @@ export interface CameraPosition {
   state: CameraLogState;
   /** May be closed; `null` if the camera has no roll or its roll was deleted. */
   roll: RowGroup<Roll> | null;
-  highestClip: HighestClip | null;
+  /** One above the highest clip of `roll`. */
+  countedClipNumber: number;
+  /** `countedClipNumber`, unless the user has corrected it. */
   clipNumber: number;
   takeNumber: number;
   /** The numbers that the camera has logged on the current slate and day. */
@@ -159,9 +161,6 @@ export const getLoggedTakeNumbers = (
 export const getNextTakeNumber = (loggedTakeNumbers: number[]): number =>
   Math.max(0, ...loggedTakeNumbers) + 1;
 
-export const getNextClipNumber = (highestClip: HighestClip | null): number =>
-  (highestClip?.clipNumber ?? 0) + 1;
-
 export const getCameraPosition = (
   context: LogContext,
   {dayTakes, slate}: Pick<LogPosition, 'dayTakes' | 'slate'>,
@@ -169,14 +168,15 @@ export const getCameraPosition = (
 ): CameraPosition => {
   const state = getCameraState(context.logState, camera);
   const roll = resolveRoll(context, camera, state.currentRollId);
-  const highestClip = roll && findHighestClip(context.takesByDay, roll.ids);
+  const [highestClip] = listHighestClips(context.takesByDay, roll?.ids ?? []);
+  const countedClipNumber = (highestClip?.clipNumber ?? 0) + 1;
   const loggedTakeNumbers = getLoggedTakeNumbers(dayTakes, camera, slate);
   return {
     camera,
     state,
     roll,
-    highestClip,
-    clipNumber: state.clipNumberOverride ?? getNextClipNumber(highestClip),
+    countedClipNumber,
+    clipNumber: state.clipNumberOverride ?? countedClipNumber,
     takeNumber:
       state.takeNumberOverride ?? getNextTakeNumber(loggedTakeNumbers),
     loggedTakeNumbers,

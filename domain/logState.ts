@@ -22,7 +22,7 @@ export interface LogState extends Omit<Slate, 'slateNumber'> {
   /** Two or more cameras that roll together; empty for the current camera alone. */
   rollingCameraIds: string[];
   /**
-   * The days that hold the highest clip of each current roll. They load with
+   * The days that hold the highest clips of each current roll. They load with
    * the current day, so clip numbers are correct before the other days load.
    */
   lastClipDayIds: string[];

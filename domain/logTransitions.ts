@@ -6,7 +6,6 @@ import {
   getCameraState,
   getCameraStateKey,
   getLoggedTakeNumbers,
-  getNextClipNumber,
   getNextTakeNumber,
 } from './logPosition';
 import type {LogContext, LogPosition} from './logPosition';
@@ -15,7 +14,10 @@ import type {RowGroup} from './rowGroups';
 import type {Camera, ShootDay, Slate} from './rows';
 import {formatSlateLabel, getNextSetupSuffix, getSlateKey} from './slate';
 import {clearSetupFields, clearTakeFields} from './takeDraft';
-import {findHighestClip} from './takeIndex';
+import {listHighestClips} from './takeIndex';
+
+/** The second day keeps the count correct if the last day's takes are deleted. */
+const LAST_CLIP_DAY_COUNT = 2;
 
 export interface SlateCorrection {
   slate: Slate;
@@ -79,7 +81,9 @@ export const findLastClipDayIds = (
     Object.values(logState.cameras).flatMap(({currentRollId}) => {
       const roll = currentRollId ? rolls.byRowId[currentRollId] : undefined;
       return roll?.row.status === 'open'
-        ? (findHighestClip(takesByDay, roll.ids)?.dayId ?? [])
+        ? listHighestClips(takesByDay, roll.ids)
+            .slice(0, LAST_CLIP_DAY_COUNT)
+            .map(({dayId}) => dayId)
         : [];
     }),
   );
@@ -107,12 +111,13 @@ export const startSetup = (
   slate: Slate,
 ): LogState => {
   // Values entered before the first scene, or for this same slate, are not stale.
+  const previous = {
+    ...position.slate,
+    episode: position.slate.episode ?? slate.episode,
+  };
   const isSameSetup =
-    formatSlateLabel(position.slate) === '' ||
-    getSlateKey({
-      ...position.slate,
-      episode: position.slate.episode ?? slate.episode,
-    }) === getSlateKey(slate);
+    formatSlateLabel(previous) === '' ||
+    getSlateKey(previous) === getSlateKey(slate);
   const slated = setSlate(logState, slate);
   return isSameSetup
     ? slated
@@ -146,10 +151,10 @@ export const correctSlate = (
   const countedTake = getNextTakeNumber(
     getLoggedTakeNumbers(dayTakes, current.camera, slate),
   );
-  const countedClip = getNextClipNumber(current.highestClip);
   return patchCameraState(corrected, current.camera, {
     takeNumberOverride: takeNumber === countedTake ? null : takeNumber,
-    clipNumberOverride: clipNumber === countedClip ? null : clipNumber,
+    clipNumberOverride:
+      clipNumber === current.countedClipNumber ? null : clipNumber,
   });
 };
 

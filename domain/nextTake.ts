@@ -1,5 +1,5 @@
 import {MAX_LENGTH, RANGES} from './limits';
-import {getActiveCameras, getNextClipNumber} from './logPosition';
+import {getActiveCameras} from './logPosition';
 import type {CameraPosition, LogPosition} from './logPosition';
 import type {LogState} from './logState';
 import {patchCameraState, setSlate} from './logTransitions';
@@ -70,7 +70,7 @@ export const findTakeBlocker = (
 
 const advanceCamera = (
   logState: LogState,
-  {camera, roll, state, clipNumber, highestClip}: CameraPosition,
+  {camera, roll, state, clipNumber, countedClipNumber}: CameraPosition,
 ): LogState =>
   patchCameraState(logState, camera, {
     currentRollId: roll?.row.id ?? null,
@@ -80,7 +80,7 @@ const advanceCamera = (
       : null,
     // After a downward correction the count follows the camera, not the highest clip.
     clipNumberOverride:
-      clipNumber + 1 < getNextClipNumber(highestClip) ? clipNumber + 1 : null,
+      clipNumber + 1 < countedClipNumber ? clipNumber + 1 : null,
   });
 
 /** Builds one take for each of `cameras`, for which `findTakeBlocker` must return `null`. */

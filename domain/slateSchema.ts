@@ -13,12 +13,15 @@ export const parseSlateNumber = (text: string): number | null => {
   return digits === undefined ? null : Number(digits);
 };
 
+type SlateFieldSchema = StringSchema<string, object, string, 'd'>;
+
 const createTextSchema = (
   errorKey: string,
   isValid: (value: string) => boolean,
-): StringSchema<string> =>
+): SlateFieldSchema =>
   string()
     .defined()
+    .default('')
     .test(errorKey, errorKey, text => {
       const value = parseSlateText(text);
       return value === null || isValid(value);
@@ -27,7 +30,7 @@ const createTextSchema = (
 const createNumberSchema = (
   errorKey: string,
   {min, max}: NumberRange,
-): StringSchema<string> =>
+): SlateFieldSchema =>
   createTextSchema(errorKey, text => {
     const value = parseSlateNumber(text);
     return value !== null && value >= min && value <= max;
@@ -55,7 +58,7 @@ export const slateFieldSchemas = {
 
 /** Extends one of `slateFieldSchemas` to refuse a blank with `errorKey`. */
 export const requireSlateField = (
-  schema: StringSchema<string>,
+  schema: SlateFieldSchema,
   errorKey: string,
-): StringSchema<string> =>
+): SlateFieldSchema =>
   schema.test('required', errorKey, text => parseSlateText(text) !== null);

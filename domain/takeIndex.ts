@@ -5,7 +5,7 @@ import {compareSetupSuffixes, getSlateKey} from './slate';
 /** Live takes by their stored `dayId`, oldest first. */
 export type TakesByDay = Readonly<Record<string, readonly Take[]>>;
 
-export interface HighestClip {
+export interface DayClip {
   dayId: string;
   clipNumber: number;
 }
@@ -54,22 +54,22 @@ const getLastSuffixByScene = memoizeByDay(takes => {
   return suffixBySceneKey;
 });
 
-/** The highest clip on the roll with the row ids `rollIds`; `null` if it is empty. */
-export const findHighestClip = (
+/** The highest clip of each day on the roll with the row ids `rollIds`, highest first. */
+export const listHighestClips = (
   takesByDay: TakesByDay,
   rollIds: readonly string[],
-): HighestClip | null => {
-  let highest: HighestClip | null = null;
+): DayClip[] => {
+  const clips: DayClip[] = [];
   for (const [dayId, takes] of Object.entries(takesByDay)) {
     const clipByRollId = getHighestClipByRoll(takes);
     for (const rollId of rollIds) {
-      const clipNumber = clipByRollId.get(rollId) ?? 0;
-      if (clipNumber > (highest?.clipNumber ?? 0)) {
-        highest = {dayId, clipNumber};
+      const clipNumber = clipByRollId.get(rollId);
+      if (clipNumber !== undefined) {
+        clips.push({dayId, clipNumber});
       }
     }
   }
-  return highest;
+  return clips.sort((first, second) => second.clipNumber - first.clipNumber);
 };
 
 const getTakeLists = (takesByDay: TakesByDay, dayIds: readonly string[]) =>

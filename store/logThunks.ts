@@ -2,20 +2,14 @@ import {v4 as createId} from 'uuid';
 import {findUnloggedCameras} from '../domain/logOffers';
 import {getCameraState} from '../domain/logPosition';
 import type {LogState} from '../domain/logState';
-import {
-  correctSlate,
-  getNextSetupSlate,
-  patchCameraState,
-  startSetup,
-} from '../domain/logTransitions';
-import type {SlateCorrection} from '../domain/logTransitions';
+import {patchCameraState} from '../domain/logTransitions';
 import {
   buildNextTakes,
   findTakeBlocker,
   getNextTakeCameras,
 } from '../domain/nextTake';
 import type {TakeBlocker} from '../domain/nextTake';
-import type {Slate, Take, TakeSettings, UnstampedRow} from '../domain/rows';
+import type {Take, TakeSettings, UnstampedRow} from '../domain/rows';
 import {commitLogChanges} from './logCommit';
 import {selectCameraGroups, selectTake} from './rowSelectors';
 import {updateLogState} from './rowThunks';
@@ -91,27 +85,6 @@ export const undoLoggedTakes = (
       logState: {...logState, cameras: camerasBefore},
     };
   });
-
-export const startNextSetup = (projectId: string): AppThunk<Promise<void>> =>
-  commitLogChanges(projectId, (logState, {position}) => ({
-    logState: startSetup(logState, position, getNextSetupSlate(position.slate)),
-  }));
-
-export const startScene = (
-  projectId: string,
-  slate: Slate,
-): AppThunk<Promise<void>> =>
-  commitLogChanges(projectId, (logState, {position}) => ({
-    logState: startSetup(logState, position, slate),
-  }));
-
-export const saveSlateCorrection = (
-  projectId: string,
-  correction: SlateCorrection,
-): AppThunk<Promise<void>> =>
-  commitLogChanges(projectId, (logState, {position}) => ({
-    logState: correctSlate(logState, position, correction),
-  }));
 
 export const setNextTakeNumber = (
   projectId: string,

@@ -1,6 +1,5 @@
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
-import {LoadingState} from '../../components/LoadingState';
 import {Screen} from '../../components/Screen';
 import {TabHeader} from '../../components/TabHeader';
 import {isProjectSetUp} from '../../domain/logSetup';
@@ -14,6 +13,7 @@ import {selectCanWrite} from '../../store/rowSelectors';
 import {selectOpenProjectId} from '../../store/session';
 import {GuideLink} from '../shell/GuideLink';
 import {useVisibleSelector} from '../shell/useVisibleSelector';
+import {DayLoadingState} from './DayLoadingState';
 import {LogWorkspace} from './LogWorkspace';
 import {messages} from './messages';
 import {NoProjectState} from './NoProjectState';
@@ -54,7 +54,7 @@ export const Log: FC<RouteParams['Log']> = () => {
       }>
       {!snapshot && <NoProjectState />}
       {snapshot && !isLoaded && (
-        <LoadingState label={formatMessage(messages.loadingDay)} />
+        <DayLoadingState projectId={snapshot.context.project.id} />
       )}
       {snapshot && isLoaded && (
         <ProjectSetupState context={snapshot.context} canWrite={canWrite} />

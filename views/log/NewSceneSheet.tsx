@@ -21,7 +21,7 @@ import {
 import type {SlateTexts} from '../../domain/slateForm';
 import {findLastSetup} from '../../domain/takeIndex';
 import type {LogSnapshot} from '../../store/logSelectors';
-import {startScene} from '../../store/logThunks';
+import {startScene} from '../../store/logSlateThunks';
 import {TakeLoadProgress} from '../sync-status/TakeLoadProgress';
 import {messages} from './messages';
 import {SlateField} from './SlateField';

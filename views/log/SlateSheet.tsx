@@ -22,7 +22,7 @@ import {
 } from '../../domain/slateForm';
 import {parseSlateNumber} from '../../domain/slateSchema';
 import type {LogSnapshot} from '../../store/logSelectors';
-import {saveSlateCorrection} from '../../store/logThunks';
+import {saveSlateCorrection} from '../../store/logSlateThunks';
 import {formatSlateTake} from './logLabels';
 import {messages} from './messages';
 import {SlateField} from './SlateField';

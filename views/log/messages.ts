@@ -7,6 +7,10 @@ export const messages = createMessages('log', {
   noProjectMessage: 'Open a project, or create one, to start logging takes.',
   goToProjects: 'Go to Projects',
   loadingDay: 'Loading the day’s takes',
+  loadFailedTitle: 'The takes could not be read',
+  loadFailedMessage:
+    'They are still stored on this phone. Try again, or close Rollsheet and open it again.',
+  retry: 'Try again',
   setUpTitle: 'Ready for the first take?',
   setUpMessage:
     'Every take goes on a camera, a roll and a shoot day. You can change them or add more at any time.',

@@ -1,0 +1,170 @@
+import {hoursToMilliseconds} from 'date-fns/hoursToMilliseconds';
+import {
+  buildDay,
+  buildLogState,
+  buildProject,
+  buildTake,
+} from '../dev/testing/builders';
+import {
+  buildLogSnapshot,
+  buildTwoCameraLogState,
+  buildTwoCameraRows,
+  CAMERA_B_ID,
+} from '../dev/testing/logBuilders';
+import {
+  findLateJoinOffer,
+  findUnloggedCameras,
+  findUnmarkedCameras,
+  isNewDayDue,
+  proposeNextDay,
+  proposeSceneSlateNumber,
+} from './logOffers';
+
+const NEXT_MORNING = new Date(2026, 0, 15, 8).getTime();
+const SIX_HOURS_MS = hoursToMilliseconds(6);
+
+describe('isNewDayDue', () => {
+  const getPositionWithTakeAt = (createdAt: number) =>
+    buildLogSnapshot({takes: [buildTake({createdAt})]}).position;
+
+  test('is true six hours after the last take of a past day', () => {
+    expect(
+      isNewDayDue(
+        getPositionWithTakeAt(NEXT_MORNING - SIX_HOURS_MS),
+        NEXT_MORNING,
+      ),
+    ).toBe(true);
+  });
+
+  test('is false while a night shoot continues past midnight', () => {
+    expect(
+      isNewDayDue(
+        getPositionWithTakeAt(NEXT_MORNING - SIX_HOURS_MS + 1),
+        NEXT_MORNING,
+      ),
+    ).toBe(false);
+  });
+
+  test('is false during a long pause on the same date', () => {
+    const evening = new Date(2026, 0, 14, 23).getTime();
+    expect(
+      isNewDayDue(getPositionWithTakeAt(evening - 2 * SIX_HOURS_MS), evening),
+    ).toBe(false);
+  });
+});
+
+describe('proposeNextDay', () => {
+  test('counts on in the current unit', () => {
+    const days = [
+      buildDay({unitName: '2nd', dayNumber: 3}),
+      buildDay({id: 'main', dayNumber: 12}),
+    ];
+    const {context, position} = buildLogSnapshot({days});
+    expect(proposeNextDay(context.days, position, NEXT_MORNING)).toEqual({
+      date: '2026-01-15',
+      dayNumber: 4,
+      unitName: '2nd',
+    });
+  });
+
+  test('prefers a day that is already scheduled for the date', () => {
+    const days = [
+      buildDay(),
+      buildDay({id: 'day-2', dayNumber: 2, date: '2026-01-15'}),
+      buildDay({id: 'day-3', dayNumber: 3, date: '2026-01-16'}),
+    ];
+    const {context, position} = buildLogSnapshot({days});
+    expect(proposeNextDay(context.days, position, NEXT_MORNING).dayNumber).toBe(
+      2,
+    );
+  });
+});
+
+describe('findLateJoinOffer', () => {
+  const rows = buildTwoCameraRows({takes: [buildTake({takeNumber: 3})]});
+
+  test('offers the next take of a camera that rolls with it', () => {
+    const {context, position} = buildLogSnapshot(
+      rows,
+      buildTwoCameraLogState(),
+    );
+    expect(findLateJoinOffer(context, position)).toMatchObject({
+      cameraLetter: 'B',
+      otherCameraLetter: 'A',
+      takeNumbers: [4],
+    });
+  });
+
+  test('offers the last and the next take of a camera that is logged apart', () => {
+    const logState = buildLogState({scene: '24', currentCameraId: CAMERA_B_ID});
+    const {context, position} = buildLogSnapshot(rows, logState);
+    expect(findLateJoinOffer(context, position)?.takeNumbers).toEqual([3, 4]);
+  });
+
+  test('offers nothing on a slate with no takes', () => {
+    const {context, position} = buildLogSnapshot(
+      buildTwoCameraRows(),
+      buildTwoCameraLogState(),
+    );
+    expect(findLateJoinOffer(context, position)).toBeNull();
+  });
+});
+
+describe('findUnloggedCameras', () => {
+  const findLetters = (logState: ReturnType<typeof buildLogState>) => {
+    const {context, position} = buildLogSnapshot(
+      buildTwoCameraRows(),
+      logState,
+    );
+    return findUnloggedCameras(context, position).map(({camera}) => camera.key);
+  };
+
+  test('includes the cameras that roll with a circled one', () => {
+    expect(findLetters(buildTwoCameraLogState({circled: true}))).toEqual([
+      'A',
+      'B',
+    ]);
+  });
+
+  test('finds a note on a camera that is not rolling', () => {
+    expect(
+      findLetters({
+        ...buildTwoCameraLogState({}, {notes: 'Flare'}),
+        rollingCameraIds: [],
+      }),
+    ).toEqual(['B']);
+  });
+
+  test('ignores settings that carry forward', () => {
+    expect(
+      findLetters(buildTwoCameraLogState({iso: 800, flags: ['mos']})),
+    ).toEqual([]);
+  });
+});
+
+test('findUnmarkedCameras finds a rolling camera that lacks the circle', () => {
+  const {position} = buildLogSnapshot(
+    buildTwoCameraRows(),
+    buildTwoCameraLogState({circled: true}),
+  );
+  expect(findUnmarkedCameras(position).map(({camera}) => camera.key)).toEqual([
+    'B',
+  ]);
+});
+
+test.each([
+  [312, 313],
+  [313, 313],
+])(
+  'a new UK scene after slate 312 was shot moves slate %i to %i',
+  (nextUkSlate, expected) => {
+    const {context, position} = buildLogSnapshot(
+      {
+        projects: [buildProject({slatingStyle: 'UK'})],
+        takes: [buildTake({slateNumber: 312})],
+      },
+      buildLogState({nextUkSlate}),
+    );
+    expect(proposeSceneSlateNumber(context, position)).toBe(expected);
+  },
+);

@@ -1,0 +1,36 @@
+import {buildTake} from '../dev/testing/builders';
+import {findLastSetup, listHighestClips} from './takeIndex';
+
+const SCENE = {episode: null, scene: '24'};
+
+test('findLastSetup orders two-letter setups after Z, across days', () => {
+  const takesByDay = {
+    first: [buildTake({setupSuffix: 'AA'}), buildTake({setupSuffix: 'B'})],
+    second: [buildTake({setupSuffix: 'Z'})],
+  };
+  expect(findLastSetup(takesByDay, SCENE)?.setupSuffix).toBe('AA');
+});
+
+test('findLastSetup finds the unlettered first setup', () => {
+  expect(findLastSetup({day: [buildTake()]}, SCENE)).toEqual({
+    ...SCENE,
+    setupSuffix: null,
+    slateNumber: null,
+  });
+});
+
+test('findLastSetup ignores the same scene of another episode', () => {
+  expect(findLastSetup({day: [buildTake({episode: '103'})]}, SCENE)).toBeNull();
+});
+
+test('listHighestClips reads an unchanged day only once', () => {
+  const readRollId = jest.fn(() => 'roll');
+  const takes = [
+    Object.defineProperty(buildTake(), 'rollId', {get: readRollId}),
+  ];
+
+  listHighestClips({past: takes}, ['roll']);
+  listHighestClips({past: takes, today: [buildTake()]}, ['roll']);
+
+  expect(readRollId).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,30 @@
+import {
+  correctSlate,
+  getNextSetupSlate,
+  startSetup,
+} from '../domain/logTransitions';
+import type {SlateCorrection} from '../domain/logTransitions';
+import type {Slate} from '../domain/rows';
+import {commitLogChanges} from './logCommit';
+import type {AppThunk} from './types';
+
+export const startNextSetup = (projectId: string): AppThunk<Promise<void>> =>
+  commitLogChanges(projectId, (logState, {position}) => ({
+    logState: startSetup(logState, position, getNextSetupSlate(position.slate)),
+  }));
+
+export const startScene = (
+  projectId: string,
+  slate: Slate,
+): AppThunk<Promise<void>> =>
+  commitLogChanges(projectId, (logState, {position}) => ({
+    logState: startSetup(logState, position, slate),
+  }));
+
+export const saveSlateCorrection = (
+  projectId: string,
+  correction: SlateCorrection,
+): AppThunk<Promise<void>> =>
+  commitLogChanges(projectId, (logState, {position}) => ({
+    logState: correctSlate(logState, position, correction),
+  }));
