@@ -6,9 +6,13 @@ import {CameraEditor} from '../views/cameras/CameraEditor';
 import {Cameras} from '../views/cameras/Cameras';
 import {DayEditor} from '../views/days/DayEditor';
 import {Days} from '../views/days/Days';
+import {Distribution} from '../views/distribution/Distribution';
 import {AcceptInvite} from '../views/invite/AcceptInvite';
 import {Log} from '../views/log/Log';
 import {Paywall} from '../views/paywall/Paywall';
+import {ProjectEditor} from '../views/project-editor/ProjectEditor';
+import {ProjectHome} from '../views/project-home/ProjectHome';
+import {Projects} from '../views/projects/Projects';
 import {RollEditor} from '../views/rolls/RollEditor';
 import {Rolls} from '../views/rolls/Rolls';
 import {DeleteAccount} from '../views/settings/DeleteAccount';
@@ -29,12 +33,12 @@ export interface RouteDefinition<Route extends RouteName> {
 
 export const routes: {[Route in RouteName]: RouteDefinition<Route>} = {
   SignIn: {getComponent: () => SignIn, hidesSlateBar: true},
-  Projects: {getComponent: () => () => null},
+  Projects: {getComponent: () => Projects},
   Log: {getComponent: () => Log, hidesSlateBar: true},
   Reports: {getComponent: () => () => null},
   Settings: {getComponent: () => Settings},
-  ProjectEditor: {getComponent: () => () => null},
-  ProjectHome: {getComponent: () => () => null, hidesSlateBar: true},
+  ProjectEditor: {getComponent: () => ProjectEditor},
+  ProjectHome: {getComponent: () => ProjectHome, hidesSlateBar: true},
   Cameras: {getComponent: () => Cameras, title: messages.cameras},
   CameraEditor: {getComponent: () => CameraEditor},
   Rolls: {getComponent: () => Rolls, title: messages.rolls},
@@ -54,7 +58,10 @@ export const routes: {[Route in RouteName]: RouteDefinition<Route>} = {
     title: messages.reportPreview,
   },
   ReportChecks: {getComponent: () => () => null, title: messages.reportChecks},
-  Distribution: {getComponent: () => () => null, title: messages.distribution},
+  Distribution: {
+    getComponent: () => Distribution,
+    title: messages.distribution,
+  },
   Sharing: {getComponent: () => Sharing, title: messages.sharing},
   AcceptInvite: {getComponent: () => AcceptInvite, hidesSlateBar: true},
   Paywall: {getComponent: () => Paywall, hidesSlateBar: true},
