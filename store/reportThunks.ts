@@ -1,8 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
-import {fillMailTemplate} from '../domain/mailTemplate';
+import {fillMailTemplate, formatMailDate} from '../domain/mailTemplate';
 import type {ReportSelection} from '../domain/reportOptions';
-import {formatShootDate} from '../domain/shootDate';
 import {createYielder} from '../helpers/yieldToEventLoop';
 import {findReportIssues} from '../reports/checks';
 import type {ReportIssue} from '../reports/checks';
@@ -122,10 +121,7 @@ export const composeReportMail =
       ...fillMailTemplate(selectMailTemplate(state, projectId), {
         project: selectProject(state, projectId)?.name ?? '',
         day: formatRange(days.map(({dayNumber}) => `${dayNumber}`)),
-        date: formatRange(
-          dates.map(date => formatShootDate(date)),
-          ' – ',
-        ),
+        date: formatRange(dates.map(formatMailDate), ' – '),
       }),
       recipients: selectRecipientAddresses(state, projectId),
       attachments,

@@ -24,7 +24,7 @@ export const usePreviewFile = (
 ): PreviewFile => {
   const {dispatch, getState} = useAppStore();
   const {crashReporter} = useServices();
-  const [preview, setPreview] = useState(INITIAL_STATE);
+  const [preview, setPreview] = useState<PreviewState>(INITIAL_STATE);
   const [attemptCount, retry] = useReducer((count: number) => count + 1, 0);
   const reportFailure = useCallback(
     (error: unknown) => {
