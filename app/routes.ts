@@ -13,6 +13,9 @@ import {Paywall} from '../views/paywall/Paywall';
 import {ProjectEditor} from '../views/project-editor/ProjectEditor';
 import {ProjectHome} from '../views/project-home/ProjectHome';
 import {Projects} from '../views/projects/Projects';
+import {ReportChecks} from '../views/reports/ReportChecks';
+import {ReportPreview} from '../views/reports/ReportPreview';
+import {Reports} from '../views/reports/Reports';
 import {RollEditor} from '../views/rolls/RollEditor';
 import {Rolls} from '../views/rolls/Rolls';
 import {DeleteAccount} from '../views/settings/DeleteAccount';
@@ -35,7 +38,7 @@ export const routes: {[Route in RouteName]: RouteDefinition<Route>} = {
   SignIn: {getComponent: () => SignIn, hidesSlateBar: true},
   Projects: {getComponent: () => Projects},
   Log: {getComponent: () => Log, hidesSlateBar: true},
-  Reports: {getComponent: () => () => null},
+  Reports: {getComponent: () => Reports},
   Settings: {getComponent: () => Settings},
   ProjectEditor: {getComponent: () => ProjectEditor},
   ProjectHome: {getComponent: () => ProjectHome, hidesSlateBar: true},
@@ -54,10 +57,13 @@ export const routes: {[Route in RouteName]: RouteDefinition<Route>} = {
   Takes: {getComponent: () => () => null, title: messages.takes},
   TakeEditor: {getComponent: () => () => null},
   ReportPreview: {
-    getComponent: () => () => null,
+    getComponent: () => ReportPreview,
     title: messages.reportPreview,
   },
-  ReportChecks: {getComponent: () => () => null, title: messages.reportChecks},
+  ReportChecks: {
+    getComponent: () => ReportChecks,
+    title: messages.reportChecks,
+  },
   Distribution: {
     getComponent: () => Distribution,
     title: messages.distribution,
