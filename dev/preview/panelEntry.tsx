@@ -1,2 +1,6 @@
+/** The entry of `index.html`: the app in a phone-sized frame, beside its controls. */
 import {mountPage} from './mountPage';
-mountPage(null);
+import {PreviewPage} from './panel/PreviewPage';
+import './panel/panel.css';
+
+mountPage(<PreviewPage />).catch(reportError);
