@@ -25,6 +25,8 @@ export interface EmulatorAddress {
 export interface FirebaseServicesOptions {
   settings: FirebaseSettings;
   persistence: Persistence;
+  /** The region that the functions are deployed to; `us-central1` if absent. */
+  functionsRegion?: string;
   emulators?: EmulatorAddress;
   /** Distinguishes several instances in one JavaScript runtime. */
   appName?: string;
@@ -38,12 +40,13 @@ export type FirebaseServices = Pick<
 export const createFirebaseServices = ({
   settings,
   persistence,
+  functionsRegion,
   emulators,
   appName,
 }: FirebaseServicesOptions): FirebaseServices => {
   const app = initializeApp(settings, appName);
   const auth = initializeAuth(app, {persistence});
-  const functions = getFunctions(app);
+  const functions = getFunctions(app, functionsRegion);
   if (emulators) {
     const {host, authPort, functionsPort} = emulators;
     connectAuthEmulator(auth, `http://${host}:${authPort}`, {

@@ -2,7 +2,9 @@ import {FirebaseError} from 'firebase/app';
 import get from 'lodash/get';
 import {SERVER_ERROR_REASONS, ServerError} from '../../domain/serverApi';
 import type {ServerErrorReason} from '../../domain/serverApi';
-import {REQUEST_TIMEOUT_MS, withTimeout} from './withTimeout';
+import {withTimeout} from '../../domain/timeout';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 const REASON_BY_ERROR_CODE = new Map<string, ServerErrorReason>([
   // The Functions SDK reports a failed fetch as `internal`. A function's own
@@ -32,13 +34,19 @@ const toServerError = (error: unknown): ServerError => {
   }
   const sentReason: unknown = get(error, 'details.reason');
   const reason =
-    SERVER_ERROR_REASONS.find(candidate => candidate === sentReason) ??
-    REASON_BY_ERROR_CODE.get(error.code) ??
-    'unknown';
-  return new ServerError(reason, `${error.code}: ${error.message}`);
+    sentReason === undefined
+      ? REASON_BY_ERROR_CODE.get(error.code)
+      : SERVER_ERROR_REASONS.find(candidate => candidate === sentReason);
+  return new ServerError(
+    reason ?? 'unknown',
+    `${error.code}: ${error.message}`,
+  );
 };
 
-/** Runs an SDK call under a timeout, and rejects only with a `ServerError`. */
+/**
+ * Runs an SDK call and rejects only with a `ServerError`. The timeout is raced,
+ * since the SDK's own starts after Auth has restored its user, which can take 60 s.
+ */
 export const runServerRequest = async <Result>(
   sendRequest: () => Promise<Result>,
   timeoutMs: number = REQUEST_TIMEOUT_MS,

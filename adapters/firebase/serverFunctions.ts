@@ -3,8 +3,7 @@ import type {Functions} from 'firebase/functions';
 import {LONG_CALL_TIMEOUT_SECONDS} from '../../domain/serverApi';
 import type {CallableName, ServerApi} from '../../domain/serverApi';
 import type {ServerFunctions} from '../../services/ServerFunctions';
-import {runServerRequest} from './runServerRequest';
-import {REQUEST_TIMEOUT_MS} from './withTimeout';
+import {REQUEST_TIMEOUT_MS, runServerRequest} from './runServerRequest';
 
 const LONG_CALLS: readonly CallableName[] = [
   'backupProject',

@@ -1,6 +1,5 @@
-import {initializeApp} from 'firebase-admin/app';
-
-initializeApp();
+// First, because a function takes the global options when it is defined.
+import './initializeRuntime';
 
 export {deleteAccount} from './accounts/deleteAccount';
 export {

@@ -3,6 +3,7 @@ import type {Transaction} from 'firebase-admin/firestore';
 import omit from 'lodash/omit';
 import orderBy from 'lodash/orderBy';
 import sortedUniqBy from 'lodash/sortedUniqBy';
+import {MEMBERSHIP_FIELDS} from '../../../domain/rowSchemas';
 import {CHILD_TABLES} from '../../../domain/rows';
 import type {BaseRow, ChildTableName} from '../../../domain/rows';
 import {ServerError} from '../../../domain/serverApi';
@@ -54,7 +55,7 @@ export const readProjectSnapshot = (
       );
       return {
         project: {
-          ...omit(project, 'syncedAt', 'memberIds', 'writerIds', 'isShared'),
+          ...omit(project, 'syncedAt', ...MEMBERSHIP_FIELDS),
           name: project.name,
         },
         tables,

@@ -6,16 +6,16 @@ import {getRateLimitLogs} from './collections';
 import type {RateLimitLog} from './collections';
 import {hashText} from './hashText';
 
-export const RATE_LIMITS = {
+const RATE_LIMITS = {
   codeRequests: {maxCount: 10, windowMs: millisecondsInHour},
   codeFailures: {maxCount: 20, windowMs: millisecondsInDay},
   invites: {maxCount: 50, windowMs: millisecondsInDay},
   backups: {maxCount: 30, windowMs: millisecondsInHour},
 } as const;
 
-type RateLimitName = keyof typeof RATE_LIMITS;
+export type RateLimitName = keyof typeof RATE_LIMITS;
 
-const getLogReference = (
+export const getRateLimitLog = (
   name: RateLimitName,
   subject: string,
 ): DocumentReference<RateLimitLog> =>
@@ -32,7 +32,7 @@ export const consumeRateLimit = async (
   now: number,
 ): Promise<void> => {
   const {maxCount, windowMs} = RATE_LIMITS[name];
-  const reference = getLogReference(name, subject);
+  const reference = getRateLimitLog(name, subject);
   const log = (await transaction.get(reference)).data();
   const eventTimes = (log?.eventTimes ?? []).filter(
     time => time > now - windowMs,
@@ -56,7 +56,7 @@ export const refundRateLimit = (
   subject: string,
   eventTime: number,
 ): void => {
-  transaction.update(getLogReference(name, subject), {
+  transaction.update(getRateLimitLog(name, subject), {
     eventTimes: FieldValue.arrayRemove(eventTime),
   });
 };

@@ -2,8 +2,10 @@ import {randomInt} from 'node:crypto';
 import {hash} from 'bcryptjs';
 import {millisecondsInMinute} from 'date-fns/constants';
 import {getFirestore, Timestamp} from 'firebase-admin/firestore';
+import times from 'lodash/times';
 import {object} from 'yup';
 import {emailSchema} from '../../../domain/emailAddresses';
+import {SIGN_IN_CODE_LENGTH} from '../../../domain/signInCodeText';
 import {sendMail} from '../mail/sendMail';
 import {getSignInCodes} from '../shared/collections';
 import {definePublicCallable} from '../shared/defineCallable';
@@ -25,7 +27,7 @@ export const requestCode = definePublicCallable<'requestCode'>(
       consumeRateLimit(transaction, 'codeRequests', email, now),
     );
 
-    const code = String(randomInt(1_000_000)).padStart(6, '0');
+    const code = times(SIGN_IN_CODE_LENGTH, () => randomInt(10)).join('');
     const expiresAt = now + CODE_LIFETIME_MINUTES * millisecondsInMinute;
     await getSignInCodes()
       .doc(hashText(email))

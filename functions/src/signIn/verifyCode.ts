@@ -4,6 +4,7 @@ import {getFirestore} from 'firebase-admin/firestore';
 import {object, string} from 'yup';
 import {emailSchema} from '../../../domain/emailAddresses';
 import {ServerError} from '../../../domain/serverApi';
+import {SIGN_IN_CODE_LENGTH} from '../../../domain/signInCodeText';
 import {findOrCreateUser} from '../accounts/findOrCreateUser';
 import {getSignInCodes} from '../shared/collections';
 import {definePublicCallable} from '../shared/defineCallable';
@@ -53,10 +54,7 @@ export const verifyCode = definePublicCallable<'verifyCode'>(
   {},
   object({
     email: emailSchema,
-    code: string()
-      .trim()
-      .required()
-      .matches(/^\d{6}$/),
+    code: string().trim().required().length(SIGN_IN_CODE_LENGTH),
   }),
   async ({email, code}) => {
     const now = Date.now();

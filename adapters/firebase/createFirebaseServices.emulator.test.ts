@@ -1,0 +1,42 @@
+import {
+  closeTestClients,
+  createTestUser,
+} from '../../functions/src/testing/testUsers';
+import {getOutcome} from '../../functions/src/testing/testCalls';
+
+let user;
+beforeEach(async () => {
+  user = await createTestUser();
+});
+afterEach(async () => {
+  jest.restoreAllMocks();
+  await closeTestClients();
+});
+
+const waitForUser = () =>
+  new Promise(resolve => user.auth.subscribeToUser(resolve));
+
+it('emits the signed-in user', async () => {
+  expect(await waitForUser()).toEqual({id: user.id, email: user.email});
+});
+
+it('emits null after sign-out', async () => {
+  await user.auth.signOut();
+  expect(await waitForUser()).toBeNull();
+});
+
+it('sends no ID token after sign-out', async () => {
+  await user.auth.signOut();
+  expect(await getOutcome(user.callFunction('getRenewal', {}))).toBe(
+    'unauthenticated',
+  );
+});
+
+it('reports a function as unreachable when fetch fails', async () => {
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockRejectedValue(new TypeError('Network request failed'));
+  expect(await getOutcome(user.callFunction('getServerTime', {}))).toBe(
+    'unreachable',
+  );
+});
