@@ -1,10 +1,15 @@
 import type {CameraPosition} from './logPosition';
 import {getNextRollCode} from './rollCode';
-import {createRollRow, getCameraRolls, proposeRoll} from './rolls';
+import {
+  createRollRow,
+  getCameraRolls,
+  omitDeletedCrew,
+  proposeRoll,
+} from './rolls';
 import {getRollKey} from './rowGroups';
 import type {RowGroup, RowGroups} from './rowGroups';
 import {isLiveRow} from './rows';
-import type {Roll, UnstampedRow} from './rows';
+import type {CrewMember, Roll, RowsById, UnstampedRow} from './rows';
 
 type LoadedCamera = Pick<CameraPosition, 'camera' | 'roll'>;
 
@@ -57,6 +62,7 @@ export const buildReload = (
   rolls: RowGroups<Roll>,
   loadedCamera: LoadedCamera,
   newRoll: Pick<Roll, 'id' | 'code' | 'createdAt'>,
+  crew: RowsById<CrewMember>,
 ): Reload => {
   const {camera, roll} = loadedCamera;
   const key = getRollKey(newRoll);
@@ -78,7 +84,10 @@ export const buildReload = (
   const row = createRollRow(
     newRoll.id,
     camera.row.projectId,
-    {...proposal, code: newRoll.code, media, crewMemberIds},
+    omitDeletedCrew(
+      {...proposal, code: newRoll.code, media, crewMemberIds},
+      crew,
+    ),
     newRoll.createdAt,
   );
   return {rollId: row.id, rows: [...closedRows, row]};

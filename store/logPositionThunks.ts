@@ -7,7 +7,11 @@ import {buildSetupRows} from '../domain/logSetup';
 import {setDay, setRoll, setRollingCameras} from '../domain/logTransitions';
 import {getDayKey, getRollKey} from '../domain/rowGroups';
 import {commitLogChanges, requireLogSnapshot} from './logCommit';
-import {selectDayGroups, selectRollGroups} from './rowSelectors';
+import {
+  selectDayGroups,
+  selectRollGroups,
+  selectRowsById,
+} from './rowSelectors';
 import {loadProjectTakes, updateLogState} from './rowThunks';
 import type {AppThunk} from './types';
 
@@ -105,6 +109,7 @@ export const reloadCamera =
           context.rolls,
           getCameraPosition(context, position, camera),
           {id: createId(), code, createdAt: Date.now()},
+          selectRowsById(getState(), projectId, 'crew'),
         );
         return {
           rows: rows.map(row => ({table: 'rolls', row})),

@@ -84,7 +84,11 @@ describe('logTakes', () => {
 
     await dispatch(logTakes(PROJECT_ID));
 
-    expect(setMany).toHaveBeenCalledTimes(1);
+    const takeCounts = setMany.mock.calls.map(
+      ([entries]) =>
+        Object.keys(entries).filter(key => key.includes('/rows/takes/')).length,
+    );
+    expect(takeCounts.filter(count => count > 0)).toEqual([2]);
   });
 
   test('logs a false clip on the flagged camera only, with no take number', async () => {

@@ -14,6 +14,7 @@ import {selectOpenProjectId} from '../../store/session';
 import {GuideLink} from '../shell/GuideLink';
 import {useVisibleSelector} from '../shell/useVisibleSelector';
 import {DayLoadingState} from './DayLoadingState';
+import {DownloadProgress} from './DownloadProgress';
 import {LogWorkspace} from './LogWorkspace';
 import {messages} from './messages';
 import {NoProjectState} from './NoProjectState';
@@ -52,7 +53,11 @@ export const Log: FC<RouteParams['Log']> = () => {
           <GuideLink pageId="logging" />
         </TabHeader>
       }>
-      {!snapshot && <NoProjectState />}
+      {snapshot ? (
+        <DownloadProgress projectId={snapshot.context.project.id} />
+      ) : (
+        <NoProjectState />
+      )}
       {snapshot && !isLoaded && (
         <DayLoadingState projectId={snapshot.context.project.id} />
       )}

@@ -12,6 +12,7 @@ import type {LogSnapshot} from '../../store/logSelectors';
 import {updateDrafts} from '../../store/logThunks';
 import {useAction} from '../shell/useAction';
 import {TakeFields} from '../take-fields/TakeFields';
+import {DownloadProgress} from './DownloadProgress';
 import {LogButtons} from './LogButtons';
 import {formatSlateTake} from './logLabels';
 import {LogPrompt} from './LogPrompt';
@@ -82,6 +83,7 @@ export const LogWorkspace: FC<LogWorkspaceProps> = ({
         </>
       }>
       <View style={styles.content}>
+        <DownloadProgress projectId={projectId} />
         <TakeFields
           projectId={projectId}
           cameraLetter={camera.row.letter}

@@ -2,6 +2,7 @@ import type {CameraPosition} from '../../domain/logPosition';
 import type {ShootDay, Slate} from '../../domain/rows';
 import {formatSlateLabel} from '../../domain/slate';
 import {intl} from '../../i18n/intl';
+import {formatTakeLabel} from '../take-list/formatTakeLabel';
 import {messages} from './messages';
 
 const MAX_LISTED_CAMERAS = 3;
@@ -29,9 +30,7 @@ export const formatRoll = (roll: CameraPosition['roll']): string => {
 };
 
 /** `24A take 3` */
-export const formatSlateTake = (slate: Slate, takeNumber: number): string => {
-  const label = formatSlateLabel(slate);
-  return label
-    ? intl.formatMessage(messages.slateTake, {slate: label, takeNumber})
-    : intl.formatMessage(messages.firstTake);
-};
+export const formatSlateTake = (slate: Slate, takeNumber: number): string =>
+  formatSlateLabel(slate) === ''
+    ? intl.formatMessage(messages.firstTake)
+    : formatTakeLabel(intl, {...slate, takeNumber});

@@ -48,7 +48,6 @@ export const messages = createMessages('log', {
   repeatedTake: 'Repeated take · {clip}',
   falseClip: 'False clip · {clip}',
   takeButton: 'Take {takeNumber}, clip {clip}',
-  slateTake: '{slate} take {takeNumber}',
   firstTake: 'the first take',
   rolling: 'Rolling',
   rollingChip: 'Rolling {cameras}',
