@@ -1,0 +1,39 @@
+import Video from 'lucide-react-native/icons/video';
+import {createGuidePage} from '../guidePageModel';
+
+export const camerasAndUnits = createGuidePage('camerasAndUnits', {
+  icon: Video,
+  title: 'Several cameras and units',
+  summary:
+    'One tap for every rolling camera, and a second unit on its own days.',
+  sections: [
+    {
+      heading: 'Two cameras or more',
+      steps: [
+        'Add each camera under <b>Cameras</b> on the project’s home screen.',
+        'On <b>Log</b>, tap a camera’s letter to set its roll, lens and settings. Each camera keeps its own.',
+        'Tap <b>Rolling</b> and tick the cameras that are turning over.',
+        '<b>Next Take</b> now logs one take on each of them.',
+      ],
+      paragraphs: [
+        'Take numbers are per camera. When a camera joins a slate late, one tap starts it on the other camera’s take. When you circle a take, one more tap circles it on the other cameras.',
+      ],
+    },
+    {
+      heading: 'A body swap',
+      paragraphs: [
+        'Change the body or serial under <b>Cameras</b>. Choose <b>New body from now on</b> to leave earlier reports as they are, or <b>Correct earlier rolls</b> for a typing mistake.',
+      ],
+    },
+    {
+      heading: 'A second unit',
+      steps: [
+        'Share the project with their assistant, with <b>Write</b> permission.',
+        'They add a day under <b>Days</b> with their own unit name, and a camera with its own letter.',
+      ],
+      paragraphs: [
+        'Each unit counts its own days, and each phone keeps its own slate, camera and roll. The unit’s name is added to its report files.',
+      ],
+    },
+  ],
+});

@@ -1,0 +1,23 @@
+import Hash from 'lucide-react-native/icons/hash';
+import {createGuidePage} from '../guidePageModel';
+
+export const ukSlating = createGuidePage('ukSlating', {
+  icon: Hash,
+  title: 'UK slating',
+  summary: 'One running slate number: 312, 313, 314.',
+  sections: [
+    {
+      heading: 'Slate numbers',
+      paragraphs: [
+        '<b>New Setup</b> adds 1 to the slate number, and the take goes back to 1. <b>New Scene</b> asks for the scene, which is recorded on each take beside its slate number.',
+        'To start from another number, tap the slate and type it.',
+      ],
+    },
+    {
+      heading: 'A second phone or unit',
+      paragraphs: [
+        'A phone that joins the project starts after the highest slate of its unit. Give a second unit its own range, such as 1001 upwards, so that the two never meet.',
+      ],
+    },
+  ],
+});
