@@ -7,6 +7,8 @@ import {Cameras} from '../views/cameras/Cameras';
 import {DayEditor} from '../views/days/DayEditor';
 import {Days} from '../views/days/Days';
 import {Distribution} from '../views/distribution/Distribution';
+import {Guide} from '../views/guide/Guide';
+import {GuidePage} from '../views/guide/GuidePage';
 import {AcceptInvite} from '../views/invite/AcceptInvite';
 import {Log} from '../views/log/Log';
 import {Paywall} from '../views/paywall/Paywall';
@@ -80,8 +82,8 @@ export const routes: {[Route in RouteName]: RouteDefinition<Route>} = {
     getComponent: () => DeleteAccount,
     title: messages.deleteAccount,
   },
-  Guide: {getComponent: () => () => null, title: messages.guide},
-  GuidePage: {getComponent: () => () => null},
+  Guide: {getComponent: () => Guide, title: messages.guide},
+  GuidePage: {getComponent: () => GuidePage},
   Licences: {getComponent: () => () => null, title: messages.licences},
 };
 
