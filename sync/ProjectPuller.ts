@@ -65,7 +65,7 @@ export class ProjectPuller {
   /** Pulls the project list, then each due project, the open one first. */
   async pullDueProjects(): Promise<void> {
     const {clock, rowStore} = this.context;
-    const serverTime = await clock.synchronise();
+    const serverTime = await clock.fetchServerTime();
     const liveIds = await pullProjectList(this.context);
     const errors: unknown[] = [];
     for (const id of sortBy(liveIds, liveId => liveId !== this.openProjectId)) {

@@ -6,6 +6,7 @@ export class ServerClock {
   private readonly account: Account;
   private readonly serverFunctions: ServerFunctions;
   private measurement: Promise<number> | null = null;
+  private isSynchronised = false;
 
   constructor(account: Account, serverFunctions: ServerFunctions) {
     this.account = account;
@@ -18,17 +19,19 @@ export class ServerClock {
 
   /** Makes the next `synchronise` ask the server again. */
   invalidate(): void {
-    this.measurement = null;
+    this.isSynchronised = false;
   }
 
-  /**
-   * Measures the offset once per `invalidate`. Resolves to the time that the
-   * server reported then, which is never ahead of the server.
-   */
-  synchronise(): Promise<number> {
-    this.measurement ??= this.measureOffset().catch(error => {
-      this.invalidate();
-      throw error;
+  async synchronise(): Promise<void> {
+    if (!this.isSynchronised) {
+      await this.fetchServerTime();
+    }
+  }
+
+  /** Updates the offset. The result is never ahead of the server's clock. */
+  fetchServerTime(): Promise<number> {
+    this.measurement ??= this.measureOffset().finally(() => {
+      this.measurement = null;
     });
     return this.measurement;
   }
@@ -41,6 +44,7 @@ export class ServerClock {
     // A slow call is mostly a cold start, before the server reads its clock, so
     // the time of the reply is closer than the middle of the round trip.
     await this.account.updateRecord({clockOffsetMs: serverTime - Date.now()});
+    this.isSynchronised = true;
     return serverTime;
   }
 }

@@ -85,8 +85,7 @@ const resolveDeniedBatch = async (
     return true;
   }
   // The device's clock may have been changed since it was measured.
-  context.clock.invalidate();
-  await context.clock.synchronise();
+  await context.clock.fetchServerTime();
   const batch = await readBatch(context, projectId);
   const outcomes: PushOutcome[] = [];
   for (const row of batch.rows) {
