@@ -1,7 +1,7 @@
+import {FirebaseError} from 'firebase/app';
 import {
   collection,
   doc,
-  FirestoreError,
   getCount,
   getDoc,
   getDocs,
@@ -60,7 +60,7 @@ const awaitReply = async <Result>(
   try {
     return await withTimeout(request, timeoutMs);
   } catch (error) {
-    if (error instanceof FirestoreError && DENIAL_CODES.includes(error.code)) {
+    if (error instanceof FirebaseError && DENIAL_CODES.includes(error.code)) {
       throw new RequestDeniedError(error.message);
     }
     throw new ServerError('unreachable', String(error));
