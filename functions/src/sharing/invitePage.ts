@@ -26,7 +26,7 @@ if (/^[A-Za-z0-9_-]{43}$/.test(token)) {
 const PAGE_HTML = renderHtmlDocument({
   title: 'You’re invited to a project',
   bodyHtml: `<div id="complete">
-${renderParagraph('Accept the invite in the Rollsheet app, signed in with the address it was sent to.')}
+${renderParagraph('Open Rollsheet and sign in with the address that received the invite.')}
 ${renderButton('Open in Rollsheet', 'rollsheet://invite')}
 ${renderParagraph('Nothing happened? Install Rollsheet on your phone, then open this link there, or copy it and paste it into the app.')}
 </div>

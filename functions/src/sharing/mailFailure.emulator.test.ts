@@ -35,7 +35,6 @@ let projectId;
 let email;
 beforeEach(async () => {
   Object.assign(process.env, {
-    SMTP_HOST: LOOPBACK_HOST,
     SMTP_PORT: String(smtpServer.server.address().port),
     SMTP_SECURITY: 'none',
   });

@@ -11,6 +11,8 @@ import {
 } from '../testing/testCalls';
 import {seedRateLimit} from '../testing/testRateLimits';
 import {createAddress, createTestClient} from '../testing/testUsers';
+import {requestCode as requestCodeFunction} from './requestCode';
+import {verifyCode as verifyCodeFunction} from './verifyCode';
 
 setUpSuite();
 
@@ -26,6 +28,7 @@ const requestCode = async () => {
   return findSignInCode((await readLatestMail(email)).text);
 };
 const verifyCode = code => client.callFunction('verifyCode', {email, code});
+const runVerifyCode = code => verifyCodeFunction.run({data: {email, code}});
 const getWrongCode = code => (code === '000000' ? '111111' : '000000');
 const signIn = async () => {
   const {customToken} = await verifyCode(await requestCode());
@@ -69,7 +72,9 @@ describe('requestCode', () => {
   it('allows 10 requests an hour, even in parallel', async () => {
     await seedRateLimit('codeRequests', email, 8);
 
-    const outcomes = await countParallelOutcomes(4, requestCode);
+    const outcomes = await countParallelOutcomes(4, () =>
+      requestCodeFunction.run({data: {email}}),
+    );
 
     expect(outcomes).toEqual({success: 2, rateLimited: 2});
   });
@@ -119,14 +124,14 @@ describe('verifyCode', () => {
 
   it('accepts a code once, even in parallel', async () => {
     const code = await requestCode();
-    const outcomes = await countParallelOutcomes(3, () => verifyCode(code));
+    const outcomes = await countParallelOutcomes(3, () => runVerifyCode(code));
     expect(outcomes).toEqual({success: 1, codeExpired: 2});
   });
 
   it('compares only 5 of 12 parallel guesses', async () => {
     const wrongCode = getWrongCode(await requestCode());
     const outcomes = await countParallelOutcomes(12, () =>
-      verifyCode(wrongCode),
+      runVerifyCode(wrongCode),
     );
     expect(outcomes).toEqual({codeIncorrect: 5, tooManyAttempts: 7});
   });

@@ -9,6 +9,7 @@ import {
   createTestUser,
 } from '../testing/testUsers';
 import {grantPaidPeriod} from './grantPaidPeriod';
+import {startTrial} from './subscriptionCallables';
 
 setUpSuite();
 
@@ -39,7 +40,9 @@ describe('the trial', () => {
 
   it('is granted once under parallel calls', async () => {
     const statuses = await Promise.all(
-      times(4, () => user.billing.purchase('monthly')),
+      times(4, () =>
+        startTrial.run({auth: {uid: user.id}, data: {planId: 'monthly'}}),
+      ),
     );
     expect(statuses).toEqual(Array(4).fill(await user.billing.getStatus()));
   });

@@ -2,12 +2,18 @@ import countBy from 'lodash/countBy';
 import times from 'lodash/times';
 import {getTestBackend} from '../../../dev/testing/testBackend';
 import type {InboxMessage} from '../../../dev/devApi';
-import {getServerErrorReason} from '../../../domain/serverApi';
 
-/** Resolves to `success`, or to the reason of the call's `ServerError`. */
+/** Resolves to `success`, or to the reason of a `ServerError` or `HttpsError`. */
 export const getOutcome = (call: Promise<unknown>): Promise<string> =>
-  call.then(() => 'success', getServerErrorReason);
+  call.then(
+    () => 'success',
+    error => error.reason ?? error.details?.reason ?? String(error),
+  );
 
+/**
+ * Call the handler in this process, with `run`. The emulator starts a process
+ * for each parallel request, which takes seconds and staggers them.
+ */
 export const countParallelOutcomes = async (
   callCount: number,
   sendCall: () => Promise<unknown>,
