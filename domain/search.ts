@@ -3,6 +3,9 @@ import type {Lens, RowsById, Take} from './rows';
 import {formatSlateLabel} from './slate';
 import {formatClip, formatFocalLength, TAKE_FLAG_CODES} from './takeLabels';
 
+/** A longer list of lenses gets a search field. */
+export const MAX_UNSEARCHED_LENS_COUNT = 24;
+
 /** Lower case without accents, with one space before every word. */
 const normalizeSearchText = (text: string): string =>
   ` ${deburr(text).toLowerCase()}`

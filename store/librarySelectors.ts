@@ -1,6 +1,7 @@
+import type {LibraryTable} from '../domain/library';
 import type {Take} from '../domain/rows';
 import type {LibraryRowKey} from './libraryThunks';
-import {selectAllTakes, selectRollGroups} from './rowSelectors';
+import {selectAllTakes, selectLiveRows, selectRollGroups} from './rowSelectors';
 import type {RootState} from './types';
 
 const TAKE_REFERENCE_TESTS = {
@@ -22,3 +23,17 @@ export const selectReferenceCount = (
     : selectAllTakes(state, projectId).filter(take =>
         TAKE_REFERENCE_TESTS[table](take, id),
       ).length;
+
+export const selectLibraryCounts = (
+  state: RootState,
+  projectId: string,
+): Record<LibraryTable, number> => {
+  const countRows = (table: LibraryTable): number =>
+    selectLiveRows(state, projectId, table).length;
+  return {
+    lenses: countRows('lenses'),
+    filters: countRows('filters'),
+    luts: countRows('luts'),
+    crew: countRows('crew'),
+  };
+};

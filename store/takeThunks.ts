@@ -1,7 +1,13 @@
+import isEmpty from 'lodash/isEmpty';
+import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import {v4 as createUuid} from 'uuid';
 import {RANGES} from '../domain/limits';
-import type {RowWrite, Take} from '../domain/rows';
+import {getCameraState} from '../domain/logPosition';
+import type {LogState} from '../domain/logState';
+import {patchCameraState} from '../domain/logTransitions';
+import type {RowWrite, Take, TakeSettings, UnstampedRow} from '../domain/rows';
+import {getSlateKey} from '../domain/slate';
 import {
   createMissedClipRow,
   findDisplacedTakes,
@@ -9,6 +15,7 @@ import {
 } from '../domain/takeEdits';
 import type {MissedClip, TakeEdit, TakePatch} from '../domain/takeEdits';
 import {getChangedSettings} from '../domain/takeFields';
+import {selectLogSnapshot} from './logSelectors';
 import {selectRollGroups, selectTake} from './rowSelectors';
 import {commitChanges, loadProjectTakes} from './rowThunks';
 import {selectUser} from './session';
@@ -17,6 +24,12 @@ import type {AppThunk, RootState} from './types';
 
 /** Resolves to the edits that undo it, for `editTakes`. */
 type UndoableThunk = AppThunk<Promise<TakeEdit[]>>;
+
+interface TakeChanges {
+  edits: TakeEdit[];
+  newTake?: UnstampedRow<Take>;
+  logState?: LogState;
+}
 
 const requireTake = (
   state: RootState,
@@ -48,13 +61,14 @@ const assertRollIsOpen = (
 const commitEdits =
   (
     projectId: string,
-    getEdits: (state: RootState) => TakeEdit[],
+    buildEdits: (state: RootState) => TakeChanges,
   ): UndoableThunk =>
   async dispatch => {
     const undoEdits: TakeEdit[] = [];
     await dispatch(
       commitChanges(projectId, state => {
-        const rows = getEdits(state).flatMap(({takeId, patch}): RowWrite[] => {
+        const {edits, newTake, logState} = buildEdits(state);
+        const rows = edits.flatMap(({takeId, patch}): RowWrite[] => {
           const take = selectTake(state, projectId, takeId);
           if (!take) {
             return [];
@@ -62,7 +76,10 @@ const commitEdits =
           undoEdits.push({takeId, patch: pick(take, Object.keys(patch))});
           return [{table: 'takes', row: {...take, ...patch}}];
         });
-        return {rows};
+        if (newTake) {
+          rows.push({table: 'takes', row: newTake});
+        }
+        return {rows, logState};
       }),
     );
     return undoEdits;
@@ -71,7 +88,7 @@ const commitEdits =
 export const editTakes = (
   projectId: string,
   edits: TakeEdit[],
-): UndoableThunk => commitEdits(projectId, () => edits);
+): UndoableThunk => commitEdits(projectId, () => ({edits}));
 
 export const setTakesCircled = (
   projectId: string,
@@ -102,6 +119,27 @@ export const deleteTake =
 export const restoreTake = (take: Take): AppThunk<Promise<void>> =>
   commitChanges(take.projectId, () => ({rows: [{table: 'takes', row: take}]}));
 
+/** If Log is still on the setup of `take`, its next take gets `patch` too. */
+const correctDraft = (
+  state: RootState,
+  take: Take,
+  patch: Partial<TakeSettings>,
+): LogState | undefined => {
+  const snapshot = selectLogSnapshot(state, take.projectId);
+  const camera = snapshot?.context.cameras.byRowId[take.cameraId];
+  if (!snapshot || !camera) {
+    return undefined;
+  }
+  const {context, position} = snapshot;
+  const {draft} = getCameraState(context.logState, camera);
+  const keys = Object.keys(patch);
+  return position.day?.ids.includes(take.dayId) &&
+    getSlateKey(position.slate) === getSlateKey(take) &&
+    isEqual(pick(draft, keys), pick(take, keys))
+    ? patchCameraState(context.logState, camera, {draft: {...draft, ...patch}})
+    : undefined;
+};
+
 /** With `isAppliedToSetup`, changed camera settings go to the whole setup. */
 export const editTake = (
   projectId: string,
@@ -114,13 +152,25 @@ export const editTake = (
     if (patch.rollId !== undefined) {
       assertRollIsOpen(state, projectId, patch.rollId);
     }
-    const setupTakes = isAppliedToSetup ? selectSetupTakes(state, take) : [];
     const setupPatch = getChangedSettings({...take, ...patch}, take);
-    return [
-      {takeId, patch},
-      ...setupTakes.map(({id}) => ({takeId: id, patch: setupPatch})),
-    ];
+    if (!isAppliedToSetup || isEmpty(setupPatch)) {
+      return {edits: [{takeId, patch}]};
+    }
+    const setupEdits = selectSetupTakes(state, take).map(({id}) => ({
+      takeId: id,
+      patch: setupPatch,
+    }));
+    return {
+      edits: [{takeId, patch}, ...setupEdits],
+      logState: correctDraft(state, take, setupPatch),
+    };
   });
+
+export interface ClipInsertion {
+  clipNumber: number;
+  renumberedCount: number;
+  undoEdits: TakeEdit[];
+}
 
 /** Inserts a clip beside `neighborId` and renumbers the roll in one commit. */
 export const insertMissedClip =
@@ -128,39 +178,46 @@ export const insertMissedClip =
     projectId: string,
     neighborId: string,
     missedClip: MissedClip,
-  ): AppThunk<Promise<{takeId: string; undoEdits: TakeEdit[]}>> =>
+  ): AppThunk<Promise<ClipInsertion>> =>
   async dispatch => {
     // A roll can span days, so every day has to be in the state.
     await dispatch(loadProjectTakes(projectId));
-    const takeId = createUuid();
-    const undoEdits: TakeEdit[] = [{takeId, patch: {deletedAt: Date.now()}}];
-    await dispatch(
-      commitChanges(projectId, state => {
+    const id = createUuid();
+    let clipNumber = 0;
+    const renumberingUndoEdits = await dispatch(
+      commitEdits(projectId, state => {
         const neighbor = requireTake(state, projectId, neighborId);
         assertRollIsOpen(state, projectId, neighbor.rollId);
         const rollTakes = selectRollTakes(state, projectId, neighbor.rollId);
-        const clipNumber = getMissedClipNumber(
+        clipNumber = getMissedClipNumber(
           neighbor,
           missedClip.position,
           rollTakes,
         );
         const authorId = selectUser(state)?.id ?? neighbor.authorId;
-        const rows = [
-          createMissedClipRow(neighbor, missedClip, {
-            id: takeId,
+        const displacedTakes = findDisplacedTakes(rollTakes, clipNumber);
+        if (clipNumber + displacedTakes.length > RANGES.clipNumber.max) {
+          throw new RangeError(`clipNumber exceeds ${RANGES.clipNumber.max}`);
+        }
+        return {
+          newTake: createMissedClipRow(neighbor, missedClip, {
+            id,
             authorId,
             clipNumber,
           }),
-        ];
-        for (const take of findDisplacedTakes(rollTakes, clipNumber)) {
-          rows.push({...take, clipNumber: take.clipNumber + 1});
-          undoEdits.push({takeId: take.id, patch: pick(take, 'clipNumber')});
-        }
-        if (rows.some(row => row.clipNumber > RANGES.clipNumber.max)) {
-          throw new RangeError(`clipNumber exceeds ${RANGES.clipNumber.max}`);
-        }
-        return {rows: rows.map(row => ({table: 'takes', row}))};
+          edits: displacedTakes.map(take => ({
+            takeId: take.id,
+            patch: {clipNumber: take.clipNumber + 1},
+          })),
+        };
       }),
     );
-    return {takeId, undoEdits};
+    return {
+      clipNumber,
+      renumberedCount: renumberingUndoEdits.length,
+      undoEdits: [
+        {takeId: id, patch: {deletedAt: Date.now()}},
+        ...renumberingUndoEdits,
+      ],
+    };
   };

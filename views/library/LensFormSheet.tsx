@@ -18,6 +18,7 @@ import {useAction} from '../shell/useAction';
 import {EntryFormSheet} from './EntryFormSheet';
 import {messages} from './messages';
 import {SuggestionChips} from './SuggestionChips';
+import {useLibraryKeys} from './useLibraryKeys';
 
 const MAX_SET_SUGGESTION_COUNT = 6;
 
@@ -43,13 +44,7 @@ export const LensFormSheet: FC<LensFormSheetProps> = ({
     selectLiveRows(state, projectId, 'lenses'),
   );
   const lensSets = useMemo(() => groupLensesBySet(lenses), [lenses]);
-  const validationSchema = useMemo(
-    () =>
-      createLensSchema(
-        new Set(lenses.filter(({id}) => id !== lens?.id).map(getLensKey)),
-      ),
-    [lenses, lens],
-  );
+  const takenKeys = useLibraryKeys(projectId, 'lenses', getLensKey, lens?.id);
 
   const saveLens = async (values: LensValues): Promise<void> => {
     if (lens) {
@@ -70,7 +65,7 @@ export const LensFormSheet: FC<LensFormSheetProps> = ({
       setName: lens?.setName ?? '',
       make: lens?.make ?? '',
     },
-    validationSchema,
+    validationSchema: createLensSchema(takenKeys),
     onSubmit: async texts => {
       const values = parseLensTexts(texts);
       if (values) {

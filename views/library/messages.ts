@@ -6,11 +6,11 @@ export const messages = createMessages('library', {
   filters: 'Filters',
   luts: 'LUTs',
   crew: 'Crew',
-  readOnly: 'You can view this library, but not change it.',
   searchLenses: 'Search by focal length, set or serial',
   lensCount:
     '{count, plural, one {# lens} other {# lenses}} in {setCount, plural, one {# set} other {# sets}}',
-  matchingCount: '{count} matching',
+  millimetres: 'mm',
+  guide: 'How lens sets work',
   noSerial: 'No serial',
   noMatchesTitle: 'No lens matches',
   noMatchesMessage: 'Try fewer words, or another focal length.',
@@ -91,10 +91,12 @@ export const messages = createMessages('library', {
 
   focalLengths: 'Focal lengths',
   focalLengthsHint: 'Tap the ones in the case, or type any other below.',
+  lensRows: 'Focal length in mm, and serial',
   focalOfRow: 'Focal length {number}',
   serialOfRow: 'Serial {number}',
   removeRow: 'Remove lens {number}',
   addRow: 'Another lens',
+  fixFields: 'Nothing is added yet. Check the fields in red.',
   saveLenses:
     '{count, plural, =0 {Add lenses} one {Add # lens} other {Add # lenses}}',
 

@@ -7,13 +7,10 @@ import {Button} from '../../components/Button';
 import {SearchInput} from '../../components/SearchInput';
 import {groupLensesBySet} from '../../domain/library';
 import type {Lens} from '../../domain/rows';
-import {searchLenses} from '../../domain/search';
+import {MAX_UNSEARCHED_LENS_COUNT, searchLenses} from '../../domain/search';
 import {spacing} from '../../helpers/metrics';
 import {LensSetTiles} from './LensSetTiles';
 import {messages} from './messages';
-
-/** More lenses than this no longer fit on one screen. */
-const MAX_UNSEARCHED_COUNT = 24;
 
 interface LensOptionsProps {
   lenses: Lens[];
@@ -34,7 +31,7 @@ export const LensOptions: FC<LensOptionsProps> = ({
   );
   return (
     <>
-      {lenses.length > MAX_UNSEARCHED_COUNT && (
+      {lenses.length > MAX_UNSEARCHED_LENS_COUNT && (
         <SearchInput
           placeholder={formatMessage(messages.searchLenses)}
           query={query}

@@ -9,8 +9,6 @@ export const messages = createMessages('takes', {
   rollTitle: 'Roll',
   dayFilter: 'Day filter, {selection}',
   rollFilter: 'Roll filter, {selection}',
-  day: 'Day {dayNumber}',
-  unitDay: 'Day {dayNumber} · {unitName}',
   unknownDay: 'Day not synced yet',
   unknownRoll: 'Roll not synced yet',
   clipCount: '{count, plural, one {# clip} other {# clips}}',

@@ -1,0 +1,72 @@
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
+import type {RowGroups} from '../domain/rowGroups';
+import type {Camera, Roll, ShootDay, Take} from '../domain/rows';
+import {findRepeatedTakes} from '../domain/slate';
+import {
+  selectCameraGroups,
+  selectDayGroups,
+  selectRollGroups,
+  selectTakesByDay,
+} from './rowSelectors';
+
+/** The clips of one roll on one day, in clip order. */
+export interface TakeSection {
+  key: string;
+  /** `undefined` until the row has synced to this device. */
+  day: ShootDay | undefined;
+  roll: Roll | undefined;
+  takes: Take[];
+  repeatedIds: Set<string>;
+}
+
+/** An unchanged day keeps its arrays, so a new take regroups one day only. */
+const getDaySections = weakMapMemoize(
+  (
+    rolls: RowGroups<Roll>,
+    cameras: RowGroups<Camera>,
+    day: ShootDay | undefined,
+    ...takeLists: Take[][]
+  ): TakeSection[] => {
+    const dayTakes = takeLists.flat();
+    const repeatedIds = findRepeatedTakes(dayTakes, cameras);
+    const takesByRollId = groupBy(
+      dayTakes,
+      ({rollId}) => rolls.byRowId[rollId]?.row.id ?? rollId,
+    );
+    const sections = Object.entries(takesByRollId).map(([rollId, takes]) => ({
+      key: `${takes[0]?.dayId}/${rollId}`,
+      day,
+      roll: rolls.byRowId[rollId]?.row,
+      takes: sortBy(takes, 'clipNumber'),
+      repeatedIds,
+    }));
+    return sortBy(sections, ({roll}) =>
+      rolls.all.findIndex(({row}) => row === roll),
+    );
+  },
+);
+
+/** Every loaded take of a project: newest day first, then by roll code. */
+export const selectTakeSections = createSelector(
+  [selectTakesByDay, selectDayGroups, selectRollGroups, selectCameraGroups],
+  (takesByDay, days, rolls, cameras): TakeSection[] => {
+    const getSections = (day: ShootDay | undefined, dayIds: string[]) =>
+      getDaySections(
+        rolls,
+        cameras,
+        day,
+        ...dayIds
+          .map(id => takesByDay[id])
+          .filter(takes => takes !== undefined),
+      );
+    const unknownDayIds = Object.keys(takesByDay).filter(
+      dayId => !days.byRowId[dayId],
+    );
+    return [
+      ...[...days.all].reverse().flatMap(({row, ids}) => getSections(row, ids)),
+      ...unknownDayIds.flatMap(dayId => getSections(undefined, [dayId])),
+    ];
+  },
+);

@@ -1,0 +1,74 @@
+import type {FC} from 'react';
+import {useIntl} from 'react-intl';
+import {StyleSheet} from 'react-native';
+import {TextField} from '../../components/forms/TextField';
+import {TileGrid} from '../../components/TileGrid';
+import type {Take} from '../../domain/rows';
+import type {SlateCorrectionTexts} from '../../domain/slateForm';
+import {typography} from '../../helpers/typography';
+import {useAppSelector} from '../../store/hooks';
+import {selectProject} from '../../store/rowSelectors';
+import {messages} from './messages';
+
+type FieldName = keyof SlateCorrectionTexts;
+
+const KEYBOARD_TYPES = {
+  episode: 'numbers-and-punctuation',
+  scene: 'numbers-and-punctuation',
+  setupSuffix: 'default',
+  slateNumber: 'number-pad',
+  takeNumber: 'number-pad',
+  clipNumber: 'number-pad',
+} as const;
+
+interface SlateFieldsProps {
+  take: Take;
+  hasTakeNumber: boolean;
+  isReadOnly: boolean;
+}
+
+export const SlateFields: FC<SlateFieldsProps> = ({
+  take,
+  hasTakeNumber,
+  isReadOnly,
+}) => {
+  const {formatMessage} = useIntl();
+  const isEpisodic = useAppSelector(
+    state => selectProject(state, take.projectId)?.episodic,
+  );
+  const names = (
+    [
+      isEpisodic || take.episode !== null ? 'episode' : null,
+      'scene',
+      take.slateNumber === null ? 'setupSuffix' : 'slateNumber',
+      hasTakeNumber ? 'takeNumber' : null,
+      'clipNumber',
+    ] satisfies (FieldName | null)[]
+  ).filter(name => name !== null);
+
+  return (
+    <TileGrid columnCount={names.length === 4 ? 4 : 3}>
+      {names.map(name => (
+        <TextField
+          key={name}
+          name={name}
+          label={formatMessage(messages[name])}
+          placeholder="–"
+          keyboardType={KEYBOARD_TYPES[name]}
+          autoCapitalize="characters"
+          selectTextOnFocus
+          readOnly={isReadOnly}
+          style={styles.text}
+        />
+      ))}
+    </TileGrid>
+  );
+};
+
+const styles = StyleSheet.create({
+  text: {
+    paddingRight: 0,
+    fontFamily: typography.subtitle.fontFamily,
+    fontSize: 20,
+  },
+});

@@ -1,0 +1,140 @@
+import {format} from 'date-fns/format';
+import isEmpty from 'lodash/isEmpty';
+import Trash from 'lucide-react-native/icons/trash';
+import type {FC} from 'react';
+import {useIntl} from 'react-intl';
+import {shallowEqual} from 'react-redux';
+import {AppText} from '../../components/AppText';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Form} from '../../components/forms/Form';
+import {Screen} from '../../components/Screen';
+import {SwitchRow} from '../../components/SwitchRow';
+import type {Take} from '../../domain/rows';
+import {formatSlateLabel} from '../../domain/slate';
+import {isFalseClip} from '../../domain/takeDraft';
+import {getChangedSettings} from '../../domain/takeFields';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {selectCanWrite} from '../../store/rowSelectors';
+import {selectCameraLetter, selectSetupTakes} from '../../store/takeSelectors';
+import {deleteTake, restoreTake} from '../../store/takeThunks';
+import {slateFieldMessages} from '../log/slateFieldMessages';
+import {ReadOnlyBanner} from '../project-parts/ReadOnlyBanner';
+import {GuideLink} from '../shell/GuideLink';
+import {UnsavedChangesGuard} from '../shell/UnsavedChangesGuard';
+import {useNotice} from '../shell/useNotice';
+import {TakeFields} from '../take-fields/TakeFields';
+import {formatTakeLabel} from '../take-list/formatTakeLabel';
+import {messages} from './messages';
+import {PlacementCard} from './PlacementCard';
+import {SlateFields} from './SlateFields';
+import {useTakeForm} from './useTakeForm';
+
+interface TakeFormProps {
+  take: Take;
+}
+
+export const TakeForm: FC<TakeFormProps> = ({take}) => {
+  const {projectId} = take;
+  const intl = useIntl();
+  const {formatMessage} = intl;
+  const dispatch = useAppDispatch();
+  const {showUndo} = useNotice();
+  const {editor, formik, editedTake, hasChanges, ...form} = useTakeForm(take);
+  const canWrite = useAppSelector(state => selectCanWrite(state, projectId));
+  const letter = useAppSelector(state => selectCameraLetter(state, take));
+  const setupTakeNumbers = useAppSelector(
+    state => selectSetupTakes(state, take).map(other => other.takeNumber),
+    shallowEqual,
+  );
+  const takeLabel = formatTakeLabel(intl, take);
+  const canApplyToSetup =
+    setupTakeNumbers.length > 0 &&
+    !isEmpty(getChangedSettings(editedTake, take));
+
+  const deleteWithUndo = async (): Promise<void> => {
+    const deletedTake = await dispatch(deleteTake(projectId, take.id));
+    showUndo(formatMessage(messages.deleted, {takeLabel}), () =>
+      dispatch(restoreTake(deletedTake)),
+    );
+  };
+
+  const footer = canWrite && (
+    <>
+      {canApplyToSetup && (
+        <SwitchRow
+          title={formatMessage(messages.applyToSetup)}
+          subtitle={formatMessage(messages.applyToSetupDetail, {
+            count: setupTakeNumbers.length,
+            slate: formatSlateLabel(take),
+            letter,
+          })}
+          isOn={form.isAppliedToSetup}
+          onChange={form.setIsAppliedToSetup}
+        />
+      )}
+      <Button
+        label={formatMessage(messages.save)}
+        isDisabled={!hasChanges}
+        isBusy={editor.isFinishing}
+        onPress={formik.submitForm}
+      />
+    </>
+  );
+
+  return (
+    <Form formik={formik} messages={slateFieldMessages}>
+      <Screen footer={footer}>
+        {!canWrite && <ReadOnlyBanner />}
+        {setupTakeNumbers.includes(take.takeNumber) && (
+          <Banner
+            tone="warning"
+            message={formatMessage(messages.repeatedTake, {takeLabel})}
+          />
+        )}
+        <SlateFields
+          take={take}
+          hasTakeNumber={!isFalseClip(editedTake)}
+          isReadOnly={!canWrite}
+        />
+        <TakeFields
+          projectId={projectId}
+          cameraLetter={letter}
+          takeLabel={takeLabel}
+          settings={editedTake}
+          previousSettings={take}
+          isDisabled={!canWrite}
+          isExpanded
+          onChange={form.changeSettings}
+        />
+        <PlacementCard
+          take={take}
+          hasChanges={hasChanges}
+          isReadOnly={!canWrite}
+        />
+        {canWrite && (
+          <>
+            <Button
+              label={formatMessage(messages.delete)}
+              icon={Trash}
+              variant="dangerQuiet"
+              onPress={() => editor.finish(deleteWithUndo)}
+            />
+            <GuideLink
+              pageId="editingTakes"
+              label={formatMessage(messages.guide)}
+            />
+          </>
+        )}
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {formatMessage(messages.loggedAt, {
+            date: format(take.createdAt, 'EEE d MMM yyyy, HH:mm'),
+          })}
+        </AppText>
+      </Screen>
+      <UnsavedChangesGuard
+        hasChanges={canWrite && hasChanges && !editor.isFinishing}
+      />
+    </Form>
+  );
+};

@@ -1,0 +1,58 @@
+import {FlashList} from '@shopify/flash-list';
+import type {FlashListRef} from '@shopify/flash-list';
+import {useEffect, useRef} from 'react';
+import type {FC, ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {CardSlice} from '../../components/CardSlice';
+import {spacing} from '../../helpers/metrics';
+import {TakeRow} from '../take-list/TakeRow';
+import type {TakeFilter, TakeListItem} from './listItems';
+import {SectionHeader} from './SectionHeader';
+
+const getItemKey = ({key}: TakeListItem): string => key;
+const getItemType = ({type}: TakeListItem): string => type;
+
+const renderItem = ({item}: {item: TakeListItem}): ReactElement =>
+  item.type === 'header' ? (
+    <SectionHeader section={item.section} clipCount={item.clipCount} />
+  ) : (
+    <CardSlice isFirst={item.isFirst} isLast={item.isLast}>
+      <TakeRow
+        projectId={item.take.projectId}
+        take={item.take}
+        isRepeated={item.isRepeated}
+        isFirst={item.isFirst}
+      />
+    </CardSlice>
+  );
+
+/** Otherwise FlashList follows the first visible row when the filter changes. */
+const UNANCHORED = {disabled: true};
+
+interface TakeSectionListProps {
+  items: TakeListItem[];
+  /** The list returns to its top when this changes. */
+  filter: TakeFilter;
+}
+
+export const TakeSectionList: FC<TakeSectionListProps> = ({items, filter}) => {
+  const listRef = useRef<FlashListRef<TakeListItem>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [filter]);
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      renderItem={renderItem}
+      maintainVisibleContentPosition={UNANCHORED}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+};
+
+const styles = StyleSheet.create({content: {paddingBottom: spacing.lg}});
