@@ -10,6 +10,9 @@ import {Distribution} from '../views/distribution/Distribution';
 import {Guide} from '../views/guide/Guide';
 import {GuidePage} from '../views/guide/GuidePage';
 import {AcceptInvite} from '../views/invite/AcceptInvite';
+import {LensImport} from '../views/library/LensImport';
+import {LensSetEditor} from '../views/library/LensSetEditor';
+import {Library} from '../views/library/Library';
 import {Log} from '../views/log/Log';
 import {Paywall} from '../views/paywall/Paywall';
 import {ProjectEditor} from '../views/project-editor/ProjectEditor';
@@ -25,6 +28,8 @@ import {Settings} from '../views/settings/Settings';
 import {Sharing} from '../views/sharing/Sharing';
 import {SignIn} from '../views/sign-in/SignIn';
 import {UnsyncedTakes} from '../views/sync-status/UnsyncedTakes';
+import {TakeEditor} from '../views/take-editor/TakeEditor';
+import {Takes} from '../views/takes/Takes';
 import {messages} from './messages';
 
 export interface RouteDefinition<Route extends RouteName> {
@@ -50,14 +55,14 @@ export const routes: {[Route in RouteName]: RouteDefinition<Route>} = {
   RollEditor: {getComponent: () => RollEditor},
   Days: {getComponent: () => Days, title: messages.days},
   DayEditor: {getComponent: () => DayEditor},
-  Library: {getComponent: () => () => null, title: messages.library},
+  Library: {getComponent: () => Library, title: messages.library},
   LensSetEditor: {
-    getComponent: () => () => null,
+    getComponent: () => LensSetEditor,
     title: messages.lensSetEditor,
   },
-  LensImport: {getComponent: () => () => null, title: messages.lensImport},
-  Takes: {getComponent: () => () => null, title: messages.takes},
-  TakeEditor: {getComponent: () => () => null},
+  LensImport: {getComponent: () => LensImport, title: messages.lensImport},
+  Takes: {getComponent: () => Takes, title: messages.takes},
+  TakeEditor: {getComponent: () => TakeEditor},
   ReportPreview: {
     getComponent: () => ReportPreview,
     title: messages.reportPreview,
