@@ -169,10 +169,11 @@ textarea:focus {
 }
 
 .date-input {
-  min-height: 44px;
-  padding: 0;
+  min-height: 52px;
+  padding: 0 16px;
   border: 0;
-  background: none;
+  border-radius: 12px;
+  background: var(--surface);
   color: var(--textPrimary);
   font: 16px Inter-Medium;
 }

@@ -3,6 +3,22 @@ import {Dimensions} from 'react-native';
 const TEXT_SELECTOR =
   '.fill :is([dir=auto], input, textarea), [aria-modal] :is([dir=auto], input, textarea), .notice [dir=auto]';
 
+interface Fiber {
+  memoizedProps: {allowFontScaling?: boolean} | null;
+  return: Fiber | null;
+}
+
+/** react-native-web drops `allowFontScaling`, so it is read from React's tree. */
+const isScalingDisabled = (element: Element): boolean => {
+  let fiber: Fiber | null | undefined = Object.entries(element).find(([key]) =>
+    key.startsWith('__reactFiber$'),
+  )?.[1];
+  while (fiber && fiber.memoizedProps?.allowFontScaling !== false) {
+    fiber = fiber.return;
+  }
+  return Boolean(fiber);
+};
+
 /**
  * Simulates the system's text size, which react-native-web ignores: it scales
  * each text element and reports the scale as `fontScale`.
@@ -14,7 +30,9 @@ export const installTextScale = (): ((scale: number) => void) => {
   const scaleNewElements = (): void => {
     // Every size is read before the first write, because nested text inherits it.
     const sizes = [...document.querySelectorAll(TEXT_SELECTOR)]
-      .filter(element => !scaledElements.has(element))
+      .filter(
+        element => !scaledElements.has(element) && !isScalingDisabled(element),
+      )
       .map(element => {
         const {fontSize, lineHeight} = getComputedStyle(element);
         return {element, fontSize, lineHeight};

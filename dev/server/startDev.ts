@@ -1,6 +1,7 @@
 /** `npm run dev`: the backend, Metro and the browser preview, on loopback. */
 import {mkdir} from 'node:fs/promises';
 import path from 'node:path';
+import {setTimeout as delay} from 'node:timers/promises';
 import {DEV_PORTS, getLoopbackUrl, LOOPBACK_HOST} from '../backendAddress';
 import {startBackend} from './backend';
 import {DEV_DATA_DIRECTORY} from './paths';
@@ -10,8 +11,14 @@ import {getBinaryPath, startServerProcess} from './processes';
 import {runCommand, waitForever} from './runCommand';
 import type {CommandScope} from './runCommand';
 
-const startMetro = (scope: CommandScope): Promise<void> =>
-  startServerProcess(scope, {
+const isMetroListening = (): Promise<boolean> =>
+  fetch(`${getLoopbackUrl(DEV_PORTS.metro)}/status`).then(
+    response => response.ok,
+    () => false,
+  );
+
+const startMetro = async (scope: CommandScope): Promise<void> => {
+  await startServerProcess(scope, {
     name: 'Metro',
     logName: 'metro',
     command: getBinaryPath('react-native'),
@@ -21,8 +28,13 @@ const startMetro = (scope: CommandScope): Promise<void> =>
       `--port=${DEV_PORTS.metro}`,
       '--no-interactive',
     ],
-    readyPattern: /Dev server ready/,
+    readyPattern: /Welcome to Metro/,
   });
+  // Without a terminal, Metro prints nothing when it starts to listen.
+  while (!(await isMetroListening())) {
+    await delay(200);
+  }
+};
 
 runCommand(
   async scope => {

@@ -1,7 +1,6 @@
 import mapValues from 'lodash/mapValues';
 import once from 'lodash/once';
 import uniqueId from 'lodash/uniqueId';
-import {createElement} from 'react';
 import type {ReactNode} from 'react';
 import type {App, RootName} from '../../../app/createApp';
 import {withProviders} from '../../../app/withProviders';
@@ -31,21 +30,18 @@ export interface NavigationState {
   modalStacks: readonly Stack[];
 }
 
-export const createStackEntry = <Route extends RouteName>(
-  route: Route,
-  params: RouteParams[Route],
+export const createStackEntry = (
+  route: RouteName,
+  params: RouteParams[RouteName],
   screenId = uniqueId(`${route}-`),
 ): StackEntry => ({
   screenId,
   route,
   topBar: {},
-  getElement: once((app: App) =>
-    createElement(withProviders(route, app), {
-      ...params,
-      componentId: screenId,
-      key: screenId,
-    }),
-  ),
+  getElement: once((app: App) => {
+    const Screen = withProviders(route, app);
+    return <Screen {...params} componentId={screenId} />;
+  }),
 });
 
 export const createRootState = (rootName: RootName | null): NavigationState => {
