@@ -1,6 +1,11 @@
 import keyBy from 'lodash/keyBy';
-import {buildCamera, buildRoll, CAMERA_ID} from '../dev/testing/builders';
-import {proposeRoll} from './rolls';
+import {
+  buildCamera,
+  buildCrewMember,
+  buildRoll,
+  CAMERA_ID,
+} from '../dev/testing/builders';
+import {omitDeletedCrew, proposeRoll} from './rolls';
 import {groupRolls} from './rowGroups';
 import type {Roll} from './rows';
 
@@ -60,5 +65,17 @@ describe('proposeRoll', () => {
       cameraModel: 'Alexa 35',
       cameraSerial: '62001',
     });
+  });
+});
+
+describe('omitDeletedCrew', () => {
+  it('keeps only the crew that the library still has', () => {
+    const crew = {
+      live: buildCrewMember(),
+      deleted: buildCrewMember({deletedAt: 1}),
+    };
+    const fields = proposeAfter({crewMemberIds: ['live', 'deleted']});
+
+    expect(omitDeletedCrew(fields, crew).crewMemberIds).toEqual(['live']);
   });
 });

@@ -100,8 +100,11 @@ test('rolls', async ({app, capture}) => {
   await capture('roll-editor-crew');
   await app.sheet.getByRole('button', {name: 'Done'}).click();
   await app.goBack();
-  await pressButton(app, /^A0\d+, Open/);
+  await pressButton(app, /^A0/);
   await capture('roll-editor-open');
+  await pressButton(app, /^Close roll/);
+  await app.dismissNotice();
+  await capture('roll-editor-closed');
   await pressButton(app, 'Delete roll');
   await app.expectRoute('Rolls');
   await capture('rolls-deleted');
@@ -130,7 +133,7 @@ test('distribution', async ({app, capture}) => {
   await capture('distribution-reorder');
   await pressButton(app, 'Done');
   await app.screen
-    .getByLabel('Email addresses')
+    .getByLabel('Add recipients')
     .fill('sound@example.com, vfx@example');
   await pressButton(app, 'Add');
   await capture('distribution-invalid-entry');

@@ -11,6 +11,7 @@ import {FieldRow} from '../../components/forms/FieldRow';
 import {TextField} from '../../components/forms/TextField';
 import {parseEmailAddresses} from '../../domain/emailAddresses';
 import {isPasteTooLarge} from '../../domain/recipients';
+import {spacing} from '../../helpers/metrics';
 import {useServices} from '../../store/hooks';
 import {useAction} from '../shell/useAction';
 import {useNotice} from '../shell/useNotice';
@@ -52,7 +53,7 @@ export const RecipientInput: FC = () => {
       <TextField
         name="text"
         label={formatMessage(messages.addresses)}
-        isLabelHidden
+        containerStyle={styles.field}
         placeholder={formatMessage(messages.addressesPlaceholder)}
         errorValues={{
           entry: truncate(invalidEntries[0], {length: MAX_QUOTED_LENGTH}),
@@ -85,4 +86,7 @@ export const RecipientInput: FC = () => {
   );
 };
 
-const styles = StyleSheet.create({input: {minHeight: 72}});
+const styles = StyleSheet.create({
+  field: {paddingTop: spacing.sm},
+  input: {minHeight: 72},
+});

@@ -5,11 +5,12 @@ import type {FC} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet} from 'react-native';
 import {Chip} from '../../components/Chip';
+import {ChipGroup} from '../../components/ChipGroup';
 import {Field} from '../../components/forms/Field';
 import {TextField} from '../../components/forms/TextField';
 import {MAIL_TOKENS} from '../../domain/mailTemplate';
 import type {MailTemplate, MailToken} from '../../domain/mailTemplate';
-import {ChipRow} from '../project-parts/ChipRow';
+import {spacing} from '../../helpers/metrics';
 import {messages} from './messages';
 
 interface TemplateFieldProps {
@@ -54,7 +55,7 @@ export const TemplateField: FC<TemplateFieldProps> = ({name, isReadOnly}) => {
         }}
       />
       {!isReadOnly && (
-        <ChipRow>
+        <ChipGroup>
           {MAIL_TOKENS.map(token => {
             const label = formatMessage(messages[`${token}Token`]);
             return (
@@ -70,14 +71,14 @@ export const TemplateField: FC<TemplateFieldProps> = ({name, isReadOnly}) => {
               />
             );
           })}
-        </ChipRow>
+        </ChipGroup>
       )}
     </Field>
   );
 };
 
 const styles = StyleSheet.create({
-  field: {gap: 8, paddingTop: 8},
+  field: {gap: spacing.sm, paddingTop: spacing.sm},
   subject: {minHeight: 72},
   message: {minHeight: 156},
 });

@@ -14,7 +14,7 @@ export const messages = createMessages('distribution', {
   moveDown: 'Move {address} down',
   remove: 'Remove {address}',
   removed: '{address} removed.',
-  addresses: 'Email addresses',
+  addresses: 'Add recipients',
   addressesPlaceholder: 'Type an address or paste a list',
   paste: 'Paste a list',
   add: 'Add',

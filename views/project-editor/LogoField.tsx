@@ -9,6 +9,7 @@ import {Field} from '../../components/forms/Field';
 import {IconButton} from '../../components/IconButton';
 import {ListCard} from '../../components/ListCard';
 import {ListRow} from '../../components/ListRow';
+import {spacing} from '../../helpers/metrics';
 import {useAppDispatch} from '../../store/hooks';
 import {pickLogo} from '../../store/logoThunks';
 import {ProjectLogo} from '../project-parts/ProjectLogo';
@@ -107,5 +108,5 @@ export const LogoField: FC<LogoFieldProps> = ({
 
 const styles = StyleSheet.create({
   controls: {flexDirection: 'row', alignItems: 'center'},
-  remove: {marginRight: -12},
+  remove: {marginRight: -spacing.md},
 });

@@ -2,6 +2,7 @@ import type {FormikContextType} from 'formik';
 import type {ReactElement, ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Form} from '../../components/forms/Form';
 import {Screen} from '../../components/Screen';
@@ -38,11 +39,19 @@ export const EditorScreen = <Values,>({
       <Screen
         footer={
           !isReadOnly && (
-            <Button
-              label={formatMessage(saveMessage)}
-              isBusy={editor.isFinishing}
-              onPress={formik.submitForm}
-            />
+            <>
+              {/* The invalid field may be scrolled out of view. */}
+              {formik.submitCount > 0 && !formik.isValid && (
+                <AppText variant="caption" color="danger" isCentered>
+                  {formatMessage(messages.checkFields)}
+                </AppText>
+              )}
+              <Button
+                label={formatMessage(saveMessage)}
+                isBusy={editor.isFinishing}
+                onPress={formik.submitForm}
+              />
+            </>
           )
         }>
         {isReadOnly && <ReadOnlyBanner message={readOnlyMessage} />}

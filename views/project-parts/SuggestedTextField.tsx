@@ -1,9 +1,9 @@
 import {useField} from 'formik';
 import type {FC} from 'react';
 import {Chip} from '../../components/Chip';
+import {ChipGroup} from '../../components/ChipGroup';
 import {Field} from '../../components/forms/Field';
 import {TextField} from '../../components/forms/TextField';
-import {ChipRow} from './ChipRow';
 
 interface SuggestedTextFieldProps {
   name: string;
@@ -35,7 +35,7 @@ export const SuggestedTextField: FC<SuggestedTextFieldProps> = ({
         readOnly={isReadOnly}
       />
       {hasChoice && !isReadOnly && (
-        <ChipRow>
+        <ChipGroup>
           {suggestions.map(suggestion => (
             <Chip
               key={suggestion}
@@ -44,7 +44,7 @@ export const SuggestedTextField: FC<SuggestedTextFieldProps> = ({
               onPress={() => setValue(suggestion)}
             />
           ))}
-        </ChipRow>
+        </ChipGroup>
       )}
     </Field>
   );

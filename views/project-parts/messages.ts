@@ -3,12 +3,13 @@ import {createMessages} from '../../i18n/createMessages';
 
 export const messages = createMessages('projectParts', {
   save: 'Save',
+  checkFields: 'Not saved yet. Check the fields marked above.',
   readOnly: 'You have read-only access to this project.',
   takeCount: '{count, plural, =0 {No takes} one {# take} other {# takes}}',
   rowDeleted:
     '{name} deleted.{count, plural, =0 {} one { Its take is kept.} other { Its # takes are kept.}}',
   takesKept:
-    '{count, plural, one {Its take is kept and still prints} other {Its # takes are kept and still print}} on reports.',
+    'Deleting it keeps its {count, plural, one {take, which still prints} other {# takes, which still print}} on reports.',
   missingTitle: 'This project is gone',
   missingMessage: 'It was deleted, or it is no longer shared with you.',
   backToProjects: 'Back to Projects',

@@ -59,17 +59,16 @@ export const Rolls: FC<RouteParams['Rolls']> = ({projectId}) => {
       }}
       renderRow={({row, ids}) => {
         const camera = cameras.byRowId[row.cameraId]?.row;
-        const details = [
-          formatMessage(messages[row.status]),
-          formatTakeCount(ids),
-          row.media,
-        ];
+        const isClosable = canWrite && row.status === 'open';
         return (
           <ListRow
             leading={camera && <CameraBadge letter={camera.letter} size={32} />}
             title={row.code}
-            subtitle={details.filter(Boolean).join(' · ')}
-            trailing={canWrite && <RollStatusButton roll={row} />}
+            subtitle={[formatTakeCount(ids), row.media]
+              .filter(Boolean)
+              .join(' · ')}
+            value={isClosable ? undefined : formatMessage(messages[row.status])}
+            trailing={isClosable && <RollStatusButton roll={row} />}
             onPress={() => openEditor(row.id)}
           />
         );
