@@ -21,11 +21,15 @@ const createProjectWithLogo = async (app: AppDriver) => {
 test('acceptance 1: a new user sees the empty state and has no records', async ({
   app,
 }) => {
-  await app.signIn();
+  const user = await app.signIn();
 
   await expect(app.screen.getByText('Create your first project')).toBeVisible();
   expect(
-    await app.useServices(({remoteStore}) => remoteStore.fetchProjects()),
+    await app.page.evaluate(
+      userId =>
+        window.previewControls.services.remoteStore.fetchProjects(userId),
+      user.id,
+    ),
   ).toEqual([]);
 });
 

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {
   buildCamera,
   buildProjectRows,
@@ -39,7 +39,9 @@ describe('CameraEditor', () => {
 
     await pressControl('Save');
 
-    expect(services.navigation.commands).toEqual([{type: 'close'}]);
+    await waitFor(() =>
+      expect(services.navigation.commands).toEqual([{type: 'close'}]),
+    );
   });
 
   it('refuses a rename that would merge the takes of a deleted camera', async () => {
@@ -57,7 +59,9 @@ describe('CameraEditor', () => {
 
     await pressControl('Save');
 
-    expect(services.navigation.commands).toEqual([{type: 'close'}]);
+    await waitFor(() =>
+      expect(services.navigation.commands).toEqual([{type: 'close'}]),
+    );
   });
 
   it('says how many takes a deleted camera has', async () => {
@@ -68,8 +72,10 @@ describe('CameraEditor', () => {
 
     await pressControl('Delete camera');
 
-    expect(services.notices.shownNotices.at(-1).message).toBe(
-      'Camera A deleted. Its 2 takes are kept.',
+    await waitFor(() =>
+      expect(services.notices.shownNotices.at(-1).message).toBe(
+        'Camera A deleted. Its 2 takes are kept.',
+      ),
     );
   });
 

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {
   buildProjectRows,
   buildRecipient,
@@ -26,8 +26,10 @@ describe('Distribution', () => {
 
     await submitAddresses('POST@example.com; dit@example.com');
 
-    expect(services.notices.shownNotices.at(-1).message).toBe(
-      '1 recipient added. 1 was already on the list.',
+    await waitFor(() =>
+      expect(services.notices.shownNotices.at(-1).message).toBe(
+        '1 recipient added. 1 was already on the list.',
+      ),
     );
   });
 
@@ -36,8 +38,10 @@ describe('Distribution', () => {
 
     await submitAddresses('dit@example.com, vfx@example');
 
-    expect(screen.getByLabelText('Add recipients')).toHaveDisplayValue(
-      'vfx@example',
+    await waitFor(() =>
+      expect(screen.getByLabelText('Add recipients')).toHaveDisplayValue(
+        'vfx@example',
+      ),
     );
   });
 
@@ -47,7 +51,7 @@ describe('Distribution', () => {
     await submitAddresses('dit@example.com, vfx@example, sound');
 
     expect(
-      screen.getByText(/“vfx@example” and 1 more are not/),
+      await screen.findByText(/“vfx@example” and 1 more are not/),
     ).toBeOnTheScreen();
   });
 
@@ -57,6 +61,7 @@ describe('Distribution', () => {
 
     await submitAddresses('dit@example.com');
 
+    await waitFor(() => expect(services.notices.shownNotices).toHaveLength(1));
     expect(screen.getByLabelText('Add recipients')).toHaveDisplayValue(
       'dit@example.com',
     );
@@ -81,7 +86,9 @@ describe('Distribution', () => {
 
     await pressControl('Paste a list');
 
-    expect(services.notices.shownNotices.at(-1).message).toMatch(/too long/);
+    await waitFor(() =>
+      expect(services.notices.shownNotices.at(-1).message).toMatch(/too long/),
+    );
   });
 
   it('inserts a token at the cursor', async () => {

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {encode} from 'fast-png';
 import {PROJECT_ID} from '../../dev/testing/builders';
 import {fillField, pressControl} from '../../dev/testing/formActions';
@@ -30,7 +30,9 @@ describe('ProjectEditor', () => {
     await pressControl('Create project');
     await pressControl('Create project');
 
-    expect(selectProjects(store.getState())).toHaveLength(1);
+    await waitFor(() =>
+      expect(selectProjects(store.getState())).toHaveLength(1),
+    );
   });
 
   it('stays open when storage fails', async () => {
@@ -39,6 +41,7 @@ describe('ProjectEditor', () => {
 
     await pressControl('Create project');
 
+    await waitFor(() => expect(services.notices.shownNotices).toHaveLength(1));
     expect(services.navigation.commands).toEqual([]);
   });
 
@@ -67,16 +70,20 @@ describe('ProjectEditor', () => {
     it('keeps the project without a logo', async () => {
       const {store} = await createWithFailingLogo();
 
-      expect(selectProjects(store.getState())).toMatchObject([
-        {name: 'Night Ferry', logoKey: null},
-      ]);
+      await waitFor(() =>
+        expect(selectProjects(store.getState())).toMatchObject([
+          {name: 'Night Ferry', logoKey: null},
+        ]),
+      );
     });
 
     it('says so', async () => {
       const {services} = await createWithFailingLogo();
 
-      expect(services.notices.shownNotices.at(-1).message).toMatch(
-        /logo was not/,
+      await waitFor(() =>
+        expect(services.notices.shownNotices.at(-1).message).toMatch(
+          /logo was not/,
+        ),
       );
     });
   });

@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {
   buildProjectRows,
   buildTake,
@@ -53,7 +53,9 @@ describe('Projects', () => {
 
     await pressControl(/Proj/);
 
-    expect(selectOpenProjectId(store.getState())).toBe(PROJECT_ID);
+    await waitFor(() =>
+      expect(selectOpenProjectId(store.getState())).toBe(PROJECT_ID),
+    );
   });
 
   it('offers the invite link beside existing projects', async () => {
@@ -63,8 +65,10 @@ describe('Projects', () => {
 
     await pressControl('I have an invite link');
 
-    expect(services.navigation.commands).toEqual([
-      {type: 'showModal', route: 'AcceptInvite', params: {}},
-    ]);
+    await waitFor(() =>
+      expect(services.navigation.commands).toEqual([
+        {type: 'showModal', route: 'AcceptInvite', params: {}},
+      ]),
+    );
   });
 });

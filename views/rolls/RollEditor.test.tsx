@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {
   buildCamera,
   buildCrewMember,
@@ -67,9 +67,11 @@ describe('RollEditor', () => {
 
     await pressControl('Save');
 
-    expect(
-      selectRowsById(store.getState(), PROJECT_ID, 'rolls')[ROLL_ID],
-    ).toMatchObject({media: 'CFexpress', status: 'closed'});
+    await waitFor(() =>
+      expect(
+        selectRowsById(store.getState(), PROJECT_ID, 'rolls')[ROLL_ID],
+      ).toMatchObject({media: 'CFexpress', status: 'closed'}),
+    );
   });
 
   it('has no buttons for a reader', async () => {
