@@ -1,4 +1,5 @@
 import findLast from 'lodash/findLast';
+import isEmpty from 'lodash/isEmpty';
 import {isLiveRow} from '../domain/rows';
 import type {Project, ProjectTables, TableRow, Take} from '../domain/rows';
 import {EMPTY_MANIFEST} from '../sync/manifest';
@@ -15,6 +16,8 @@ export interface ProjectRows {
   tables: ProjectTables;
   /** Live takes of the loaded days, oldest first. */
   takesByDay: Record<string, Take[]>;
+  /** For each roll, every loaded day that holds its takes, and possibly others. */
+  dayIdsByRoll: Record<string, string[]>;
   manifest: Manifest;
   unreadableRows: RowRef[];
   /** Increases when a logo file is added or removed. */
@@ -36,6 +39,7 @@ export const EMPTY_PROJECT_ROWS: ProjectRows = {
     logoFiles: {},
   },
   takesByDay: {},
+  dayIdsByRoll: {},
   manifest: EMPTY_MANIFEST,
   unreadableRows: [],
   logoRevision: 0,
@@ -48,6 +52,23 @@ export const isDayLoaded = (
 
 export const compareTakes = (first: Take, second: Take): number =>
   first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1);
+
+/** Returns `dayIdsByRoll` itself when it already covers `takes`. */
+export const indexRollDays = (
+  dayIdsByRoll: Record<string, string[]>,
+  takes: readonly Take[],
+): Record<string, string[]> => {
+  const changedEntries: Record<string, string[]> = {};
+  for (const {rollId, dayId} of takes) {
+    const dayIds = changedEntries[rollId] ?? dayIdsByRoll[rollId] ?? [];
+    if (!dayIds.includes(dayId)) {
+      changedEntries[rollId] = [...dayIds, dayId];
+    }
+  }
+  return isEmpty(changedEntries)
+    ? dayIdsByRoll
+    : {...dayIdsByRoll, ...changedEntries};
+};
 
 const applyTableChanges = (
   tables: ProjectTables,
@@ -64,9 +85,7 @@ const applyTableChanges = (
       }
     }
   }
-  return Object.keys(changedTables).length > 0
-    ? {...tables, ...changedTables}
-    : tables;
+  return isEmpty(changedTables) ? tables : {...tables, ...changedTables};
 };
 
 /** Skips the days that are not loaded; they get the change when they are read. */
@@ -115,6 +134,12 @@ export const applyRowChanges = (
       projectRow?.table === 'projects' ? projectRow.row : projectRows.project,
     tables: applyTableChanges(projectRows.tables, changes),
     takesByDay: applyTakeChanges(projectRows, changes),
+    dayIdsByRoll: indexRollDays(
+      projectRows.dayIdsByRoll,
+      changes.flatMap(({current}) =>
+        current?.table === 'takes' ? [current.row] : [],
+      ),
+    ),
     manifest,
     unreadableRows: projectRows.unreadableRows.filter(
       ref => !changes.some(change => isSameRow(change, ref)),

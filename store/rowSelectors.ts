@@ -42,7 +42,7 @@ const getLiveProjects = lruMemoize(
   {resultEqualityCheck: shallowEqual},
 );
 
-/** Live projects, in the order that they reached this device. */
+/** Live projects, in no defined order. */
 export const selectProjects = (state: RootState): Project[] =>
   getLiveProjects(state.rows);
 
@@ -105,6 +105,12 @@ export const selectTakesByDay = (
   state: RootState,
   projectId: string,
 ): Record<string, Take[]> => selectProjectRows(state, projectId).takesByDay;
+
+/** Narrows a search for a roll's takes; a listed day may have none, or be unloaded. */
+export const selectDayIdsByRoll = (
+  state: RootState,
+  projectId: string,
+): Record<string, string[]> => selectProjectRows(state, projectId).dayIdsByRoll;
 
 const mergeDayTakes = weakMapMemoize((takesByDay: Record<string, Take[]>) =>
   Object.values(takesByDay).flat().sort(compareTakes),

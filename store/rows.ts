@@ -10,6 +10,7 @@ import {
   applyRowChanges,
   compareTakes,
   createProjectRows,
+  indexRollDays,
   EMPTY_PROJECT_ROWS,
 } from './projectRows';
 import type {ProjectRows} from './projectRows';
@@ -68,6 +69,7 @@ export const rowsReducer = (
       [projectId]: {
         ...projectRows,
         takesByDay: {...projectRows.takesByDay, [dayId]: sortedTakes},
+        dayIdsByRoll: indexRollDays(projectRows.dayIdsByRoll, takes),
         unreadableRows: [...projectRows.unreadableRows, ...unreadableRows],
       },
     };

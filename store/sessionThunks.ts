@@ -1,64 +1,11 @@
-import {parseLogState} from '../domain/logStateSchema';
 import {Account} from '../sync/Account';
 import {removeProjectLogos} from '../sync/logos';
-import {readLogState, readProjectRows} from '../sync/readRows';
-import {RowStore} from '../sync/RowStore';
-import {ServerClock} from '../sync/ServerClock';
-import {SyncEngine} from '../sync/SyncEngine';
-import {logStateChanged, selectLogState} from './logStates';
-import {catalogChanged, projectCommitted, projectLoaded} from './rows';
-import {selectDayGroups, selectProject} from './rowSelectors';
-import {loadProjectTakes} from './rowThunks';
-import {
-  projectOpened,
-  selectOpenProjectId,
-  signedIn,
-  signedOut,
-  startFailed,
-} from './session';
+import {signedOut, startFailed} from './session';
 import {requireSession} from './sessionHolder';
-import {handleSyncEvent} from './syncThunks';
+import {showProject, startSession} from './sessionStart';
 import type {AppThunk} from './types';
 
-const loadCurrentDay =
-  (projectId: string): AppThunk<Promise<void>> =>
-  (dispatch, getState) => {
-    const {currentDayId, lastClipDayIds} = selectLogState(
-      getState(),
-      projectId,
-    );
-    const {byRowId, live} = selectDayGroups(getState(), projectId);
-    const day = byRowId[currentDayId ?? ''] ?? live[live.length - 1];
-    return dispatch(
-      loadProjectTakes(projectId, [...(day?.ids ?? []), ...lastClipDayIds]),
-    );
-  };
-
-const setOpenProject =
-  (projectId: string | null): AppThunk =>
-  (dispatch, getState, {sessionHolder}) => {
-    if (projectId !== selectOpenProjectId(getState())) {
-      dispatch(projectOpened(projectId));
-      sessionHolder.current?.engine.setOpenProject(projectId);
-    }
-  };
-
-const showProject =
-  (projectId: string | null): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, {crashReporter}) => {
-    dispatch(setOpenProject(projectId));
-    if (projectId !== null) {
-      await dispatch(loadCurrentDay(projectId));
-      // A timer lets the screen render before the other days are decrypted.
-      setTimeout(() => {
-        dispatch(loadProjectTakes(projectId)).catch(error =>
-          crashReporter.reportError(error),
-        );
-      }, 0);
-    }
-  };
-
-/** Resolves when the current day's takes are loaded; the other days follow. */
+/** The choice is remembered. Resolves when the current day's takes are loaded. */
 export const openProject =
   (projectId: string | null): AppThunk<Promise<void>> =>
   async (dispatch, _getState, {sessionHolder, crashReporter}) => {
@@ -69,69 +16,6 @@ export const openProject =
         .updateRecord({openProjectId: projectId})
         .catch(error => crashReporter.reportError(error)),
     ]);
-  };
-
-const closeMissingProject = (): AppThunk => (dispatch, getState) => {
-  const projectId = selectOpenProjectId(getState());
-  if (projectId !== null && !selectProject(getState(), projectId)) {
-    dispatch(setOpenProject(null));
-  }
-};
-
-const startSession =
-  (account: Account): AppThunk<Promise<void>> =>
-  async (dispatch, getState, context) => {
-    const {userStorage} = account;
-    const rowStore = await RowStore.open(userStorage);
-    const clock = new ServerClock(account, context.serverFunctions);
-    const engine = new SyncEngine({
-      rowStore,
-      clock,
-      remoteStore: context.remoteStore,
-      mediaStore: context.mediaStore,
-      emitEvent: event => {
-        if (context.sessionHolder.current?.engine === engine) {
-          dispatch(handleSyncEvent(event));
-        }
-      },
-    });
-    dispatch(projectOpened(null));
-    dispatch(catalogChanged(rowStore.getCatalog()));
-    for (const projectId of rowStore.getCatalog().projectIds) {
-      const manifest = rowStore.getManifest(projectId);
-      const readResult = await readProjectRows(userStorage, projectId);
-      dispatch(projectLoaded({projectId, manifest, ...readResult}));
-      const unreadableTables = readResult.unreadableRows.map(ref => ref.table);
-      if (unreadableTables.length > 0) {
-        engine.pullTablesAgain(projectId, unreadableTables);
-      }
-      const logState = parseLogState(
-        await readLogState(userStorage, projectId),
-      );
-      dispatch(logStateChanged({projectId, logState}));
-    }
-    rowStore.subscribe(event => {
-      dispatch(
-        event.type === 'committed'
-          ? projectCommitted(event.commit)
-          : catalogChanged(event.catalog),
-      );
-      dispatch(closeMissingProject());
-    });
-    context.sessionHolder.current = {
-      account,
-      rowStore,
-      clock,
-      engine,
-      dayLoads: new Map(),
-    };
-
-    const {openProjectId} = account.getRecord();
-    if (openProjectId !== null && selectProject(getState(), openProjectId)) {
-      await dispatch(showProject(openProjectId));
-    }
-    dispatch(signedIn(account.getUser()));
-    engine.start(context);
   };
 
 /** Stops sync and closes the row store; the cached session stays on the device. */
