@@ -1,6 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {getLogPosition} from '../domain/logPosition';
 import type {LogContext, LogPosition} from '../domain/logPosition';
+import {getReaderPosition} from '../domain/readerPosition';
 import type {Camera, Roll, ShootDay} from '../domain/rows';
 import {toShootDate} from '../domain/shootDate';
 import {formatSlateLabel} from '../domain/slate';
@@ -8,6 +9,7 @@ import {selectLogState} from './logStates';
 import {isDayLoaded} from './projectRows';
 import {
   selectCameraGroups,
+  selectCanWrite,
   selectDayGroups,
   selectProject,
   selectProjectRows,
@@ -40,6 +42,7 @@ export const selectLogSnapshot = createSelector(
     selectRollGroups,
     selectDayGroups,
     selectTakesByDay,
+    selectCanWrite,
     () => toShootDate(Date.now()),
   ],
   (
@@ -49,6 +52,7 @@ export const selectLogSnapshot = createSelector(
     rolls,
     days,
     takesByDay,
+    canWrite,
     today,
   ): LogSnapshot | null => {
     if (!project) {
@@ -63,7 +67,10 @@ export const selectLogSnapshot = createSelector(
       takesByDay,
       today,
     };
-    return {context, position: getLogPosition(context)};
+    const position = canWrite
+      ? getLogPosition(context)
+      : getReaderPosition(context);
+    return {context, position};
   },
 );
 

@@ -1,3 +1,4 @@
+import truncate from 'lodash/truncate';
 import xor from 'lodash/xor';
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
@@ -41,7 +42,9 @@ export const CameraSheet: FC<CameraSheetProps> = ({
     return {
       value: id,
       label: formatMessage(messages.camera, {letter}),
-      detail: [formatRoll(roll), model].filter(Boolean).join(' · '),
+      detail: [formatRoll(roll), model && truncate(model, {omission: '…'})]
+        .filter(Boolean)
+        .join(' · '),
       leading: <CameraBadge letter={letter} size={28} />,
     };
   });

@@ -26,6 +26,7 @@ export const HeaderChip: FC<HeaderChipProps> = ({
   <Touchable
     aria-label={accessibilityLabel}
     isDisabled={isDisabled}
+    hitSlop={{top: spacing.xs, bottom: spacing.xs}}
     staysOpaque
     onPress={onPress}
     style={[styles.chip, style]}>

@@ -14,7 +14,7 @@ import {useNavigation} from '../shell/useNavigation';
 import {TakeRow} from '../take-list/TakeRow';
 import {messages} from './messages';
 
-const RECENT_TAKE_COUNT = 12;
+const RECENT_TAKE_COUNT = 10;
 
 interface RecentTakesProps {
   context: LogContext;

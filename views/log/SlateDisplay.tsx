@@ -1,21 +1,20 @@
 import {useState} from 'react';
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Touchable} from '../../components/Touchable';
 import type {CameraPosition} from '../../domain/logPosition';
 import {formatSlateLabel} from '../../domain/slate';
 import {isFalseClip} from '../../domain/takeDraft';
 import {formatClip} from '../../domain/takeLabels';
-import {radii, sizes, spacing} from '../../helpers/metrics';
+import {sizes, spacing} from '../../helpers/metrics';
 import {typography} from '../../helpers/typography';
 import type {LogSnapshot} from '../../store/logSelectors';
-import {HeaderChip} from './HeaderChip';
-import {formatCameras} from './logLabels';
 import type {LogSheet} from './LogSheet';
 import {messages} from './messages';
-import {getSlateFontSize} from './slateFontSize';
+import {getNumeralStyles} from './numeralStyles';
+import {RollingChip} from './RollingChip';
 import {useColumnWidth} from './useColumnWidth';
 
 /** Past this many characters of slate and take, the chip drops the word "Rolling". */
@@ -37,6 +36,7 @@ export const SlateDisplay: FC<SlateDisplayProps> = ({
 }) => {
   const {formatMessage} = useIntl();
   const columnWidth = useColumnWidth();
+  const {fontScale} = useWindowDimensions();
   const [chipWidth, setChipWidth] = useState(0);
   const {slate, rolling} = position;
   const {takeNumber, loggedTakeNumbers, state} = current;
@@ -49,15 +49,11 @@ export const SlateDisplay: FC<SlateDisplayProps> = ({
   const isRepeated =
     !isFalseClip(state.draft) && loggedTakeNumbers.includes(takeNumber);
   const hasChip = canWrite && context.cameras.live.length > 1;
-  const fontSize = getSlateFontSize(
-    slateLabel + takeText,
-    columnWidth - (hasChip ? chipWidth : 0) - 2 * spacing.sm,
+  const {slateStyle, takeStyle} = getNumeralStyles(
+    slateLabel,
+    takeText,
+    (columnWidth - (hasChip ? chipWidth : 0) - 2 * spacing.sm) / fontScale,
   );
-  const numeralStyle = {
-    fontSize,
-    lineHeight: fontSize * 1.13,
-    letterSpacing: fontSize / -40,
-  };
   const numberedCaption = isRepeated
     ? messages.repeatedTake
     : messages.takeWithClip;
@@ -103,8 +99,7 @@ export const SlateDisplay: FC<SlateDisplayProps> = ({
           <AppText
             variant={slateLabel ? 'slate' : 'figure'}
             color={slateLabel ? 'textPrimary' : 'textSecondary'}
-            allowFontScaling={false}
-            style={slateLabel !== '' && numeralStyle}>
+            style={slateLabel !== '' && slateStyle}>
             {slateText}
           </AppText>
         </Touchable>
@@ -113,21 +108,13 @@ export const SlateDisplay: FC<SlateDisplayProps> = ({
             onLayout={({nativeEvent}) =>
               setChipWidth(nativeEvent.layout.width)
             }>
-            <HeaderChip
-              accessibilityLabel={formatMessage(messages.rollingChip, {
-                cameras: formatCameras(rolling),
-              })}
+            <RollingChip
+              cameras={rolling}
+              isCompact={
+                (slateText + takeText).length * fontScale > MAX_SHORT_LENGTH
+              }
               onPress={() => onOpenSheet({name: 'rolling'})}
-              style={styles.chip}>
-              {slateText.length + takeText.length <= MAX_SHORT_LENGTH && (
-                <AppText variant="caption" color="textSecondary">
-                  {formatMessage(messages.rolling)}
-                </AppText>
-              )}
-              <AppText variant="captionStrong">
-                {formatCameras(rolling)}
-              </AppText>
-            </HeaderChip>
+            />
           </View>
         )}
         <Touchable
@@ -137,12 +124,7 @@ export const SlateDisplay: FC<SlateDisplayProps> = ({
             clip: formatClip(current.clipNumber),
           })}
           style={[styles.numeral, styles.take]}>
-          <AppText
-            variant="slate"
-            color="accent"
-            isTabular
-            allowFontScaling={false}
-            style={numeralStyle}>
+          <AppText variant="slate" color="accent" isTabular style={takeStyle}>
             {takeText}
           </AppText>
         </Touchable>
@@ -166,5 +148,4 @@ const styles = StyleSheet.create({
     minHeight: typography.slate.lineHeight,
   },
   take: {alignItems: 'flex-end'},
-  chip: {gap: 6, borderRadius: radii.pill},
 });

@@ -6,7 +6,7 @@ import {findUnloggedCameras} from '../../domain/logOffers';
 import {hasNoteOrCircle} from '../../domain/takeDraft';
 import type {LogSnapshot} from '../../store/logSelectors';
 import {useBusyAction} from '../shell/useBusyAction';
-import {formatCameras, formatSlateTake} from './logLabels';
+import {formatSlateTake} from './logLabels';
 import type {SlateStep} from './LogSheet';
 import {messages} from './messages';
 import type {Slating} from './useSlating';
@@ -46,7 +46,8 @@ export const UnloggedDraftSheet: FC<UnloggedDraftSheetProps> = ({
         take: formatSlateTake(position.slate, cameras[0]?.takeNumber ?? 1),
       })}
       message={formatMessage(messages.unloggedMessage, {
-        cameras: formatCameras(cameras),
+        count: cameras.length,
+        letters: cameras.map(({camera}) => camera.row.letter).join(', '),
       })}
       confirmLabel={formatMessage(messages.logFirst)}
       isBusy={isBusy}

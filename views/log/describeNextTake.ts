@@ -14,6 +14,9 @@ import {messages} from './messages';
 const MAX_NAMED_CAMERAS = 4;
 const MAX_ABBREVIATED_CAMERAS = 8;
 
+/** A longer slate would push the take number off the button. */
+const MAX_SLATE_LENGTH = 14;
+
 const formatCameraTake = ({
   camera,
   state,
@@ -46,7 +49,9 @@ const formatDetail = (
   if (formatSlateLabel(slate) === '') {
     return intl.formatMessage(messages.needsScene);
   }
-  if (first && cameras.length === 1 && !isFalseClip(first.state.draft)) {
+  const isSlateShown =
+    cameras.length === 1 && formatSlateLabel(slate).length <= MAX_SLATE_LENGTH;
+  if (first && isSlateShown && !isFalseClip(first.state.draft)) {
     return formatSlateTake(slate, first.takeNumber);
   }
   if (cameras.length <= MAX_NAMED_CAMERAS) {

@@ -22,7 +22,7 @@ export const messages = createMessages('log', {
   nothingLoggedTitle: 'Nothing logged yet',
   nothingLoggedMessage:
     'You can read this project. Takes show here once the camera team starts logging.',
-  readOnly: 'Read only. You can browse takes and make reports.',
+  readOnly: 'You have read-only access.',
   guide: 'How logging works',
 
   day: 'Day {dayNumber}',
@@ -59,13 +59,13 @@ export const messages = createMessages('log', {
   newScene: 'New Scene',
   newSetup: 'New Setup',
   nextTake: 'Next Take',
-  logFalseClip: 'Log False Clip',
+  logFalseClip: 'False Clip',
   cameraTake: '{letter} take {takeNumber}',
-  cameraClip: '{letter} {clip}',
+  cameraClip: 'Log {clip} on {letter}',
   takeCount: '{count} cameras, one take each',
   needsScene: 'Enter the scene first',
   needsDay: 'Choose a day first',
-  needsRoll: '{letter} needs a new roll',
+  needsRoll: 'Start a roll on {letter} first',
   takeNotSaved:
     'The take was not saved on this phone. Your settings are still here: free up some storage and tap Next Take again.',
   numberOutOfRange:
@@ -85,7 +85,7 @@ export const messages = createMessages('log', {
   marksOnOneCamera: '{marks} on {letter}',
   copyMarks: 'Same for {cameras}',
 
-  noTakes: 'No takes on camera {letter} this day yet.',
+  noTakes: 'Camera {letter} has no takes on this day yet.',
   allTakes: 'All takes',
 
   episodeField: 'Episode',
@@ -109,7 +109,7 @@ export const messages = createMessages('log', {
 
   unloggedTitle: 'Log {take} first?',
   unloggedMessage:
-    'There is a note or a circle on {cameras} that has not been logged. Moving on clears it.',
+    '{count, plural, one {Camera {letters} has} other {Cameras {letters} have}} a note or a circle that is not logged yet. Moving on clears it.',
   logFirst: 'Log it first',
   discard: 'Move on without it',
 
