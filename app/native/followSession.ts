@@ -5,6 +5,15 @@ import {selectRootName} from '../createApp';
 import type {RootName} from '../createApp';
 import {createRootLayout} from './rootLayouts';
 
+const replaceRoot = async (rootName: RootName): Promise<void> => {
+  // On iOS, `setRoot` empties an open modal but leaves it on the screen.
+  // Not awaited: UIKit drops the completion while a sheet is closing.
+  void Navigation.dismissAllModals({
+    animations: {dismissModal: {enabled: false}},
+  });
+  await Navigation.setRoot({root: createRootLayout(rootName)});
+};
+
 /** Sets the root for the current session, and again whenever that changes. */
 export const followSession = (
   store: AppStore,
@@ -19,7 +28,7 @@ export const followSession = (
     if (rootName !== null && rootName !== requestedRootName) {
       requestedRootName = rootName;
       rootChanges = rootChanges
-        .then(() => Navigation.setRoot({root: createRootLayout(rootName)}))
+        .then(() => replaceRoot(rootName))
         .catch(onError);
     }
   };
