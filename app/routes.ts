@@ -13,6 +13,7 @@ import {AcceptInvite} from '../views/invite/AcceptInvite';
 import {LensImport} from '../views/library/LensImport';
 import {LensSetEditor} from '../views/library/LensSetEditor';
 import {Library} from '../views/library/Library';
+import {Licences} from '../views/licences/Licences';
 import {Log} from '../views/log/Log';
 import {Paywall} from '../views/paywall/Paywall';
 import {ProjectEditor} from '../views/project-editor/ProjectEditor';
@@ -89,7 +90,7 @@ export const routes: {[Route in RouteName]: RouteDefinition<Route>} = {
   },
   Guide: {getComponent: () => Guide, title: messages.guide},
   GuidePage: {getComponent: () => GuidePage},
-  Licences: {getComponent: () => () => null, title: messages.licences},
+  Licences: {getComponent: () => Licences, title: messages.licences},
 };
 
 const isRouteName = (name: string): name is RouteName => name in routes;
