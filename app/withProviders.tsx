@@ -2,7 +2,7 @@ import type {Attributes, FC} from 'react';
 import {TAB_NAMES} from '../services/RouteParams';
 import type {RouteName, RouteParams} from '../services/RouteParams';
 import {ScreenErrorBoundary} from '../views/shell/ScreenErrorBoundary';
-import type {ScreenExit} from '../views/shell/ScreenErrorBoundary';
+import type {ScreenExit} from '../views/shell/ScreenErrorState';
 import {ScreenFrame} from '../views/shell/ScreenFrame';
 import {ScreenVisibility} from '../views/shell/ScreenVisibility';
 import {SlateBar} from '../views/slate-bar/SlateBar';

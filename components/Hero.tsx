@@ -20,4 +20,6 @@ export const Hero: FC<HeroProps> = ({title, message}) => (
   </View>
 );
 
-const styles = StyleSheet.create({hero: {gap: spacing.md}});
+const styles = StyleSheet.create({
+  hero: {gap: spacing.md, paddingBottom: spacing.xs},
+});

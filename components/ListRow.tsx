@@ -18,6 +18,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Rendered beside the pressable area, so it can be a control of its own. */
   trailing?: ReactNode;
+  /** Shortens the title in the middle instead of wrapping it, for an address. */
+  isTitleSingleLine?: boolean;
   titleColor?: ColorName;
   subtitleColor?: ColorName;
   /** Defaults to true on a pressable row with no `trailing`. */
@@ -34,6 +36,7 @@ export const ListRow: FC<ListRowProps> = ({
   icon,
   leading,
   trailing,
+  isTitleSingleLine,
   titleColor,
   subtitleColor = 'textSecondary',
   onPress,
@@ -45,7 +48,11 @@ export const ListRow: FC<ListRowProps> = ({
     <>
       {leading ?? (icon && <Icon glyph={icon} color={titleColor} />)}
       <View style={styles.texts}>
-        <AppText variant="row" color={titleColor}>
+        <AppText
+          variant="row"
+          color={titleColor}
+          numberOfLines={isTitleSingleLine ? 1 : undefined}
+          ellipsizeMode="middle">
           {title}
         </AppText>
         {subtitle ? (

@@ -47,6 +47,7 @@ export const InviteLinkForm: FC = () => {
         <TextField
           name="link"
           label={formatMessage(messages.link)}
+          placeholder={formatMessage(messages.linkPlaceholder)}
           icon={Link}
           inputMode="url"
           autoCapitalize="none"

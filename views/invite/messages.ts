@@ -5,6 +5,7 @@ export const messages = createMessages('invite', {
   intro:
     'Open the invite email on this phone and tap its button, or paste its link here.',
   link: 'Invite link',
+  linkPlaceholder: 'https://…',
   linkRequired: 'Paste the link from the invite email.',
   linkInvalid:
     'That is not a whole Rollsheet invite link. Copy it from the email again.',

@@ -8,6 +8,7 @@ import {Hero} from '../../components/Hero';
 import {ListCard} from '../../components/ListCard';
 import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
 import {PLANS} from '../../domain/subscription';
 import type {SubscriptionStatus} from '../../domain/subscription';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
@@ -78,24 +79,26 @@ export const SubscriptionDetails: FC<SubscriptionDetailsProps> = ({
       {isOverdue && (
         <Banner tone="warning" message={formatMessage(messages.graceMessage)} />
       )}
-      <ListCard>
-        <ListRow
-          title={formatMessage(messages.status)}
-          value={formatMessage(isOverdue ? messages.grace : statusLabel)}
-        />
-        {plan && (
+      <Section title={formatMessage(messages.details)}>
+        <ListCard>
           <ListRow
-            title={formatMessage(messages.plans)}
-            value={formatMessage(messages.planName, {
-              monthCount: plan.monthCount,
-            })}
+            title={formatMessage(messages.status)}
+            value={formatMessage(isOverdue ? messages.grace : statusLabel)}
           />
-        )}
-        <ListRow
-          title={formatMessage(isOverdue ? messages.dueOn : dateLabel)}
-          value={values.date}
-        />
-      </ListCard>
+          {plan && (
+            <ListRow
+              title={formatMessage(messages.plans)}
+              value={formatMessage(messages.planName, {
+                monthCount: plan.monthCount,
+              })}
+            />
+          )}
+          <ListRow
+            title={formatMessage(isOverdue ? messages.dueOn : dateLabel)}
+            value={values.date}
+          />
+        </ListCard>
+      </Section>
       {isConfirming && (
         <ConfirmSheet
           title={formatMessage(messages.cancelTitle, values)}

@@ -29,6 +29,7 @@ export const messages = createMessages('paywall', {
   activeTitle: 'You’re subscribed',
   graceMessage:
     'Your last renewal did not go through. Everything keeps working while it is tried again.',
+  details: 'Your subscription',
   status: 'Status',
   trialing: 'Free trial',
   active: 'Active',

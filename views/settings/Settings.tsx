@@ -29,6 +29,7 @@ export const Settings: FC = () => {
         <ListRow
           leading={<Avatar email={email} />}
           title={email}
+          isTitleSingleLine
           subtitle={formatMessage(messages.signedIn)}
         />
         <SubscriptionRow />

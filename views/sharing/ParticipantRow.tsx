@@ -38,6 +38,7 @@ export const ParticipantRow: FC<ParticipantRowProps> = ({
     <ListRow
       leading={<Avatar email={email} />}
       title={email}
+      isTitleSingleLine
       subtitle={isBusy ? formatMessage(messages.updating) : statusLabel}
       subtitleColor={status === 'active' ? 'textSecondary' : 'accent'}
       trailing={

@@ -21,7 +21,12 @@ export const UnsavedChangesGuard: FC<UnsavedChangesGuardProps> = ({
   const [isConfirming, setIsConfirming] = useState(false);
 
   useEffect(() => {
-    navigation.setTopBar(screenId, {isCloseIntercepted: hasChanges});
+    if (!hasChanges) {
+      return undefined;
+    }
+    navigation.setTopBar(screenId, {isCloseIntercepted: true});
+    // A form can unmount while its screen stays, when its row is deleted.
+    return () => navigation.setTopBar(screenId, {isCloseIntercepted: false});
   }, [navigation, screenId, hasChanges]);
   useScreenEvent('closeRequest', () => setIsConfirming(true));
 
