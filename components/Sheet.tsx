@@ -4,11 +4,11 @@ import {useIntl} from 'react-intl';
 import {
   Keyboard,
   KeyboardAvoidingView,
+  Modal,
   Pressable,
   StyleSheet,
 } from 'react-native';
 import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
-import Modal from 'react-native-ui-lib/modal';
 import {colors} from '../helpers/colors';
 import {spacing} from '../helpers/metrics';
 import {
@@ -40,8 +40,6 @@ export const Sheet: FC<SheetProps> = props => {
   return (
     <Modal
       visible={isPresented}
-      // The kit's wrapper view would add a gap to the screen on Android.
-      fixReanimatedInteraction={false}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
