@@ -16,16 +16,15 @@ import type {
 } from './rows';
 import {getSlateKey} from './slate';
 import {findHighestSlateNumber, listHighestClips} from './takeIndex';
-import type {TakesByDay} from './takeIndex';
+import type {IndexedTakes, TakesByDay} from './takeIndex';
 
 /** Everything that slating reads. */
-export interface LogContext {
+export interface LogContext extends IndexedTakes {
   project: Project;
   logState: LogState;
   cameras: RowGroups<Camera>;
   rolls: RowGroups<Roll>;
   days: RowGroups<ShootDay>;
-  takesByDay: TakesByDay;
   /** The local date, `yyyy-MM-dd`. */
   today: string;
 }
@@ -168,7 +167,7 @@ export const getCameraPosition = (
 ): CameraPosition => {
   const state = getCameraState(context.logState, camera);
   const roll = resolveRoll(context, camera, state.currentRollId);
-  const [highestClip] = listHighestClips(context.takesByDay, roll?.ids ?? []);
+  const [highestClip] = listHighestClips(context, roll?.ids ?? []);
   const countedClipNumber = (highestClip?.clipNumber ?? 0) + 1;
   const loggedTakeNumbers = getLoggedTakeNumbers(dayTakes, camera, slate);
   return {

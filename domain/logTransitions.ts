@@ -74,14 +74,16 @@ export const pinPosition = (
 
 /** The value of `LogState.lastClipDayIds` for the open current rolls of `logState`. */
 export const findLastClipDayIds = (
-  {rolls, takesByDay}: LogContext,
+  context: LogContext,
   logState: LogState,
 ): string[] =>
   uniq(
     Object.values(logState.cameras).flatMap(({currentRollId}) => {
-      const roll = currentRollId ? rolls.byRowId[currentRollId] : undefined;
+      const roll = currentRollId
+        ? context.rolls.byRowId[currentRollId]
+        : undefined;
       return roll?.row.status === 'open'
-        ? listHighestClips(takesByDay, roll.ids)
+        ? listHighestClips(context, roll.ids)
             .slice(0, LAST_CLIP_DAY_COUNT)
             .map(({dayId}) => dayId)
         : [];

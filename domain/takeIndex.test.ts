@@ -24,13 +24,17 @@ test('findLastSetup ignores the same scene of another episode', () => {
 });
 
 test('listHighestClips reads an unchanged day only once', () => {
+  const dayIdsByRoll = {roll: ['past', 'today']};
   const readRollId = jest.fn(() => 'roll');
   const takes = [
     Object.defineProperty(buildTake(), 'rollId', {get: readRollId}),
   ];
 
-  listHighestClips({past: takes}, ['roll']);
-  listHighestClips({past: takes, today: [buildTake()]}, ['roll']);
+  listHighestClips({takesByDay: {past: takes}, dayIdsByRoll}, ['roll']);
+  listHighestClips(
+    {takesByDay: {past: takes, today: [buildTake()]}, dayIdsByRoll},
+    ['roll'],
+  );
 
   expect(readRollId).toHaveBeenCalledTimes(1);
 });

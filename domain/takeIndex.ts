@@ -5,6 +5,12 @@ import {compareSetupSuffixes, getSlateKey} from './slate';
 /** Live takes by their stored `dayId`, oldest first. */
 export type TakesByDay = Readonly<Record<string, readonly Take[]>>;
 
+export interface IndexedTakes {
+  takesByDay: TakesByDay;
+  /** For each roll id, at least the loaded days that hold its takes. */
+  dayIdsByRoll: Readonly<Record<string, readonly string[]>>;
+}
+
 export interface DayClip {
   dayId: string;
   clipNumber: number;
@@ -56,21 +62,18 @@ const getLastSuffixByScene = memoizeByDay(takes => {
 
 /** The highest clip of each day on the roll with the row ids `rollIds`, highest first. */
 export const listHighestClips = (
-  takesByDay: TakesByDay,
+  {takesByDay, dayIdsByRoll}: IndexedTakes,
   rollIds: readonly string[],
-): DayClip[] => {
-  const clips: DayClip[] = [];
-  for (const [dayId, takes] of Object.entries(takesByDay)) {
-    const clipByRollId = getHighestClipByRoll(takes);
-    for (const rollId of rollIds) {
-      const clipNumber = clipByRollId.get(rollId);
-      if (clipNumber !== undefined) {
-        clips.push({dayId, clipNumber});
-      }
-    }
-  }
-  return clips.sort((first, second) => second.clipNumber - first.clipNumber);
-};
+): DayClip[] =>
+  rollIds
+    .flatMap(rollId =>
+      (dayIdsByRoll[rollId] ?? []).flatMap(dayId => {
+        const takes = takesByDay[dayId];
+        const clipNumber = takes && getHighestClipByRoll(takes).get(rollId);
+        return clipNumber === undefined ? [] : [{dayId, clipNumber}];
+      }),
+    )
+    .sort((first, second) => second.clipNumber - first.clipNumber);
 
 const getTakeLists = (takesByDay: TakesByDay, dayIds: readonly string[]) =>
   dayIds.map(dayId => takesByDay[dayId]).filter(takes => takes !== undefined);

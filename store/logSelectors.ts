@@ -11,6 +11,7 @@ import {
   selectCameraGroups,
   selectCanWrite,
   selectDayGroups,
+  selectDayIdsByRoll,
   selectProject,
   selectProjectRows,
   selectRollGroups,
@@ -42,6 +43,7 @@ export const selectLogSnapshot = createSelector(
     selectRollGroups,
     selectDayGroups,
     selectTakesByDay,
+    selectDayIdsByRoll,
     selectCanWrite,
     () => toShootDate(Date.now()),
   ],
@@ -52,6 +54,7 @@ export const selectLogSnapshot = createSelector(
     rolls,
     days,
     takesByDay,
+    dayIdsByRoll,
     canWrite,
     today,
   ): LogSnapshot | null => {
@@ -65,6 +68,7 @@ export const selectLogSnapshot = createSelector(
       rolls,
       days,
       takesByDay,
+      dayIdsByRoll,
       today,
     };
     const position = canWrite

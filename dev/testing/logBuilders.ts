@@ -7,6 +7,7 @@ import type {CameraLogState, LogState} from '../../domain/logState';
 import {groupCameras, groupDays, groupRolls} from '../../domain/rowGroups';
 import type {TakeSettings} from '../../domain/rows';
 import type {LogSnapshot} from '../../store/logSelectors';
+import {indexRollDays} from '../../store/projectRows';
 import {
   buildCamera,
   buildDay,
@@ -78,6 +79,7 @@ export const buildLogSnapshot = (
     rolls: groupRolls(keyBy(rolls, 'id')),
     days: groupDays(keyBy(days, 'id')),
     takesByDay: groupBy(takes, 'dayId'),
+    dayIdsByRoll: indexRollDays({}, takes ?? []),
     today,
   };
   return {context, position: getLogPosition(context)};
