@@ -1,7 +1,7 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
-import KitProgressBar from 'react-native-ui-lib/progressBar';
 import {colors} from '../helpers/colors';
+import {radii} from '../helpers/metrics';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -21,18 +21,18 @@ export const ProgressBar: FC<ProgressBarProps> = ({
       aria-label={accessibilityLabel}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={percent}>
-      <View aria-hidden>
-        <KitProgressBar
-          progress={percent}
-          progressColor={colors.accent}
-          style={styles.track}
-        />
-      </View>
+      aria-valuenow={percent}
+      style={styles.track}>
+      <View style={[styles.fill, {width: `${percent}%`}]} />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  track: {height: 6, backgroundColor: colors.border},
+  track: {
+    overflow: 'hidden',
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+  fill: {height: 6, borderRadius: radii.pill, backgroundColor: colors.accent},
 });

@@ -1,6 +1,7 @@
 import type {FC, ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {sizes, spacing} from '../helpers/metrics';
+import {FormScrollView} from './FormScrollView';
 
 interface ScreenProps {
   /** Fixed above the content. */
@@ -24,13 +25,11 @@ export const Screen: FC<ScreenProps> = ({
       <View style={[styles.column, styles.header]}>{header}</View>
     ) : null}
     {isScrollable ? (
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        tabIndex={0}
+      <FormScrollView
         style={styles.fill}
         contentContainerStyle={[styles.column, styles.scrollContent]}>
         {children}
-      </ScrollView>
+      </FormScrollView>
     ) : (
       <View style={[styles.column, styles.fill]}>{children}</View>
     )}
