@@ -1,7 +1,7 @@
 import path from 'node:path';
 import type {InlineConfig} from 'vite';
 import type {BackendPorts} from '../backendAddress';
-import {ROOT_DIRECTORY} from './paths';
+import {BUILD_DIRECTORY, ROOT_DIRECTORY} from './paths';
 
 const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/preview');
 
@@ -22,7 +22,8 @@ export const createViteConfig = (
   mode,
   root: PREVIEW_DIRECTORY,
   publicDir: path.join(ROOT_DIRECTORY, 'assets/fonts'),
-  cacheDir: path.join(ROOT_DIRECTORY, 'node_modules/.vite'),
+  // Metro watches node_modules, and exits when Vite renames a directory there.
+  cacheDir: path.join(BUILD_DIRECTORY, 'vite-cache'),
   logLevel: 'error',
   clearScreen: false,
   define: {
