@@ -2,20 +2,34 @@ import {readOrientationCode} from '@ginpei/exif-orientation';
 import {hasPngSignature} from 'fast-png';
 import {decode, encode} from 'jpeg-js';
 import {MAX_LOGO_BYTES, MAX_LOGO_PIXELS} from './limits';
-import {decodePng} from './pngImage';
+import {decodePng, readPngSize} from './pngImage';
 import {applyExifOrientation, flattenOntoWhite} from './rgbaImage';
-import type {RgbaImage} from './rgbaImage';
+import type {ImageSize, RgbaImage} from './rgbaImage';
 
 /** At this quality, noise at the maximum size stays under `MAX_LOGO_BYTES`. */
 const JPEG_QUALITY = 80;
 /** Stops the decoder at the header of an image that the picker did not scale. */
 const MAX_JPEG_MEGAPIXELS = 1;
 
+const assertLogoSize = ({width, height}: ImageSize): void => {
+  if (Math.max(width, height) > MAX_LOGO_PIXELS) {
+    throw new RangeError(
+      `Image size ${width}x${height} exceeds ${MAX_LOGO_PIXELS} px a side`,
+    );
+  }
+};
+
+const decodeOpaquePng = (bytes: Uint8Array): RgbaImage => {
+  assertLogoSize(readPngSize(bytes));
+  return flattenOntoWhite(decodePng(bytes));
+};
+
 const decodeJpeg = async (bytes: Uint8Array): Promise<RgbaImage> => {
   const image = decode(bytes, {
     useTArray: true,
     maxResolutionInMP: MAX_JPEG_MEGAPIXELS,
   });
+  assertLogoSize(image);
   // `readOrientationCode` reads past the end of a file with no EXIF segment.
   return 'exifBuffer' in image && image.exifBuffer
     ? applyExifOrientation(
@@ -34,13 +48,8 @@ export const convertToLogoJpeg = async (
   bytes: Uint8Array,
 ): Promise<Uint8Array> => {
   const {width, height, data} = hasPngSignature(bytes)
-    ? flattenOntoWhite(decodePng(bytes))
+    ? decodeOpaquePng(bytes)
     : await decodeJpeg(bytes);
-  if (Math.max(width, height) > MAX_LOGO_PIXELS) {
-    throw new RangeError(
-      `Image size ${width}x${height} exceeds ${MAX_LOGO_PIXELS} px a side`,
-    );
-  }
   const jpeg: Uint8Array = encode({width, height, data}, JPEG_QUALITY).data;
   if (jpeg.length > MAX_LOGO_BYTES) {
     throw new RangeError(

@@ -2,7 +2,7 @@ import {convertIndexedToRgb, decode} from 'fast-png';
 import type {DecodedPng} from 'fast-png';
 import times from 'lodash/times';
 import {MAX_SAMPLE, RGBA_CHANNEL_COUNT} from './rgbaImage';
-import type {RgbaImage} from './rgbaImage';
+import type {ImageSize, RgbaImage} from './rgbaImage';
 
 const getMaxSample = ({depth}: DecodedPng): number => 2 ** depth - 1;
 
@@ -28,10 +28,25 @@ const expandPalette = (png: DecodedPng): DecodedPng => {
   return {...png, data, channels, depth: 8, transparency: undefined};
 };
 
+const WIDTH_OFFSET = 16;
+const HEIGHT_OFFSET = 20;
+
+/** Reads the header only: decoding a large image takes many seconds. */
+export const readPngSize = (bytes: Uint8Array): ImageSize => {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  return {
+    width: view.getUint32(WIDTH_OFFSET),
+    height: view.getUint32(HEIGHT_OFFSET),
+  };
+};
+
 /** Decodes a PNG of any colour type and bit depth. Throws on a damaged file. */
 export const decodePng = (bytes: Uint8Array): RgbaImage => {
   const png = expandPalette(decode(bytes));
   const {width, height, channels, transparency} = png;
+  if (channels === RGBA_CHANNEL_COUNT && png.data instanceof Uint8Array) {
+    return {width, height, data: png.data};
+  }
   const isGrey = channels < 3;
   const hasAlpha = channels % 2 === 0;
   const scale = MAX_SAMPLE / getMaxSample(png);

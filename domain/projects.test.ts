@@ -14,6 +14,7 @@ describe('getRegionalSettings', () => {
     ['en-US', 'US', 'imperial', 'Letter'],
     ['fr-CA', 'US', 'imperial', 'Letter'],
     ['en-GB-u-hc-h23', 'UK', 'imperial', 'A4'],
+    ['en-GB@calendar=buddhist', 'UK', 'imperial', 'A4'],
     ['de-DE', 'UK', 'metric', 'A4'],
     ['zh-Hans-CN', 'UK', 'metric', 'A4'],
     ['de', 'UK', 'metric', 'A4'],

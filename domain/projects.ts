@@ -24,7 +24,8 @@ const IMPERIAL_REGIONS = 'US CA MX PR GB IE AU NZ ZA IN'.split(' ');
 
 /** Defaults for a new project. `locale` is a BCP 47 tag, such as `en-GB`. */
 export const getRegionalSettings = (locale: string): RegionalSettings => {
-  const {region = ''} = new Intl.Locale(locale).maximize();
+  // iOS appends keywords that are not BCP 47, as in `en-US@calendar=buddhist`.
+  const {region = ''} = new Intl.Locale(locale.replace(/@.*/, '')).maximize();
   return {
     slatingStyle: US_SLATING_REGIONS.includes(region) ? 'US' : 'UK',
     distanceUnit: IMPERIAL_REGIONS.includes(region) ? 'imperial' : 'metric',

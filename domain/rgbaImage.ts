@@ -1,7 +1,10 @@
-/** Pixels in rows from the top, each as four bytes: red, green, blue, alpha. */
-export interface RgbaImage {
+export interface ImageSize {
   width: number;
   height: number;
+}
+
+/** Pixels in rows from the top, each as four bytes: red, green, blue, alpha. */
+export interface RgbaImage extends ImageSize {
   data: Uint8Array;
 }
 

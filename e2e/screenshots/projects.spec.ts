@@ -40,6 +40,47 @@ test('a first project', async ({app, capture}) => {
   await capture('projects-logo-offline');
 });
 
+test('logo failures', async ({app, capture}) => {
+  await app.signIn();
+  const projectId = await app.seedRows(buildProjectRows());
+  await app.pushScreen('ProjectEditor', {projectId});
+  await pickLogo(app, buildRingPng());
+  await expect(
+    app.screen.getByRole('button', {name: 'Remove logo'}),
+  ).toBeVisible();
+  await app.useServices(({imagePicker, mediaStore}) => {
+    imagePicker.hasPermission = false;
+    mediaStore.faults.failCalls('put');
+  });
+  await pressButton(app, 'Change logo');
+  await app.screen.getByRole('alert').scrollIntoViewIfNeeded();
+  await capture('project-editor-logo-denied');
+  await pressButton(app, 'Save');
+  await app.notice.waitFor();
+  await capture('projects-logo-not-saved');
+});
+
+test('a project that is gone', async ({app, capture}) => {
+  await app.signIn();
+  await app.pushScreen('ProjectHome', {projectId: 'project-purged'});
+  await capture('project-home-missing');
+});
+
+test('a long name and a long slate', async ({app, capture}) => {
+  await app.signIn();
+  await app.seedSample({
+    hasLongNames: true,
+    cameraCount: 26,
+    project: {slatingStyle: 'UK', episodic: true, isShared: true},
+  });
+  await capture('projects-long-name');
+  await pressButton(app, /takes/);
+  await capture('project-home-long-slate');
+  await pressButton(app, /^Rolls/);
+  await pressButton(app, 'Add roll');
+  await capture('roll-editor-26-cameras');
+});
+
 test('a second device looking for projects', async ({app, capture}) => {
   await app.page.route('**/getServerTime', () => undefined);
   await app.signIn();
