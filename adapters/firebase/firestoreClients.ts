@@ -1,17 +1,25 @@
 import type {FirebaseApp} from 'firebase/app';
-import * as fullSdk from 'firebase/firestore';
-import * as liteSdk from 'firebase/firestore/lite';
+import {
+  connectFirestoreEmulator as connectFullEmulator,
+  getFirestore as createFullClient,
+} from 'firebase/firestore';
+import type {Firestore as FullFirestore} from 'firebase/firestore';
+import {
+  connectFirestoreEmulator as connectLiteEmulator,
+  getFirestore as createLiteClient,
+} from 'firebase/firestore/lite';
+import type {Firestore as LiteFirestore} from 'firebase/firestore/lite';
 import once from 'lodash/once';
 
 /**
- * Both clients are created on first use. With Metro's inline requires, that
- * also defers loading their modules until after start-up.
+ * Both clients are created on first use. Metro inlines named imports (not
+ * `import *`), so their modules also load only then, after start-up.
  */
 export interface FirestoreClients {
   /** One REST request for each call, with no cache and no queue. */
-  getLiteFirestore(): liteSdk.Firestore;
+  getLiteFirestore(): LiteFirestore;
   /** For snapshot listeners. */
-  getFullFirestore(): fullSdk.Firestore;
+  getFullFirestore(): FullFirestore;
 }
 
 export const createFirestoreClients = (
@@ -19,24 +27,16 @@ export const createFirestoreClients = (
   emulator?: {host: string; firestorePort: number},
 ): FirestoreClients => ({
   getLiteFirestore: once(() => {
-    const firestore = liteSdk.getFirestore(app);
+    const firestore = createLiteClient(app);
     if (emulator) {
-      liteSdk.connectFirestoreEmulator(
-        firestore,
-        emulator.host,
-        emulator.firestorePort,
-      );
+      connectLiteEmulator(firestore, emulator.host, emulator.firestorePort);
     }
     return firestore;
   }),
   getFullFirestore: once(() => {
-    const firestore = fullSdk.getFirestore(app);
+    const firestore = createFullClient(app);
     if (emulator) {
-      fullSdk.connectFirestoreEmulator(
-        firestore,
-        emulator.host,
-        emulator.firestorePort,
-      );
+      connectFullEmulator(firestore, emulator.host, emulator.firestorePort);
     }
     return firestore;
   }),
