@@ -147,6 +147,7 @@ describe('errors', () => {
   test.each([
     ['missingHeader', 'Set 1,50,004512'],
     ['pasteTooLarge', 'x'.repeat(1_000_001)],
+    ['tooManyRows', `Set,Focal${'\n'.repeat(20_000)}A,50`],
     ['tooManyRows', `Set,Focal\n${'A,50\n'.repeat(2001)}`],
   ])('refuses the whole paste with %s', (reason, text) => {
     expect(parseLensList(text)).toEqual({

@@ -36,8 +36,11 @@ export interface LensList {
 }
 
 const DELIMITERS = ['\t', ';', ',', '|'];
-/** Title rows above the header are skipped up to this count. */
+/** The header row has to lie within this many rows and characters. */
 const MAX_HEADER_ROW_COUNT = 50;
+const HEADER_SEARCH_LENGTH = 10_000;
+/** Parsing stops here, empty rows included, so a huge paste is refused quickly. */
+const MAX_PARSED_ROW_COUNT = MAX_PASTE_ROWS * 5;
 /** A spreadsheet displays a long number as `1.23457E+11` and loses digits. */
 const SCIENTIFIC_NOTATION_PATTERN = /^\d[.,]\d+E\+\d+$/i;
 
@@ -51,14 +54,12 @@ interface Header {
 /** The delimiter that finds the most known columns in one row wins. */
 const findHeader = (text: string): Header | undefined => {
   const candidates = DELIMITERS.flatMap(delimiter =>
-    Papa.parse<string[]>(text, {
+    Papa.parse<string[]>(text.slice(0, HEADER_SEARCH_LENGTH), {
       delimiter,
       preview: MAX_HEADER_ROW_COUNT,
     }).data.flatMap((cells, rowIndex) => {
       const columns = findLensColumns(cells);
-      return columns
-        ? [{delimiter, rowIndex, cells, columns}]
-        : [];
+      return columns ? [{delimiter, rowIndex, cells, columns}] : [];
     }),
   );
   return maxBy(candidates, ({columns}) => Object.keys(columns).length);
@@ -88,7 +89,8 @@ const parseLensRow = (
   }
   const series = getCell(seriesColumn) || getCell('series') || getCell('model');
   const make = normalizeName(`${getCell('make')} ${series}`);
-  const setName = getCell('set') || defaultSetName || getCell('series') || getCell('make');
+  const setName =
+    getCell('set') || defaultSetName || getCell('series') || getCell('make');
   const serial = normalizeSerial(getCell('serial'));
   if (setName === '') {
     return 'missingSetName';
@@ -121,19 +123,22 @@ export const parseLensList = (text: string, defaultSetName = ''): LensList => {
   if (text.trim() === '') {
     return {lenses: [], errors: []};
   }
-  const unixText = text.replace(/\r\n?/g, '\n');
+  const unixText = text.trimEnd().replace(/\r\n?/g, '\n');
   const header = findHeader(unixText);
   if (!header) {
     return rejectPaste('missingHeader');
   }
-  const table = Papa.parse<string[]>(unixText, {delimiter: header.delimiter});
+  const table = Papa.parse<string[]>(unixText, {
+    delimiter: header.delimiter,
+    preview: MAX_PARSED_ROW_COUNT,
+  });
   const rows = table.data
     .map((cells, rowIndex) => ({cells, rowIndex}))
     .slice(header.rowIndex + 1)
     .filter(({cells}) => cells.some(cell => cell.trim() !== ''))
     // A list that spans pages repeats its header row.
     .filter(({cells}) => !isEqual(cells, header.cells));
-  if (rows.length > MAX_PASTE_ROWS) {
+  if (table.meta.truncated || rows.length > MAX_PASTE_ROWS) {
     return rejectPaste('tooManyRows');
   }
 

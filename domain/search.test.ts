@@ -28,6 +28,6 @@ test.each([
   ['124 50mm', 'c'],
   ['helicopter', ''],
 ])('the query "%s" finds the takes "%s"', (query, expectedIds) => {
-  const matches = searchTakes(takes, query, lenses);
+  const matches = searchTakes([takes], query, lenses).flat();
   expect(matches.map(({id}) => id).join('')).toBe(expectedIds);
 });

@@ -17,24 +17,26 @@ const getSearchTerm = (words: string): string =>
   /^\d/.test(words) ? ` ${words}` : words;
 
 /**
- * Keeps the `items` that contain `query` as a phrase or, if none does, that
+ * Keeps the items that contain `query` as a phrase or, if none does, that
  * contain each of its words. So `set 2` does not find slate 24 on Set 1.
  */
-const searchItems = <Item>(
-  items: Item[],
+const searchLists = <Item>(
+  lists: Item[][],
   query: string,
   includesTerm: (item: Item, term: string) => boolean,
-): Item[] => {
+): Item[][] => {
   const phrase = normalizeSearchText(query).trim();
   if (phrase === '') {
-    return items;
+    return lists;
   }
+  const filterLists = (isMatch: (item: Item) => boolean): Item[][] =>
+    lists.map(items => items.filter(isMatch));
   const phraseTerm = getSearchTerm(phrase);
-  const phraseMatches = items.filter(item => includesTerm(item, phraseTerm));
+  const phraseMatches = filterLists(item => includesTerm(item, phraseTerm));
   const terms = phrase.split(' ').map(getSearchTerm);
-  return phraseMatches.length > 0 || terms.length === 1
+  return terms.length === 1 || phraseMatches.some(items => items.length > 0)
     ? phraseMatches
-    : items.filter(item => terms.every(term => includesTerm(item, term)));
+    : filterLists(item => terms.every(term => includesTerm(item, term)));
 };
 
 /** Rows are immutable, so the text of each is built once. */
@@ -70,15 +72,17 @@ const getTakeText = cacheSearchText<Take>(take => [
 ]);
 
 export const searchLenses = (lenses: Lens[], query: string): Lens[] =>
-  searchItems(lenses, query, (lens, term) => getLensText(lens).includes(term));
+  searchLists([lenses], query, (lens, term) =>
+    getLensText(lens).includes(term),
+  ).flat();
 
-/** Searches the slate, clip, flags, notes and lens. Keeps the order of `takes`. */
+/** Filters each of `takeLists` by slate, clip, flags, notes and lens. */
 export const searchTakes = (
-  takes: Take[],
+  takeLists: Take[][],
   query: string,
   lenses: RowsById<Lens>,
-): Take[] =>
-  searchItems(takes, query, (take, term) => {
+): Take[][] =>
+  searchLists(takeLists, query, (take, term) => {
     const lens = take.lensId === null ? undefined : lenses[take.lensId];
     return (
       (lens !== undefined && getLensText(lens).includes(term)) ||

@@ -37,14 +37,17 @@ const SETTING_KEYS = {
 
 export type SettingName = keyof typeof SETTING_KEYS;
 
+const differInKeys = (
+  keys: readonly (keyof TakeSettings)[],
+  first: TakeSettings,
+  second: TakeSettings,
+): boolean => keys.some(key => !isEqual(first[key], second[key]));
+
 export const hasSettingChanged = (
   name: SettingName,
   settings: TakeSettings,
   previousSettings: TakeSettings,
-): boolean =>
-  SETTING_KEYS[name].some(
-    key => !isEqual(settings[key], previousSettings[key]),
-  );
+): boolean => differInKeys(SETTING_KEYS[name], settings, previousSettings);
 
 /** The camera settings that differ; never the notes, flags or circle. */
 export const getChangedSettings = (
@@ -54,9 +57,7 @@ export const getChangedSettings = (
   pick(
     settings,
     Object.values(SETTING_KEYS)
-      .filter(keys =>
-        keys.some(key => !isEqual(settings[key], previousSettings[key])),
-      )
+      .filter(keys => differInKeys(keys, settings, previousSettings))
       .flat(),
   );
 

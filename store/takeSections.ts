@@ -21,6 +21,11 @@ export interface TakeSection {
   repeatedIds: Set<string>;
 }
 
+const getRollPositions = weakMapMemoize(
+  (rolls: RowGroups<Roll>) =>
+    new Map(rolls.all.map(({row}, index) => [row, index])),
+);
+
 /** An unchanged day keeps its arrays, so a new take regroups one day only. */
 const getDaySections = weakMapMemoize(
   (
@@ -42,8 +47,9 @@ const getDaySections = weakMapMemoize(
       takes: sortBy(takes, 'clipNumber'),
       repeatedIds,
     }));
-    return sortBy(sections, ({roll}) =>
-      rolls.all.findIndex(({row}) => row === roll),
+    return sortBy(
+      sections,
+      ({roll}) => roll && getRollPositions(rolls).get(roll),
     );
   },
 );

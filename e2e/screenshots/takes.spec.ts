@@ -153,6 +153,7 @@ test('field sheet states', async ({app, capture}) => {
   await pressInSheet(app, 'Done');
   await capture('field-invalid');
   await closeSheet(app);
+  await pressInSheet(app, 'Discard changes');
   await pressButton(app, /^Lens,/);
   await pressInSheet(app, 'Add lens');
   await capture('field-add-lens');

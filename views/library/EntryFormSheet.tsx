@@ -3,12 +3,11 @@ import {useState} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {Button} from '../../components/Button';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {FieldRow} from '../../components/forms/FieldRow';
 import {Form} from '../../components/forms/Form';
 import {Sheet} from '../../components/Sheet';
 import type {LibraryTable} from '../../domain/library';
-import {messages as shellMessages} from '../shell/messages';
+import {DiscardSheet} from '../shell/DiscardSheet';
 import {DeleteEntryButton} from './DeleteEntryButton';
 import {EntryUsage} from './EntryUsage';
 import {messages} from './messages';
@@ -36,14 +35,9 @@ export const EntryFormSheet = <Values,>({
   const [isConfirming, setIsConfirming] = useState(false);
   if (isConfirming) {
     return (
-      <ConfirmSheet
-        title={formatMessage(shellMessages.discardTitle)}
-        message={formatMessage(shellMessages.discardMessage)}
-        confirmLabel={formatMessage(shellMessages.discard)}
-        cancelLabel={formatMessage(shellMessages.keepEditing)}
-        isDestructive
-        onConfirm={onClose}
-        onClose={() => setIsConfirming(false)}
+      <DiscardSheet
+        onDiscard={onClose}
+        onKeepEditing={() => setIsConfirming(false)}
       />
     );
   }

@@ -1,4 +1,5 @@
 import {useFormikContext} from 'formik';
+import maxBy from 'lodash/maxBy';
 import pick from 'lodash/pick';
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
@@ -6,11 +7,10 @@ import {CameraBadge} from '../../components/CameraBadge';
 import {OptionSheet} from '../../components/OptionSheet';
 import type {Take} from '../../domain/rows';
 import type {TakeFormValues} from '../../domain/takeForm';
-import {listHighestClips} from '../../domain/takeIndex';
 import {useAppSelector, useAppStore} from '../../store/hooks';
-import {selectRollGroups, selectTakesByDay} from '../../store/rowSelectors';
+import {selectRollGroups} from '../../store/rowSelectors';
 import {loadProjectTakes} from '../../store/rowThunks';
-import {selectCameraLetter} from '../../store/takeSelectors';
+import {selectCameraLetter, selectRollTakes} from '../../store/takeSelectors';
 import {useBusyAction} from '../shell/useBusyAction';
 import {TakeLoadProgress} from '../sync-status/TakeLoadProgress';
 import {messages} from './messages';
@@ -38,13 +38,15 @@ export const MoveRollSheet: FC<MoveRollSheetProps> = ({take, onClose}) => {
       await setValues({...values, ...placement});
     } else {
       await dispatch(loadProjectTakes(projectId));
-      const takesByDay = selectTakesByDay(getState(), projectId);
-      const [highestClip] = listHighestClips(takesByDay, roll.ids);
+      const lastTake = maxBy(
+        selectRollTakes(getState(), projectId, rollId),
+        'clipNumber',
+      );
       await setValues({
         ...values,
         rollId,
         cameraId: roll.row.cameraId,
-        clipNumber: String((highestClip?.clipNumber ?? 0) + 1),
+        clipNumber: String((lastTake?.clipNumber ?? 0) + 1),
       });
     }
     onClose();

@@ -27,7 +27,7 @@ export const messages = createMessages('takeEditor', {
   missingTitle: 'This take is gone',
   missingMessage: 'It was deleted, here or on another device.',
   goBack: 'Go back',
-  guide: 'Fixing takes',
+  guide: 'How to correct takes',
 
   insertClip: 'Insert a missed clip',
   insertClipDetail: 'Renumbers the rest of the roll',

@@ -1,9 +1,11 @@
 import type {FormikContextType} from 'formik';
+import {useState} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {CameraBadge} from '../../components/CameraBadge';
 import {Form} from '../../components/forms/Form';
 import {Sheet} from '../../components/Sheet';
+import {DiscardSheet} from '../shell/DiscardSheet';
 import {messages} from './messages';
 
 interface EntrySheetProps<Values> {
@@ -16,7 +18,7 @@ interface EntrySheetProps<Values> {
 
 /**
  * A sheet for typing a field. Dismissing it saves, as Done does, so a stray tap
- * loses nothing; text whose error is already showing is abandoned.
+ * loses nothing; after a save has failed, dismissing it offers to discard.
  */
 export const EntrySheet = <Values,>({
   formik,
@@ -27,13 +29,22 @@ export const EntrySheet = <Values,>({
 }: EntrySheetProps<Values>): ReactElement => {
   const {formatMessage} = useIntl();
   const submit = formik.dirty ? formik.submitForm : onClose;
-  const wasRejected = formik.submitCount > 0 && !formik.isValid;
+  const hasFailed = formik.dirty && formik.submitCount > 0;
+  const [isConfirming, setIsConfirming] = useState(false);
+  if (isConfirming) {
+    return (
+      <DiscardSheet
+        onDiscard={onClose}
+        onKeepEditing={() => setIsConfirming(false)}
+      />
+    );
+  }
   return (
     <Sheet
       title={title}
       leading={<CameraBadge letter={cameraLetter} />}
       action={{label: formatMessage(messages.done), onPress: submit}}
-      onClose={wasRejected ? onClose : submit}>
+      onClose={hasFailed ? () => setIsConfirming(true) : submit}>
       <Form formik={formik} messages={messages}>
         {children}
       </Form>

@@ -146,6 +146,15 @@ describe('typed values', () => {
     expect(onChange).toHaveBeenCalledWith({notes: 'Boom in frame'});
   });
 
+  test('survive a dismissal after an error', async () => {
+    const longNote = 'x'.repeat(1001);
+    await renderFields();
+    await typeValue(/^Notes,/, 'Notes', longNote);
+    await pressControl('button', 'Close');
+    await pressControl('button', 'Keep editing');
+    expect(await screen.findByDisplayValue(longNote)).toBeVisible();
+  });
+
   test('clear the field when blank', async () => {
     const settings = buildTakeSettings({fps: 24});
     const {onChange} = await renderFields({settings});

@@ -1,3 +1,6 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import flatMap from 'lodash/flatMap';
+import sumBy from 'lodash/sumBy';
 import type {Lens, RowsById, Take} from '../../domain/rows';
 import {searchTakes} from '../../domain/search';
 import type {TakeSection} from '../../store/takeSections';
@@ -33,6 +36,27 @@ export interface TakeList {
   circledCount: number;
 }
 
+const isCircled = ({circled}: Take): boolean => circled;
+
+/** Cached by array, so an unfiltered section is built once while days load. */
+const buildSectionList = weakMapMemoize(
+  (takes: Take[], section: TakeSection): TakeList => ({
+    items: [
+      {type: 'header', key: section.key, section, clipCount: takes.length},
+      ...takes.map((take, index) => ({
+        type: 'take' as const,
+        key: take.id,
+        take,
+        isRepeated: section.repeatedIds.has(take.id),
+        isFirst: index === 0,
+        isLast: index === takes.length - 1,
+      })),
+    ],
+    clipCount: takes.length,
+    circledCount: takes.filter(isCircled).length,
+  }),
+);
+
 export const buildTakeList = (
   allSections: TakeSection[],
   {query, dayId, rollId, isCircledOnly}: TakeFilter,
@@ -43,33 +67,20 @@ export const buildTakeList = (
       (dayId === null || day?.id === dayId) &&
       (rollId === null || roll?.id === rollId),
   );
-  const candidates = sections
-    .flatMap(({takes}) => takes)
-    .filter(take => take.circled || !isCircledOnly);
-  const matches = searchTakes(candidates, query, lenses);
-  const matchSet = new Set(matches);
-
-  const items: TakeListItem[] = [];
-  for (const section of sections) {
-    const takes = section.takes.filter(take => matchSet.has(take));
-    if (takes.length > 0) {
-      const {key} = section;
-      items.push({type: 'header', key, section, clipCount: takes.length});
-    }
-    takes.forEach((take, index) =>
-      items.push({
-        type: 'take',
-        key: take.id,
-        take,
-        isRepeated: section.repeatedIds.has(take.id),
-        isFirst: index === 0,
-        isLast: index === takes.length - 1,
-      }),
-    );
-  }
+  const matches = searchTakes(
+    sections.map(({takes}) =>
+      isCircledOnly ? takes.filter(isCircled) : takes,
+    ),
+    query,
+    lenses,
+  );
+  const sectionLists = sections.flatMap((section, index) => {
+    const takes = matches[index] ?? [];
+    return takes.length > 0 ? [buildSectionList(takes, section)] : [];
+  });
   return {
-    items,
-    clipCount: matches.length,
-    circledCount: matches.filter(({circled}) => circled).length,
+    items: flatMap(sectionLists, list => list.items),
+    clipCount: sumBy(sectionLists, 'clipCount'),
+    circledCount: sumBy(sectionLists, 'circledCount'),
   };
 };
