@@ -8,6 +8,7 @@ import {mergeServerRows} from './mergeRows';
 import {discardPendingChanges} from './purge';
 import {readBatch, settleBatch} from './pushBatch';
 import type {PushOutcome} from './pushBatch';
+import {readProject} from './readRows';
 import type {SyncContext} from './SyncContext';
 
 /** Returns false when the server denies the write. */
@@ -104,11 +105,10 @@ export const pushProject = async (
   projectId: string,
 ): Promise<boolean> => {
   const {rowStore, clock} = context;
-  let hasSentProjectRow = false;
+  const wasOnServer = rowStore.getManifest(projectId).isOnServer;
   while (getQueueLength(rowStore.getManifest(projectId)) > 0) {
     await clock.synchronise();
     const batch = await readBatch(context, projectId);
-    hasSentProjectRow ||= batch.rows.some(({table}) => table === 'projects');
     if (await writeUnlessDenied(context, batch.rows)) {
       await settleBatch(
         context,
@@ -122,5 +122,6 @@ export const pushProject = async (
       return false;
     }
   }
-  return hasSentProjectRow;
+  const project = await readProject(rowStore.userStorage, projectId);
+  return !wasOnServer || (project !== null && !isLiveRow(project));
 };

@@ -1,5 +1,5 @@
 import {CHILD_TABLES, isLiveRow} from '../domain/rows';
-import type {ChildTableName, TableRow, Take} from '../domain/rows';
+import type {ChildTableName, Project, TableRow, Take} from '../domain/rows';
 import {createYielder} from '../helpers/yieldToEventLoop';
 import type {RowStore} from './RowStore';
 import {getProjectKeys} from './storageKeys';
@@ -42,6 +42,16 @@ export const readRows = async (
     await yieldIfDue();
   }
   return result;
+};
+
+export const readProject = async (
+  userStorage: UserStorage,
+  projectId: string,
+): Promise<Project | null> => {
+  const {rows} = await readRows(userStorage, projectId, [
+    {table: 'projects', id: projectId},
+  ]);
+  return rows[0]?.table === 'projects' ? rows[0].row : null;
 };
 
 export const readTableIndexes = async (

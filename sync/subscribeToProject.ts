@@ -5,7 +5,7 @@ import {parseRow} from '../domain/rowSchemas';
 import type {RemoteDocument} from '../services/RemoteStore';
 import type {Unsubscribe} from '../services/Unsubscribe';
 import {mergeDocuments} from './pullRows';
-import {readRows} from './readRows';
+import {readProject} from './readRows';
 import type {SyncContext} from './SyncContext';
 
 /**
@@ -32,11 +32,9 @@ export const subscribeToProject = (
   const onError = once(handlers.onError);
 
   const compareProject = async (document: RemoteDocument): Promise<void> => {
-    const {rows} = await readRows(rowStore.userStorage, projectId, [
-      {table: 'projects', id: projectId},
-    ]);
+    const storedProject = await readProject(rowStore.userStorage, projectId);
     const project = parseRow('projects', document);
-    if (project && !isEqual(project, rows[0])) {
+    if (project && !isEqual(project.row, storedProject)) {
       handlers.onProjectChange();
     }
   };

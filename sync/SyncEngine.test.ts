@@ -1,0 +1,99 @@
+import {buildTake} from '../dev/testing/builders';
+import {
+  connectDevice,
+  createSharedServer,
+} from '../dev/testing/sync/syncScenario';
+import {selectOverallSyncStatus} from '../store/syncStatus';
+import {syncNow} from '../store/syncThunks';
+
+const getStatus = device => selectOverallSyncStatus(device.store.getState());
+
+const createScenario = async () => {
+  const server = createSharedServer();
+  return {server, device: await connectDevice(server)};
+};
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+test('pushes while the network state says disconnected', async () => {
+  const {server, device} = await createScenario();
+  device.services.connectivity.setConnected(false);
+
+  await device.writeTakes(buildTake());
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(server.getTakes()).toHaveLength(1);
+});
+
+test('reports offline on a connected network with no route', async () => {
+  const {device} = await createScenario();
+  device.link.setReachable(false);
+
+  await device.writeTakes(buildTake());
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getStatus(device)).toMatchObject({phase: 'offline', pendingCount: 1});
+});
+
+test('retries with a backoff that doubles up to 30 s', async () => {
+  const {device} = await createScenario();
+  const startTime = Date.now();
+  const attemptSeconds = [];
+  device.link.setReachable(false);
+  device.link.getLatencyMs = () => {
+    attemptSeconds.push((Date.now() - startTime) / 1000);
+    return 0;
+  };
+
+  await device.writeTakes(buildTake());
+  await jest.advanceTimersByTimeAsync(100_000);
+
+  expect(attemptSeconds).toEqual([0, 1, 3, 7, 15, 31, 61, 91]);
+});
+
+test('ends the backoff and reconnects its listeners when the network returns', async () => {
+  const {server, device} = await createScenario();
+  device.setOnline(false);
+  await device.writeTakes(buildTake());
+  await jest.advanceTimersByTimeAsync(40_000);
+
+  device.setOnline(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(server.getTakes()).toHaveLength(1);
+  expect(device.link.reconnectCount).toBe(1);
+});
+
+test('sends nothing without a Firebase user, and resumes after a sign-in', async () => {
+  const {server, device} = await createScenario();
+  device.services.auth.setUser(null);
+  await device.writeTakes(buildTake());
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(server.getTakes()).toHaveLength(0);
+
+  await device.signIn();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(server.getTakes()).toHaveLength(1);
+});
+
+test('reports a storage failure as failed, not as offline', async () => {
+  const {device} = await createScenario();
+  device.services.storage.faults.failCalls('setMany');
+
+  expect(await device.store.dispatch(syncNow())).toBe(false);
+
+  expect(getStatus(device).phase).toBe('failed');
+});
+
+test('makes no requests while it is idle', async () => {
+  const {device} = await createScenario();
+  await jest.advanceTimersByTimeAsync(0);
+  const {requestCount} = device.link;
+
+  await jest.advanceTimersByTimeAsync(600_000);
+
+  expect(device.link.requestCount).toBe(requestCount);
+});

@@ -1,0 +1,262 @@
+import times from 'lodash/times';
+import {
+  buildCamera,
+  buildProject,
+  buildTake,
+  PROJECT_ID,
+} from '../dev/testing/builders';
+import {SimulatedServer} from '../dev/testing/sync/SimulatedServer';
+import {
+  connectDevice,
+  createSharedServer,
+  PARTICIPANT,
+} from '../dev/testing/sync/syncScenario';
+import {selectProject} from '../store/rowSelectors';
+import {selectOverallSyncStatus} from '../store/syncStatus';
+import {syncNow} from '../store/syncThunks';
+
+const HOUR_MS = 3_600_000;
+const INVALID_NOTES = 'x'.repeat(1001);
+
+const getStatus = device => selectOverallSyncStatus(device.store.getState());
+const getServerNotes = server => server.getTakes().map(({notes}) => notes);
+const advanceTime = (durationMs = 0) =>
+  jest.advanceTimersByTimeAsync(durationMs);
+
+const reconnect = async device => {
+  device.setOnline(true);
+  await advanceTime();
+};
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+describe('the queue', () => {
+  test('is sent in order, in batches of 100', async () => {
+    const server = createSharedServer();
+    const device = await connectDevice(server);
+    const takes = times(230, () => buildTake());
+
+    await device.writeTakes(...takes);
+    await advanceTime();
+
+    expect(server.batches.map(batch => batch.length)).toEqual([100, 100, 30]);
+    expect(server.batches.flat().map(({row}) => row.id)).toEqual(
+      takes.map(({id}) => id),
+    );
+  });
+
+  test('sends a new project before its rows', async () => {
+    const server = new SimulatedServer();
+    const device = await connectDevice(server);
+
+    await device.writeRows([
+      {table: 'projects', row: buildProject()},
+      {table: 'cameras', row: buildCamera()},
+    ]);
+    await advanceTime();
+
+    expect(server.batches.map(batch => batch.map(({table}) => table))).toEqual([
+      ['projects'],
+      ['cameras'],
+    ]);
+  });
+
+  test('keeps a row that was edited while it was being sent', async () => {
+    const server = createSharedServer();
+    const device = await connectDevice(server);
+    device.link.getLatencyMs = () => 100;
+    const take = buildTake({notes: 'first'});
+
+    await device.writeTakes(take);
+    await advanceTime(50);
+    await device.writeTakes({...take, notes: 'second'});
+    await advanceTime(1000);
+
+    expect(getServerNotes(server)).toEqual(['second']);
+  });
+
+  test('sends a row again after a lost acknowledgement', async () => {
+    const server = createSharedServer();
+    const device = await connectDevice(server);
+    device.link.isNextAcknowledgementLost = true;
+
+    await device.writeTakes(buildTake());
+    await advanceTime(1000);
+
+    expect(server.batches).toHaveLength(2);
+    expect(getStatus(device)).toMatchObject({phase: 'synced', pendingCount: 0});
+  });
+
+  test('leaves no keys behind', async () => {
+    const device = await connectDevice(createSharedServer());
+
+    await device.writeTakes(buildTake(), buildTake());
+    await advanceTime();
+
+    expect(device.getProjectKeys().join()).not.toContain('/queue/');
+  });
+});
+
+describe('a denied batch', () => {
+  test('keeps the invalid change and sends the others', async () => {
+    const server = createSharedServer();
+    const device = await connectDevice(server);
+
+    await device.writeTakes(
+      buildTake({notes: INVALID_NOTES}),
+      buildTake({notes: 'valid'}),
+    );
+    await advanceTime();
+
+    expect(getServerNotes(server)).toEqual(['valid']);
+    expect(await device.readTakes()).toHaveLength(2);
+    expect(getStatus(device)).toMatchObject({
+      phase: 'refused',
+      refusedCount: 1,
+    });
+  });
+
+  test('sends a refused change once it is corrected', async () => {
+    const server = createSharedServer();
+    const device = await connectDevice(server);
+    const take = buildTake({notes: INVALID_NOTES});
+    await device.writeTakes(take);
+    await advanceTime();
+
+    await device.writeTakes({...take, notes: 'corrected'});
+    await advanceTime();
+
+    expect(getServerNotes(server)).toEqual(['corrected']);
+    expect(getStatus(device).phase).toBe('synced');
+  });
+
+  test('holds the rows of a refused new project until it is accepted', async () => {
+    const server = new SimulatedServer();
+    const device = await connectDevice(server);
+    const canWrite = jest.spyOn(server, 'canWrite').mockReturnValue(false);
+    await device.writeRows([
+      {table: 'projects', row: buildProject()},
+      {table: 'takes', row: buildTake({notes: 'held'})},
+    ]);
+    await advanceTime();
+    expect(getStatus(device)).toMatchObject({refusedCount: 1, pendingCount: 2});
+
+    canWrite.mockRestore();
+    await device.store.dispatch(syncNow());
+
+    expect(getServerNotes(server)).toEqual(['held']);
+    expect(getStatus(device).phase).toBe('synced');
+  });
+
+  test('adopts the newer version from another device of the user', async () => {
+    const take = buildTake();
+    const server = createSharedServer({takes: [take]});
+    const [phone, tablet] = [
+      await connectDevice(server),
+      await connectDevice(server),
+    ];
+    phone.setOnline(false);
+    await phone.writeTakes({...take, notes: 'older'});
+    await advanceTime(5000);
+    await tablet.writeTakes({...take, notes: 'newer'});
+    await advanceTime();
+
+    await reconnect(phone);
+
+    expect(await phone.readTakes()).toMatchObject([{notes: 'newer'}]);
+    expect(getStatus(phone).phase).toBe('synced');
+  });
+
+  describe('of a participant who became a reader', () => {
+    const createReader = async () => {
+      const take = buildTake({notes: 'original'});
+      const server = createSharedServer({takes: [take]});
+      const device = await connectDevice(server, PARTICIPANT);
+      device.setOnline(false);
+      await device.writeTakes(
+        {...take, notes: 'edited'},
+        buildTake({notes: 'new'}),
+      );
+      server.setAccess(PROJECT_ID, PARTICIPANT.id, 'read');
+      await reconnect(device);
+      return device;
+    };
+
+    test("is discarded, and the server's rows show again", async () => {
+      const device = await createReader();
+
+      expect(await device.readTakes()).toMatchObject([{notes: 'original'}]);
+      expect(getStatus(device).pendingCount).toBe(0);
+    });
+
+    test('is kept as unsynced takes', async () => {
+      const device = await createReader();
+
+      expect(await device.readUnsyncedTakes()).toMatchObject([
+        {notes: 'edited'},
+        {notes: 'new'},
+      ]);
+    });
+
+    test('gives one notice', async () => {
+      const {services} = await createReader();
+
+      expect(services.notices.shownNotices).toMatchObject([
+        {
+          message:
+            'You can now only read Proj, so your latest changes were discarded. Your 2 unsynced takes are kept in Settings.',
+        },
+      ]);
+    });
+  });
+});
+
+describe('versions', () => {
+  test('a row stamped by a fast clock is restamped before it is sent', async () => {
+    const server = createSharedServer();
+    const device = await connectDevice(server);
+    device.setOnline(false);
+    await device.setClockError(HOUR_MS);
+    await device.writeTakes(buildTake());
+
+    await reconnect(device);
+
+    expect(server.getTakes()).toMatchObject([{updatedAt: Date.now()}]);
+  });
+
+  test('the later edit wins, and the losing one stays on the server', async () => {
+    const take = buildTake();
+    const server = createSharedServer({takes: [take]});
+    const owner = await connectDevice(server);
+    const participant = await connectDevice(server, PARTICIPANT);
+    participant.setOnline(false);
+    await participant.writeTakes({...take, notes: 'earlier'});
+    await advanceTime(5000);
+    await owner.writeTakes({...take, notes: 'later'});
+
+    await reconnect(participant);
+
+    expect(await participant.readTakes()).toMatchObject([{notes: 'later'}]);
+    expect(getServerNotes(server)).toEqual(['later', 'earlier']);
+  });
+
+  test("the server's membership shows on a newer local project row", async () => {
+    const server = createSharedServer();
+    const device = await connectDevice(server);
+    jest.spyOn(server, 'canWrite').mockReturnValue(false);
+    await device.writeRows([
+      {table: 'projects', row: buildProject({name: 'Renamed'})},
+    ]);
+
+    server.setAccess(PROJECT_ID, PARTICIPANT.id, 'read');
+    await advanceTime();
+
+    expect(selectProject(device.store.getState(), PROJECT_ID)).toMatchObject({
+      name: 'Renamed',
+      memberIds: [PARTICIPANT.id],
+      writerIds: [],
+    });
+  });
+});
