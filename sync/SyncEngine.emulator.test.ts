@@ -6,9 +6,9 @@ import {
   startEmulatorDevice,
   waitForState,
 } from '../dev/testing/sync/emulatorDevice';
+import {setUpSuite} from '../functions/src/testing/setUpSuite';
 import {addMember, seedProject} from '../functions/src/testing/testProjects';
 import {
-  closeTestClients,
   createAddress,
   createSubscriber,
 } from '../functions/src/testing/testUsers';
@@ -25,12 +25,13 @@ import {
 } from '../store/syncStatus';
 import {syncNow} from '../store/syncThunks';
 
+setUpSuite();
+
 const devices = [];
 afterEach(async () => {
   await Promise.all(
     devices.splice(0).map(({store}) => store.dispatch(closeSession())),
   );
-  await closeTestClients();
 });
 
 const startDevice = async email => {

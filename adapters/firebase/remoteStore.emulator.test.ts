@@ -1,6 +1,7 @@
 import times from 'lodash/times';
 import {buildProject, buildTake} from '../../dev/testing/builders';
 import {ServerError} from '../../domain/serverApi';
+import {setUpSuite} from '../../functions/src/testing/setUpSuite';
 import {
   addMember,
   fetchProject,
@@ -8,11 +9,10 @@ import {
   seedProject,
   seedRows,
 } from '../../functions/src/testing/testProjects';
-import {
-  closeTestClients,
-  createSubscriber,
-} from '../../functions/src/testing/testUsers';
+import {createSubscriber} from '../../functions/src/testing/testUsers';
 import {RequestDeniedError} from '../../services/RemoteStore';
+
+setUpSuite();
 
 let owner;
 let projectId;
@@ -20,10 +20,7 @@ beforeEach(async () => {
   owner = await createSubscriber();
   projectId = await seedProject(owner.id);
 });
-afterEach(async () => {
-  jest.restoreAllMocks();
-  await closeTestClients();
-});
+afterEach(() => jest.restoreAllMocks());
 
 const buildTakeRow = (overrides = {}) => ({
   table: 'takes',
