@@ -1,9 +1,7 @@
 import {useEffect, useState} from 'react';
 import type {FC} from 'react';
-import {useIntl} from 'react-intl';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {useServices} from '../../store/hooks';
-import {messages} from './messages';
+import {DiscardSheet} from './DiscardSheet';
 import {useScreenId} from './ScreenContext';
 import {useScreenEvent} from './useScreenEvent';
 
@@ -15,7 +13,6 @@ interface UnsavedChangesGuardProps {
 export const UnsavedChangesGuard: FC<UnsavedChangesGuardProps> = ({
   hasChanges,
 }) => {
-  const {formatMessage} = useIntl();
   const {navigation} = useServices();
   const screenId = useScreenId();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -32,17 +29,12 @@ export const UnsavedChangesGuard: FC<UnsavedChangesGuardProps> = ({
 
   return (
     isConfirming && (
-      <ConfirmSheet
-        title={formatMessage(messages.discardTitle)}
-        message={formatMessage(messages.discardMessage)}
-        confirmLabel={formatMessage(messages.discard)}
-        cancelLabel={formatMessage(messages.keepEditing)}
-        isDestructive
-        onConfirm={() => {
+      <DiscardSheet
+        onDiscard={() => {
           setIsConfirming(false);
           navigation.close(screenId);
         }}
-        onClose={() => setIsConfirming(false)}
+        onKeepEditing={() => setIsConfirming(false)}
       />
     )
   );
