@@ -1,6 +1,6 @@
 import memoize from 'lodash/memoize';
 import type {Slate, Take} from './rows';
-import {compareSetupSuffixes, getSlateKey} from './slate';
+import {compareSetupSuffixes} from './slate';
 
 /** Live takes by their stored `dayId`, oldest first. */
 export type TakesByDay = Readonly<Record<string, readonly Take[]>>;
@@ -44,22 +44,6 @@ const getHighestDaySlateNumber = memoizeByDay(takes =>
   Math.max(0, ...getSlateNumbers(takes)),
 );
 
-const getSceneKey = ({episode, scene}: Pick<Slate, 'episode' | 'scene'>) =>
-  getSlateKey({episode, scene, setupSuffix: null, slateNumber: null});
-
-/** The suffix is empty for a scene that has only its first, unlettered setup. */
-const getLastSuffixByScene = memoizeByDay(takes => {
-  const suffixBySceneKey = new Map<string, string>();
-  for (const take of takes) {
-    const key = getSceneKey(take);
-    const suffix = take.setupSuffix ?? '';
-    if (compareSetupSuffixes(suffix, suffixBySceneKey.get(key) ?? '') >= 0) {
-      suffixBySceneKey.set(key, suffix);
-    }
-  }
-  return suffixBySceneKey;
-});
-
 /** The highest clip of each day on the roll with the row ids `rollIds`, highest first. */
 export const listHighestClips = (
   {takesByDay, dayIdsByRoll}: IndexedTakes,
@@ -100,14 +84,16 @@ export const isSlateNumberUsed = (
 /** The last US setup shot in `scene` on any day; `null` if the scene has no takes. */
 export const findLastSetup = (
   takesByDay: TakesByDay,
-  scene: Pick<Slate, 'episode' | 'scene'>,
+  {episode, scene}: Pick<Slate, 'episode' | 'scene'>,
 ): Slate | null => {
-  const key = getSceneKey(scene);
-  const lastSuffix = Object.values(takesByDay)
-    .flatMap(takes => getLastSuffixByScene(takes).get(key) ?? [])
+  const setupSuffix = Object.values(takesByDay)
+    .flatMap(takes =>
+      takes.filter(take => take.scene === scene && take.episode === episode),
+    )
+    .map(take => take.setupSuffix)
     .sort(compareSetupSuffixes)
     .at(-1);
-  return lastSuffix === undefined
+  return setupSuffix === undefined
     ? null
-    : {...scene, setupSuffix: lastSuffix || null, slateNumber: null};
+    : {episode, scene, setupSuffix, slateNumber: null};
 };

@@ -165,3 +165,25 @@ test('Log for a reader', async ({app, launchApp, capture}) => {
   await app.selectTab('Log');
   await capture('log-read-only');
 });
+
+test('Log while its day cannot be read', async ({app, capture}) => {
+  const log = new LogDriver(app);
+  await app.signIn();
+  await app.setOffline();
+  await app.seedSample();
+  await app.seedRows(buildProjectRows());
+  await app.restart();
+  const projectCard = log.getButton(/^Night Ferry/);
+  await projectCard.waitFor();
+
+  await app.useServices(({storage}) => storage.faults.failCalls('getMany'));
+  await projectCard.click();
+  await app.selectTab('Log');
+  await app.dismissNotice();
+  await capture('log-load-failure');
+  await app.useServices(({storage}) =>
+    storage.faults.delayCalls('getMany', 60_000),
+  );
+  await log.getButton('Try again').click();
+  await capture('log-loading');
+});
