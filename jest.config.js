@@ -1,9 +1,23 @@
+const COMPILED_PACKAGES = [
+  ...require('./jest.esmPackages'),
+  // Their `react-native` entry points are ES modules or contain Flow and JSX.
+  '.*react-native.*',
+  '@firebase',
+  '@reduxjs',
+  '@sentry',
+  '@shopify',
+  'firebase',
+  'immer',
+  'react-redux',
+  'uilib-native',
+];
+
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-worklets/jest/resolver.js',
   transform: {'^.+\\.(js|mjs|ts|tsx)$': 'babel-jest'},
   transformIgnorePatterns: [
-    'node_modules/(?!(.*react-native.*|uilib-native|@shopify|@noble|@exodus|@formatjs|react-intl|intl-messageformat|react-error-boundary|uuid|immer|react-redux|@reduxjs|@sentry|fast-png|iobuffer|firebase|@firebase)/)',
+    `node_modules/(?!(${COMPILED_PACKAGES.join('|')})/)`,
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpJest.js'],

@@ -73,6 +73,13 @@ textarea:focus {
   height: 44px;
 }
 
+/* Keeps a long title clear of the edge when there is no action. */
+.top-bar:not(:has(.action))::after {
+  content: '';
+  grid-column: 3;
+  width: 16px;
+}
+
 .top-bar h1 {
   grid-column: 2;
   margin: 0;

@@ -1,7 +1,7 @@
 import {Dimensions} from 'react-native';
 
 const TEXT_SELECTOR =
-  '.fill :is([dir=auto], input, textarea), [aria-modal] :is([dir=auto], input, textarea), .notice [dir=auto]';
+  ':is(.fill, .notice, [aria-modal]) :is([dir=auto], [dir=auto] span, input, textarea)';
 
 interface Fiber {
   memoizedProps: {allowFontScaling?: boolean} | null;

@@ -1,4 +1,5 @@
-import {writeFile} from 'node:fs/promises';
+import {existsSync} from 'node:fs';
+import {rename, rm, writeFile} from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import firebaseConfig from '../../firebase.json';
@@ -66,6 +67,15 @@ export const startEmulators = async (
     path.join(projectDirectory, 'firebase.json'),
     JSON.stringify(await createConfig(ports)),
   );
+  const exportDirectory = path.join(projectDirectory, 'export');
+  let isReady = false;
+  scope.addCleanup(async () => {
+    // The export of an interrupted start lacks the emulators that were not up yet.
+    if (dataDirectory && isReady && existsSync(exportDirectory)) {
+      await rm(dataDirectory, {recursive: true, force: true});
+      await rename(exportDirectory, dataDirectory);
+    }
+  });
   await startServerProcess(scope, {
     name: 'The Firebase emulator suite',
     logName: dataDirectory ? 'emulators' : 'test-emulators',
@@ -74,8 +84,9 @@ export const startEmulators = async (
       'emulators:start',
       `--project=${EMULATOR_PROJECT_ID}`,
       `--only=${isFirestoreOnly ? 'firestore' : 'auth,firestore,functions'}`,
-      ...(dataDirectory
-        ? [`--import=${dataDirectory}`, '--export-on-exit']
+      ...(dataDirectory ? [`--export-on-exit=${exportDirectory}`] : []),
+      ...(dataDirectory && existsSync(dataDirectory)
+        ? [`--import=${dataDirectory}`]
         : []),
     ],
     cwd: projectDirectory,
@@ -90,4 +101,5 @@ export const startEmulators = async (
     readyPattern: /All emulators ready/,
     failurePattern: /Failed to load function definition/,
   });
+  isReady = true;
 };

@@ -1,6 +1,4 @@
 /** `npm run dev`: the backend, Metro and the browser preview, on loopback. */
-import {mkdir} from 'node:fs/promises';
-import path from 'node:path';
 import {setTimeout as delay} from 'node:timers/promises';
 import {DEV_PORTS, getLoopbackUrl, LOOPBACK_HOST} from '../backendAddress';
 import {startBackend} from './backend';
@@ -41,11 +39,10 @@ runCommand(
     assertEmulatorsInstalled();
     await assertPortsFree(DEV_PORTS);
     console.log('Starting the emulators, Metro and the preview…');
-    await mkdir(DEV_DATA_DIRECTORY, {recursive: true});
     await Promise.all([
       startBackend(scope, {
         ports: DEV_PORTS,
-        dataDirectory: path.join(DEV_DATA_DIRECTORY, 'emulators'),
+        dataDirectory: DEV_DATA_DIRECTORY,
       }),
       startMetro(scope),
       startPreviewDevServer(scope, DEV_PORTS.preview, DEV_PORTS),

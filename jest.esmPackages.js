@@ -1,0 +1,20 @@
+/** Patterns of the dependencies that ship only ES modules, which Jest must compile. */
+module.exports = [
+  '@exodus',
+  '@formatjs',
+  '@noble',
+  'brotli',
+  'dfa',
+  'fast-png',
+  'fflate',
+  'fontkit',
+  'intl-messageformat',
+  'iobuffer',
+  'jose',
+  'react-error-boundary',
+  'react-intl',
+  'restructure',
+  'unicode-properties',
+  'unicode-trie',
+  'uuid',
+];
