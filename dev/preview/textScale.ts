@@ -25,30 +25,32 @@ const isScalingDisabled = (element: Element): boolean => {
  */
 export const installTextScale = (): ((scale: number) => void) => {
   let currentScale = 1;
-  const scaledElements = new Map<Element, Animation>();
+  let overrides: Animation[] = [];
 
-  const scaleNewElements = (): void => {
-    // Every size is read before the first write, because nested text inherits it.
-    const sizes = [...document.querySelectorAll(TEXT_SELECTOR)]
-      .filter(
-        element => !scaledElements.has(element) && !isScalingDisabled(element),
-      )
+  const scaleLength = (length: string): string =>
+    length.endsWith('px') ? `${parseFloat(length) * currentScale}px` : length;
+
+  const rescaleText = (): void => {
+    overrides.forEach(override => override.cancel());
+    const elements =
+      currentScale === 1 ? [] : [...document.querySelectorAll(TEXT_SELECTOR)];
+    overrides = elements
+      .filter(element => !isScalingDisabled(element))
+      // Every size is read before the first write, because nested text inherits it.
       .map(element => {
         const {fontSize, lineHeight} = getComputedStyle(element);
-        return {element, fontSize, lineHeight};
-      });
-    const scaleLength = (length: string): string =>
-      length.endsWith('px') ? `${parseFloat(length) * currentScale}px` : length;
-    for (const {element, fontSize, lineHeight} of sizes) {
+        return {
+          element,
+          keyframe: {
+            fontSize: scaleLength(fontSize),
+            lineHeight: scaleLength(lineHeight),
+          },
+        };
+      })
       // A finished animation overrides the inline style and leaves it to React.
-      const keyframe = {
-        fontSize: scaleLength(fontSize),
-        lineHeight: scaleLength(lineHeight),
-      };
-      scaledElements.set(element, element.animate(keyframe, {fill: 'both'}));
-    }
+      .map(({element, keyframe}) => element.animate(keyframe, {fill: 'both'}));
   };
-  const observer = new MutationObserver(scaleNewElements);
+  const observer = new MutationObserver(rescaleText);
 
   // Registered before any view's listener, which receives the same object.
   Dimensions.addEventListener('change', ({window}) => {
@@ -57,12 +59,15 @@ export const installTextScale = (): ((scale: number) => void) => {
 
   return scale => {
     currentScale = scale;
-    observer.disconnect();
-    scaledElements.forEach(animation => animation.cancel());
-    scaledElements.clear();
-    if (scale !== 1) {
-      scaleNewElements();
-      observer.observe(document.body, {childList: true, subtree: true});
+    rescaleText();
+    if (scale === 1) {
+      observer.disconnect();
+    } else {
+      observer.observe(document.body, {
+        attributeFilter: ['style'],
+        childList: true,
+        subtree: true,
+      });
     }
     visualViewport?.dispatchEvent(new Event('resize'));
   };
