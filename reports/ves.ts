@@ -2,10 +2,10 @@ import {lightFormat} from 'date-fns/lightFormat';
 import memoize from 'lodash/memoize';
 import round from 'lodash/round';
 import {v5 as createNameUuid} from 'uuid';
-import {formatDistance} from '../domain/distance';
+import {CENTIMETRES_PER_METRE, formatDistance} from '../domain/distance';
 import {getFocusRange} from '../domain/focus';
 import {getSlateKey} from '../domain/slate';
-import {formatFocalLength, formatHeight} from '../domain/takeLabels';
+import {formatFocalLength} from '../domain/takeLabels';
 import {
   CLIP_COLUMNS,
   createEmptyColumn,
@@ -50,12 +50,18 @@ const indexSlates = (clips: readonly Clip[]): Map<string, VesSlate> => {
 const formatTimestamp = (time: number): string =>
   lightFormat(time, 'yyyy/MM/dd HH:mm:ss');
 
-/** Rounded to a tenth of an inch, since a metric value converts to many decimals. */
-const roundInches = (text: string): string =>
-  convertToAscii(text).replace(/[\d.]+(?=")/, inches => `${round(+inches, 1)}`);
+/** A metric value converts to many decimals, so it is rounded to this step. */
+const METRES_PER_TENTH_INCH = 0.00254;
 
-const formatFeet = (metres: number | null): string =>
-  metres === null ? '' : roundInches(formatDistance(metres, 'imperial'));
+const formatFeet = (metres: number | null): string => {
+  if (metres === null) {
+    return '';
+  }
+  const stepCount = Math.round(metres / METRES_PER_TENTH_INCH);
+  return convertToAscii(
+    formatDistance(stepCount * METRES_PER_TENTH_INCH, 'imperial'),
+  );
+};
 
 /** Converts `1/50 s` to degrees when the frame rate is known. */
 const formatShutterAngle = ({
@@ -97,7 +103,7 @@ const TAKE_COLUMNS: readonly Column<Clip>[] = [
     getFilterNames(clip).join(VERTICAL_TAB),
   ),
   createSettingColumn('Tk Lens Height', ({take}) =>
-    roundInches(formatHeight(take.heightCm, 'imperial')),
+    formatFeet(take.heightCm && take.heightCm / CENTIMETRES_PER_METRE),
   ),
   createSettingColumn(
     'Tk Lens ID',

@@ -1,0 +1,331 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {createFakeServices} from '../../dev/fakes/createFakeServices';
+import {
+  buildDay,
+  buildLens,
+  buildLogState,
+  buildProject,
+  buildProjectRows,
+  buildRecipient,
+  buildTake,
+  buildTemplate,
+  PROJECT_ID,
+  TEST_USER,
+} from '../../dev/testing/builders';
+import {createTestStore} from '../../dev/testing/createTestStore';
+import {readPdfTexts} from '../../dev/testing/readReports';
+import {renderScreen} from '../../dev/testing/renderScreen';
+import type {RowSet} from '../../dev/testing/rowSet';
+import {selectReportFormats} from '../../store/preferences';
+import {commitChanges, updateLogState} from '../../store/rowThunks';
+import {ReportChecks} from './ReportChecks';
+import {ReportPreview} from './ReportPreview';
+import {Reports} from './Reports';
+
+const DAY_1_PDF = 'Proj_A_A001_Day01_20260114.pdf';
+const DAY_2_PDF = 'Proj_A_A001_Day02_20260115.pdf';
+const READER_PROJECT = buildProject({
+  ownerId: 'user-2',
+  isShared: true,
+  memberIds: [TEST_USER.id],
+});
+const WAIT_OPTIONS = {timeout: 20000};
+
+const buildOptions = (rows: RowSet = {}) => ({
+  logState: buildLogState(),
+  services: createFakeServices(),
+  rows: buildProjectRows({
+    days: [
+      buildDay(),
+      buildDay({id: 'day-2', dayNumber: 2, date: '2026-01-15'}),
+    ],
+    lenses: [buildLens({id: 'lens'})],
+    takes: [
+      buildTake({lensId: 'lens'}),
+      buildTake({lensId: 'lens', dayId: 'day-2', takeNumber: 2, clipNumber: 2}),
+    ],
+    recipients: [buildRecipient()],
+    ...rows,
+  }),
+});
+
+const renderForSubscriber = (rows?: RowSet) => {
+  const options = buildOptions(rows);
+  options.services.billing.setStatus({status: 'active'});
+  return renderScreen(<Reports />, options);
+};
+
+const press = async (
+  role: 'button' | 'radio' | 'checkbox',
+  name: string | RegExp,
+) => {
+  const control = await screen.findByRole(role, {name}, WAIT_OPTIONS);
+  await act(async () => fireEvent.press(control));
+};
+
+const saveFiles = async () => {
+  await press('button', 'Share/Save');
+  await press('button', /^Save to this device/);
+};
+
+describe('the selection', () => {
+  test('opens on the current day', async () => {
+    await renderScreen(<Reports />, buildOptions());
+    expect(screen.getByText(DAY_1_PDF)).toBeTruthy();
+    expect(screen.queryByText(DAY_2_PDF)).toBeNull();
+  });
+
+  test('follows the log to a new day', async () => {
+    const {store} = await renderScreen(<Reports />, buildOptions());
+    await press('radio', 'Lens List');
+    await act(() =>
+      store.dispatch(
+        updateLogState(PROJECT_ID, logState => ({
+          ...logState,
+          currentDayId: 'day-2',
+        })),
+      ),
+    );
+    expect(screen.getByText(DAY_2_PDF)).toBeTruthy();
+  });
+
+  test('says when it is empty, and makes no file', async () => {
+    await renderScreen(
+      <Reports />,
+      buildOptions({takes: [buildTake({dayId: 'day-2'})]}),
+    );
+    expect(screen.getByText('No takes match')).toBeTruthy();
+    expect(screen.getByRole('button', {name: 'Send to distro'})).toBeDisabled();
+    expect(screen.getByRole('button', {name: 'Share/Save'})).toBeDisabled();
+  });
+
+  test('keeps its formats across a restart', async () => {
+    const {services} = await renderScreen(<Reports />, buildOptions());
+    await press('checkbox', 'CSV');
+    await waitFor(async () => {
+      const {store} = await createTestStore({services, user: null});
+      expect(selectReportFormats(store.getState())).toEqual(['pdf', 'csv']);
+    }, WAIT_OPTIONS);
+  });
+
+  test('is not recomputed while the tab is hidden', async () => {
+    const {store, emitScreenEvent} = await renderScreen(
+      <Reports />,
+      buildOptions(),
+    );
+    await emitScreenEvent('disappear');
+    await act(() =>
+      store.dispatch(
+        commitChanges(PROJECT_ID, () => ({
+          rows: [{table: 'takes', row: buildTake()}],
+        })),
+      ),
+    );
+    expect(screen.getByText('1 file · 1 take')).toBeTruthy();
+    await emitScreenEvent('appear');
+    expect(screen.getByText('1 file · 2 takes')).toBeTruthy();
+  });
+});
+
+describe('saving', () => {
+  test('is free, and open to a reader', async () => {
+    const {services} = await renderScreen(
+      <Reports />,
+      buildOptions({projects: [READER_PROJECT]}),
+    );
+    await saveFiles();
+    await waitFor(
+      () =>
+        expect(services.files.savedFiles).toMatchObject([
+          {name: DAY_1_PDF, mimeType: 'application/pdf'},
+        ]),
+      WAIT_OPTIONS,
+    );
+  });
+
+  test('goes on when the logo cannot be read', async () => {
+    const {services} = await renderScreen(
+      <Reports />,
+      buildOptions({projects: [buildProject({logoKey: 'logo'})]}),
+    );
+    services.mediaStore.faults.failCalls('get');
+    await saveFiles();
+    await waitFor(
+      () => expect(services.files.savedFiles).toHaveLength(1),
+      WAIT_OPTIONS,
+    );
+  });
+
+  test('explains a failed write', async () => {
+    const {services} = await renderScreen(<Reports />, buildOptions());
+    services.files.faults.failCalls('writeCacheFile');
+    await saveFiles();
+    await waitFor(
+      () =>
+        expect(services.notices.shownNotices).toMatchObject([
+          {
+            tone: 'error',
+            message: expect.stringContaining('couldn’t be saved'),
+          },
+        ]),
+      WAIT_OPTIONS,
+    );
+  });
+
+  test('can be cancelled, with no file and no notice', async () => {
+    const {services} = await renderScreen(<Reports />, buildOptions());
+    const resumeCalls = services.files.faults.suspendCalls('readFont');
+    await saveFiles();
+    await press('button', 'Cancel');
+    resumeCalls();
+    await screen.findByRole('button', {name: 'Share/Save'}, WAIT_OPTIONS);
+    expect(services.files.cache.size).toBe(0);
+    expect(services.notices.shownNotices).toEqual([]);
+  });
+});
+
+describe('sending', () => {
+  test('fills the template with the first and last of several days', async () => {
+    const {services} = await renderForSubscriber({
+      projects: [buildProject({name: '$& {day}'})],
+      templates: [
+        buildTemplate({subject: '{project}, {day}', message: '{date}'}),
+      ],
+    });
+    await press('button', /^Day,/);
+    await press('radio', 'All days');
+    await press('button', 'Send to distro');
+    await waitFor(
+      () =>
+        expect(services.share.mailDrafts).toMatchObject([
+          {
+            subject: '$& {day}, 1–2',
+            message: '14 Jan 2026 – 15 Jan 2026',
+            attachments: [{}, {}],
+          },
+        ]),
+      WAIT_OPTIONS,
+    );
+  });
+
+  test('leads the owner to an empty distribution list', async () => {
+    const {services} = await renderForSubscriber({recipients: []});
+    await press('button', 'Send to distro');
+    await press('button', 'Add recipients');
+    expect(services.navigation.commands).toMatchObject([
+      {route: 'Distribution'},
+    ]);
+  });
+
+  test('offers a participant the share sheet when the list is empty', async () => {
+    const {services} = await renderForSubscriber({
+      recipients: [],
+      projects: [READER_PROJECT],
+    });
+    await press('button', 'Send to distro');
+    await press('button', 'Send with another app');
+    await waitFor(
+      () => expect(services.share.sharedFiles).toHaveLength(1),
+      WAIT_OPTIONS,
+    );
+  });
+
+  test('offers the share sheet when there is no mail account', async () => {
+    const {services} = await renderForSubscriber();
+    services.share.hasMailAccount = false;
+    await press('button', 'Send to distro');
+    await press('button', 'Send with another app');
+    await waitFor(
+      () =>
+        expect(services.share.sharedFiles).toMatchObject([[{name: DAY_1_PDF}]]),
+      WAIT_OPTIONS,
+    );
+  });
+
+  test('through another app needs a subscription', async () => {
+    const {services} = await renderScreen(<Reports />, buildOptions());
+    await press('button', 'Share/Save');
+    await press('button', /^Send with another app/);
+    expect(services.navigation.commands).toMatchObject([{route: 'Paywall'}]);
+    expect(services.share.sharedFiles).toEqual([]);
+  });
+
+  test('is not blocked by a check', async () => {
+    const {services} = await renderForSubscriber({takes: [buildTake()]});
+    await screen.findByText('1 take has no lens');
+    await press('button', 'Send to distro');
+    await waitFor(
+      () => expect(services.share.mailDrafts).toHaveLength(1),
+      WAIT_OPTIONS,
+    );
+  });
+});
+
+describe('the checks', () => {
+  test('lead to the take', async () => {
+    const {services} = await renderScreen(
+      <ReportChecks projectId={PROJECT_ID} />,
+      buildOptions({takes: [buildTake({id: 'take-1'})]}),
+    );
+    await press('button', /^24 take 1/);
+    expect(services.navigation.commands).toMatchObject([
+      {route: 'TakeEditor', params: {takeId: 'take-1'}},
+    ]);
+  });
+
+  test('say when a shared project has not synced', async () => {
+    await renderScreen(
+      <ReportChecks projectId={PROJECT_ID} />,
+      buildOptions({projects: [READER_PROJECT]}),
+    );
+    expect(
+      await screen.findByText(/takes from other devices may be missing/),
+    ).toBeTruthy();
+  });
+
+  test('say when a stored take could not be read', async () => {
+    const {services} = await createTestStore(
+      buildOptions({takes: [buildTake({id: 'damaged'}), buildTake()]}),
+    );
+    const storageKey = (await services.storage.getAllKeys()).find(key =>
+      key.endsWith('damaged'),
+    );
+    await services.storage.setMany({[String(storageKey)]: 'not ciphertext'});
+    await renderScreen(<ReportChecks projectId={PROJECT_ID} />, {
+      services,
+      user: null,
+      openProjectId: PROJECT_ID,
+    });
+    expect(
+      await screen.findByText(/1 saved entry couldn’t be read/),
+    ).toBeTruthy();
+  });
+});
+
+describe('the preview', () => {
+  const preview = <ReportPreview projectId={PROJECT_ID} fileName={DAY_1_PDF} />;
+
+  test('hands the PDF to the viewer', async () => {
+    const {services} = await renderScreen(preview, buildOptions());
+    const {file} = (await screen.findByTestId('pdfView', {}, WAIT_OPTIONS))
+      .props;
+    expect(readPdfTexts(services.files.readCacheFile(file))[0]).toContain(
+      '24 1 C001',
+    );
+  });
+
+  test('can be retried after a failure', async () => {
+    const options = buildOptions();
+    options.services.files.faults.failNextCall('readFont');
+    await renderScreen(preview, options);
+    await press('button', 'Try again');
+    expect(await screen.findByTestId('pdfView', {}, WAIT_OPTIONS)).toBeTruthy();
+  });
+
+  test('says when its takes are gone', async () => {
+    await renderScreen(preview, buildOptions({takes: []}));
+    expect(
+      await screen.findByText('This report is no longer here'),
+    ).toBeTruthy();
+  });
+});
