@@ -95,7 +95,8 @@ test('checks and empty selections', async ({app, capture}) => {
   await app.selectTab('Reports');
   await expect(app.screen.getByText('5 things to check')).toBeVisible();
   await capture('reports-with-issues');
-  await pressButton(app, 'Review');
+  await pressButton(app, /^Review/);
+  await app.expectRoute('ReportChecks');
   await capture('report-checks');
   await app.goBack();
   await pressButton(app, 'Send to distro');
@@ -124,6 +125,7 @@ test('a shared project that has not synced lately', async ({app, capture}) => {
   await app.setOffline();
   await app.page.clock.setSystemTime(Date.now() + 3_600_000);
   await app.selectTab('Reports');
-  await pressButton(app, 'Review');
+  await pressButton(app, /^Review/);
+  await app.expectRoute('ReportChecks');
   await capture('report-checks-stale');
 });

@@ -43,28 +43,30 @@ export const FormatChips: FC<FormatChipsProps> = ({type}) => {
         style={styles.label}>
         {formatMessage(messages.format)}
       </AppText>
-      {availableFormats
-        .filter(format => !isPostFormat(format))
-        .map(format => (
+      <View style={styles.chips}>
+        {availableFormats
+          .filter(format => !isPostFormat(format))
+          .map(format => (
+            <Chip
+              key={format}
+              label={formatMessage(messages[format])}
+              icon={formats.includes(format) ? Check : undefined}
+              isSelected={formats.includes(format)}
+              onPress={() => toggleFormat(format)}
+            />
+          ))}
+        {availableFormats.some(isPostFormat) && (
           <Chip
-            key={format}
-            label={formatMessage(messages[format])}
-            icon={formats.includes(format) ? Check : undefined}
-            isSelected={formats.includes(format)}
-            onPress={() => toggleFormat(format)}
+            label={formatMessage(
+              postFormatCount > 0 ? messages.forPostCount : messages.forPost,
+              {count: postFormatCount},
+            )}
+            trailingIcon={ChevronDown}
+            isSelected={postFormatCount > 0 || undefined}
+            onPress={() => setIsSheetOpen(true)}
           />
-        ))}
-      {availableFormats.some(isPostFormat) && (
-        <Chip
-          label={formatMessage(
-            postFormatCount > 0 ? messages.forPostCount : messages.forPost,
-            {count: postFormatCount},
-          )}
-          trailingIcon={ChevronDown}
-          isSelected={postFormatCount > 0 || undefined}
-          onPress={() => setIsSheetOpen(true)}
-        />
-      )}
+        )}
+      </View>
       {isSheetOpen && (
         <OptionSheet<ReportFormat>
           title={formatMessage(messages.forPost)}
@@ -98,4 +100,10 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   label: {flexGrow: 1},
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    gap: spacing.sm,
+  },
 });

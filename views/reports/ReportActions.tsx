@@ -69,9 +69,9 @@ export const ReportActions: FC<ReportActionsProps> = ({projectId, plan}) => {
 };
 
 const styles = StyleSheet.create({
-  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  secondaryButton: {flexGrow: 1},
-  primaryButton: {flexGrow: 4},
+  buttons: {flexDirection: 'row', gap: spacing.sm},
+  secondaryButton: {paddingHorizontal: spacing.lg},
+  primaryButton: {flex: 1},
   progressRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
   progress: {flex: 1, gap: spacing.sm},
 });

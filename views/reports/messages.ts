@@ -55,7 +55,7 @@ export const messages = createMessages('reports', {
   goToLog: 'Go to Log',
   noMatchTitle: 'No takes match',
   noMatchMessage: 'There is no file to make for this selection.',
-  showAllTakes: 'Show all days and cameras',
+  showAllTakes: 'Show all takes',
   noFormatTitle: 'Choose a format',
   noFormatMessage: 'Turn on PDF or CSV to see the files.',
 
