@@ -37,26 +37,33 @@ export interface CheckOptions {
 
 const TAKES_PER_CHUNK = 2000;
 
-/** Groups `takes` by key and keeps the groups that hold one of `selectedTakes`. */
-const groupAroundSelection = async (
+const visitTakes = async (
   {takes, checkpoint}: CheckOptions,
+  visit: (take: Take) => void,
+): Promise<void> => {
+  for (let start = 0; start < takes.length; start += TAKES_PER_CHUNK) {
+    takes.slice(start, start + TAKES_PER_CHUNK).forEach(visit);
+    await checkpoint();
+  }
+};
+
+/** Groups the takes by key and keeps the groups that hold one of `selectedTakes`. */
+const groupAroundSelection = async (
+  options: CheckOptions,
   selectedTakes: ReadonlySet<Take>,
   getKey: (take: Take) => string | number | null,
 ): Promise<Take[][]> => {
   const groups = new Map<ReturnType<typeof getKey>, Take[]>();
   const selectedGroups = new Set<Take[]>();
-  for (let start = 0; start < takes.length; start += TAKES_PER_CHUNK) {
-    for (const take of takes.slice(start, start + TAKES_PER_CHUNK)) {
-      const key = getKey(take);
-      const group = groups.get(key) ?? [];
-      groups.set(key, group);
-      group.push(take);
-      if (selectedTakes.has(take)) {
-        selectedGroups.add(group);
-      }
+  await visitTakes(options, take => {
+    const key = getKey(take);
+    const group = groups.get(key) ?? [];
+    groups.set(key, group);
+    group.push(take);
+    if (selectedTakes.has(take)) {
+      selectedGroups.add(group);
     }
-    await checkpoint();
-  }
+  });
   return [...selectedGroups];
 };
 
@@ -105,9 +112,12 @@ const findTakeIssues = (
 export const findReportIssues = async (
   options: CheckOptions,
 ): Promise<ReportIssue[]> => {
-  const {source, takes, selection, fonts, checkpoint} = options;
-  const selectedTakes = new Set(
-    takes.filter(createTakeFilter(source, selection)),
+  const {source, selection, fonts, checkpoint} = options;
+  const isSelected = createTakeFilter(source, selection);
+  const selectedTakes = new Set<Take>();
+  await visitTakes(
+    options,
+    take => isSelected(take) && selectedTakes.add(take),
   );
   const issueGroups: ReportIssue[][] = [];
 

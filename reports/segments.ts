@@ -29,31 +29,28 @@ export const getGroupId = <Row extends BaseRow>(
   rowId: string,
 ): string => groups.byRowId[rowId]?.row.id ?? rowId;
 
-const createIdFilter = <Row extends BaseRow>(
+const getSelectedIds = <Row extends BaseRow>(
   groups: RowGroups<Row>,
   selectedId: string | null,
-): ((rowId: string) => boolean) => {
-  if (selectedId === null) {
-    return () => true;
-  }
-  const ids = new Set(groups.byRowId[selectedId]?.ids ?? [selectedId]);
-  return rowId => ids.has(rowId);
-};
+): string[] | null =>
+  selectedId === null
+    ? null
+    : (groups.byRowId[selectedId]?.ids ?? [selectedId]);
 
 /** Returns a predicate for the takes that `selection` reports. */
 export const createTakeFilter = (
-  source: ReportSource,
-  selection: ReportSelection,
+  {days, cameras, rolls}: ReportSource,
+  {type, dayId, cameraId, rollId, isCircledOnly}: ReportSelection,
 ): ((take: Take) => boolean) => {
-  const isDaySelected = createIdFilter(source.days, selection.dayId);
-  const isCameraSelected = createIdFilter(source.cameras, selection.cameraId);
-  const isRollSelected = createIdFilter(source.rolls, selection.rollId);
+  const dayIds = getSelectedIds(days, dayId);
+  const cameraIds = getSelectedIds(cameras, cameraId);
+  const rollIds = getSelectedIds(rolls, rollId);
   return take =>
-    isDaySelected(take.dayId) &&
-    isCameraSelected(take.cameraId) &&
-    isRollSelected(take.rollId) &&
-    (take.circled || !selection.isCircledOnly) &&
-    (take.takeNumber !== null || selection.type !== 'lensList');
+    (dayIds?.includes(take.dayId) ?? true) &&
+    (cameraIds?.includes(take.cameraId) ?? true) &&
+    (rollIds?.includes(take.rollId) ?? true) &&
+    (!isCircledOnly || take.circled) &&
+    (type !== 'lensList' || take.takeNumber !== null);
 };
 
 /** Returns the display position of a row; a missing row sorts last. */
@@ -66,36 +63,49 @@ export const createRowOrder = <Row extends BaseRow>(
   return row => indexByRow.get(row) ?? indexByRow.size;
 };
 
+/** Splits `takes` into runs with equal stored ids, at one look-up a take. */
+const groupByStoredIds = (takes: readonly Take[]): [Take, ...Take[]][] => {
+  const runs: [Take, ...Take[]][] = [];
+  const lastRunByRollId = new Map<string, [Take, ...Take[]]>();
+  for (const take of takes) {
+    const run = lastRunByRollId.get(take.rollId);
+    if (run?.[0].dayId === take.dayId && run[0].cameraId === take.cameraId) {
+      run.push(take);
+    } else {
+      const newRun: [Take] = [take];
+      runs.push(newRun);
+      lastRunByRollId.set(take.rollId, newRun);
+    }
+  }
+  return runs;
+};
+
 /** Ordered by day, then camera, then roll. */
 export const groupIntoSegments = (
   {days, cameras, rolls}: ReportSource,
   takes: readonly Take[],
 ): RollSegment[] => {
-  const segmentsByRoll = new Map<string, RollSegment[]>();
-  for (const take of takes) {
-    const day = days.byRowId[take.dayId]?.row ?? null;
-    const camera = cameras.byRowId[take.cameraId]?.row ?? null;
-    const roll = rolls.byRowId[take.rollId]?.row ?? null;
-    const rollId = roll?.id ?? take.rollId;
-    const rollSegments = segmentsByRoll.get(rollId) ?? [];
-    const segment = rollSegments.find(
-      candidate => candidate.day === day && candidate.camera === camera,
-    );
-    if (segment) {
-      segment.takes.push(take);
-    } else {
-      rollSegments.push({day, camera, roll, takes: [take]});
-      segmentsByRoll.set(rollId, rollSegments);
-    }
+  const segments = new Map<string, RollSegment>();
+  for (const run of groupByStoredIds(takes)) {
+    const [{dayId, cameraId, rollId}] = run;
+    const day = days.byRowId[dayId]?.row ?? null;
+    const camera = cameras.byRowId[cameraId]?.row ?? null;
+    const roll = rolls.byRowId[rollId]?.row ?? null;
+    const key = `${day?.id} ${camera?.id} ${roll?.id ?? rollId}`;
+    const earlierTakes = segments.get(key)?.takes ?? [];
+    segments.set(key, {day, camera, roll, takes: earlierTakes.concat(run)});
   }
   const getDayIndex = createRowOrder(days);
   const getCameraIndex = createRowOrder(cameras);
   const getRollIndex = createRowOrder(rolls);
-  return sortBy([...segmentsByRoll.values()].flat(), [
-    ({day}) => getDayIndex(day),
-    ({camera}) => getCameraIndex(camera),
-    ({roll}) => getRollIndex(roll),
-  ]);
+  return sortBy(
+    [...segments.values()],
+    [
+      ({day}) => getDayIndex(day),
+      ({camera}) => getCameraIndex(camera),
+      ({roll}) => getRollIndex(roll),
+    ],
+  );
 };
 
 export const countTakes = (segments: readonly RollSegment[]): TakeCounts => {

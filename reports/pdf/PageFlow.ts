@@ -13,6 +13,12 @@ interface FinishedPage {
   drawFooter: FooterPainter;
 }
 
+/**
+ * Deflate takes longer than the rest of a page, so it starts only where a file
+ * would otherwise approach the size limit of a mail attachment.
+ */
+const MAX_UNCOMPRESSED_BYTES = 8_000_000;
+
 /** The current page and the vertical position on it. */
 export class PageFlow {
   readonly left = MARGINS.side;
@@ -27,6 +33,7 @@ export class PageFlow {
   private readonly document: PDFDocument;
   private readonly pageSize: {width: number; height: number};
   private readonly pages: FinishedPage[] = [];
+  private contentByteCount = 0;
 
   constructor(document: PDFDocument, paperSize: PaperSize) {
     this.document = document;
@@ -39,7 +46,10 @@ export class PageFlow {
 
   finishPage(): void {
     this.pages.push({
-      contentRef: this.registerContent(this.canvas),
+      contentRef: this.registerContent(
+        this.canvas,
+        this.contentByteCount > MAX_UNCOMPRESSED_BYTES,
+      ),
       drawFooter: this.drawFooter,
     });
     this.canvas = new PageCanvas(this.pageSize.height);
@@ -69,11 +79,12 @@ export class PageFlow {
     }
   }
 
-  /** Not compressed: deflate would double the time of a report. */
-  private registerContent(canvas: PageCanvas): PDFRef {
+  private registerContent(canvas: PageCanvas, isCompressed = false): PDFRef {
     const {context} = this.document;
+    const content = utf8fromString(canvas.getContent());
+    this.contentByteCount += content.length;
     return context.register(
-      context.stream(utf8fromString(canvas.getContent())),
+      isCompressed ? context.flateStream(content) : context.stream(content),
     );
   }
 }

@@ -1,5 +1,7 @@
-import type {RowStyle, TableRow} from '../table';
+import type {RowStyle} from '../table';
 import type {GlyphSource} from './glyphSource';
+import {countLines, layoutRow} from './layoutRow';
+import type {Cell} from './layoutRow';
 import {CELL_PADDING, RING_DIAMETER} from './layoutTable';
 import type {ColumnLayout, TableLayout} from './layoutTable';
 import {getTextWidth, layoutText} from './layoutText';
@@ -14,12 +16,6 @@ export interface TableContext {
   continueOnNextPage: () => void;
 }
 
-interface Cell {
-  column: ColumnLayout;
-  lines: TextLine[];
-  color: string;
-}
-
 const ROW_PADDING = 10;
 const FIRST_BASELINE = 14;
 const TITLE_LINE_HEIGHT = 8;
@@ -29,7 +25,6 @@ const MAX_UNSPLIT_LINE_COUNT = 12;
 const getRowHeight = (lineCount: number): number =>
   lineCount * LINE_HEIGHT + ROW_PADDING;
 
-/** The rule lies below `flow.y`, so it is drawn after the next row's fill. */
 const drawRule = (
   {canvas, left, y, width}: PageFlow,
   color: string,
@@ -71,27 +66,6 @@ const drawRing = ({canvas, y}: PageFlow, {column, lines}: Cell): void => {
     RING_DIAMETER / 2,
   );
 };
-
-/** Updates `settings`, which holds the latest value of each column in the group. */
-const layoutCells = (
-  columns: readonly ColumnLayout[],
-  {cells, style}: TableRow,
-  settings: (string | undefined)[],
-): Cell[] =>
-  columns.map((column, index) => {
-    const text = cells[index] ?? '';
-    if (column.kind !== 'setting') {
-      const flagText = column.kind === 'notes' ? style.flagText : '';
-      const lines = column.getLines(text, column.kind === 'take', flagText);
-      return {column, lines, color: INK.text};
-    }
-    const isChanged = text !== settings[index];
-    if (text !== '' || !style.isFalseClip) {
-      settings[index] = text;
-    }
-    const color = isChanged ? INK.text : INK.secondary;
-    return {column, lines: column.getLines(text, isChanged), color};
-  });
 
 /** Draws the lines from `startIndex` up to `endIndex` of each cell. */
 const drawRowLines = (
@@ -168,11 +142,8 @@ export const drawTable = async (
         flow.width - 2 * CELL_PADDING,
       );
     }
-    const cells = layoutCells(columns, row, settings);
-    const lineCount = cells.reduce(
-      (count, {lines}) => Math.max(count, lines.length),
-      1,
-    );
+    const cells = layoutRow(glyphSource, columns, row, settings);
+    const lineCount = countLines(cells);
     const requiredHeight =
       getRowHeight(lineCount > MAX_UNSPLIT_LINE_COUNT ? 2 : lineCount) +
       (hasNewHeading ? getRowHeight(headingLines.length) : 0) +

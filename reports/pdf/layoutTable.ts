@@ -31,14 +31,14 @@ interface MeasuredColumn {
   unwrappedLines: Map<string, TextLine[]>;
 }
 
-/** No column can be wider; measuring stops once a column reaches this width. */
+/** Measuring stops at this width: a column that reaches it has to wrap. */
 const MAX_MEASURED_WIDTH = 400;
 const ROWS_PER_CHUNK = 20;
 
 const isWidestInBold = (kind: ColumnKind): boolean =>
   kind === 'setting' || kind === 'take';
 
-const createSpans = (
+export const createCellSpans = (
   text: string,
   isBold: boolean,
   flagText = '',
@@ -65,7 +65,7 @@ const measureRows = async (
       if (column.naturalWidth < MAX_MEASURED_WIDTH) {
         const lines = layoutText(
           glyphSource,
-          createSpans(text, isWidestInBold(column.kind)),
+          createCellSpans(text, isWidestInBold(column.kind)),
         );
         column.unwrappedLines.set(text, lines);
         column.naturalWidth = Math.max(
@@ -92,14 +92,14 @@ const createLineGetter = (
     if (flagText) {
       return layoutText(
         glyphSource,
-        createSpans(text, isBold, flagText),
+        createCellSpans(text, isBold, flagText),
         width,
       );
     }
     const cache = isBold ? boldCache : regularCache;
     let lines = cache.get(text);
     if (!lines) {
-      lines = layoutText(glyphSource, createSpans(text, isBold), width);
+      lines = layoutText(glyphSource, createCellSpans(text, isBold), width);
       cache.set(text, lines);
     }
     return lines;

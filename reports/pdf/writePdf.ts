@@ -20,7 +20,7 @@ export interface PdfResources {
 
 const APP_NAME = 'Rollsheet';
 /** pdf-lib yields to the event loop after serialising this many objects. */
-const OBJECTS_PER_TICK = 200;
+const OBJECTS_PER_TICK = 60;
 
 /** An unreadable logo must not block a report: the initials print in its place. */
 const embedLogo = async (
