@@ -1,7 +1,7 @@
 import {CHILD_TABLES} from '../domain/rows';
 import type {ChildTableName, TableName} from '../domain/rows';
 import {parseRow} from '../domain/rowSchemas';
-import type {RemoteDocument} from '../services/RemoteStore';
+import type {RemoteDocument, RowPage} from '../services/RemoteStore';
 import {copyLogoToMediaStore} from './logos';
 import {mergeServerRows} from './mergeRows';
 import type {SyncContext} from './SyncContext';
@@ -54,17 +54,16 @@ const pullTable = async (
   let page = await remoteStore.fetchRows(query);
   const totalCount =
     table === 'takes' && page.next ? await remoteStore.countRows(query) : 0;
+  let pulledCount = 0;
 
-  for (let pulledCount = 0; ;) {
+  const reportProgress = () => {
     if (pulledCount < totalCount) {
       const progress = {pulledCount, totalCount};
       emitEvent({type: 'downloadProgressed', projectId, progress});
     }
-    const {documents, next} = page;
-    const [nextPage] = await Promise.all([
-      next?.fetchPage(),
-      mergeDocuments(context, projectId, table, documents),
-    ]);
+  };
+  const storePage = async ({documents, next}: RowPage) => {
+    await mergeDocuments(context, projectId, table, documents);
     // The last cursor is the start of the pull, not the last row's time, so a
     // burst of rows leaves the overlap window after 5 minutes.
     const nextCursor = Math.min(next?.minSyncedAt ?? serverTime, serverTime);
@@ -73,12 +72,15 @@ const pullTable = async (
         cursors: {...transaction.manifest.cursors, [table]: nextCursor},
       }),
     );
-    if (!nextPage) {
-      return;
-    }
-    page = nextPage;
     pulledCount += documents.length;
+    reportProgress();
+  };
+
+  reportProgress();
+  while (page.next) {
+    [page] = await Promise.all([page.next.fetchPage(), storePage(page)]);
   }
+  await storePage(page);
 };
 
 /** Pulls every table; takes come last, after the rows that they refer to. */

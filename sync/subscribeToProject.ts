@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import once from 'lodash/once';
 import {CHILD_TABLES} from '../domain/rows';
+import type {ChildTableName} from '../domain/rows';
 import {parseRow} from '../domain/rowSchemas';
 import type {RemoteDocument} from '../services/RemoteStore';
 import type {Unsubscribe} from '../services/Unsubscribe';
@@ -39,6 +40,16 @@ export const subscribeToProject = (
     }
   };
 
+  const storeDocuments = async (
+    table: ChildTableName,
+    documents: RemoteDocument[],
+  ): Promise<void> => {
+    await mergeDocuments(context, projectId, table, documents);
+    await rowStore.transact(projectId, transaction =>
+      transaction.updateManifest({lastSyncedAt: Date.now()}),
+    );
+  };
+
   const unsubscribers = [
     remoteStore.subscribeToProject(
       projectId,
@@ -52,8 +63,7 @@ export const subscribeToProject = (
           table,
           minSyncedAt: Math.max((cursors[table] ?? 0) - LISTENER_OVERLAP_MS, 0),
         },
-        documents =>
-          mergeDocuments(context, projectId, table, documents).catch(onError),
+        documents => storeDocuments(table, documents).catch(onError),
         onError,
       ),
     ),

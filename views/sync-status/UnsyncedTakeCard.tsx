@@ -52,7 +52,7 @@ export const UnsyncedTakeCard: FC<UnsyncedTakeCardProps> = ({
         title={projectName}
         subtitle={formatMessage(messages.unsyncedSummary, {
           reason,
-          date: format(keptAt, 'd MMM yyyy'),
+          date: format(keptAt, 'd\u00A0MMM\u00A0yyyy'),
         })}
         value={formatMessage(messages.takeCount, {count: takes.length})}
       />

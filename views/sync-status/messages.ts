@@ -5,8 +5,7 @@ export const messages = createMessages('syncStatus', {
   buttonLabel: 'Sync: {status}',
   syncNow: 'Sync now',
   signInAgain: 'Sign in again',
-  syncFailed:
-    'Could not sync. Everything is saved on this phone, and Rollsheet will keep trying.',
+  syncFailed: 'Could not sync. Rollsheet will keep trying.',
 
   syncedLabel: 'Synced {time}',
   upToDateLabel: 'Up to date',
@@ -27,7 +26,7 @@ export const messages = createMessages('syncStatus', {
   hoursAgo: '{count} h ago',
   daysAgo: '{count, plural, one {# day ago} other {# days ago}}',
 
-  synced: 'Everything on this phone is also in the cloud.',
+  synced: 'No changes are waiting to go to the cloud.',
   connecting: 'Checking for changes from other devices.',
   pending: 'Saved on this phone and on the way to the cloud.',
   offline:
