@@ -33,12 +33,14 @@ test('takes are searched by note and filtered by day and circle', async ({
   app,
 }) => {
   await app.screen.getByRole('searchbox').fill('boom');
+  await expect(getRows(app)).toHaveCount(1);
   await expect(getRows(app)).toHaveAccessibleName(/^24 take 1/);
   await app.screen.getByRole('button', {name: 'Clear search'}).click();
   await app.screen.getByRole('button', {name: /^Day filter/}).click();
   await app.sheet.getByRole('radio', {name: /^Day 1/}).click();
   await expect(getRows(app)).toHaveCount(2);
   await app.screen.getByRole('checkbox', {name: 'Circled'}).click();
+  await expect(getRows(app)).toHaveCount(1);
   await expect(getRows(app)).toHaveAccessibleName(/^24 take 2/);
 });
 

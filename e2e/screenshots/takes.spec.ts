@@ -150,7 +150,7 @@ test('field sheet states', async ({app, capture}) => {
   await pressInSheet(app, 'Done');
   await pressButton(app, /^ISO,/);
   await app.sheet.getByRole('textbox').fill('80000');
-  await pressInSheet(app, 'Done');
+  await app.sheet.getByRole('textbox').press('Enter');
   await capture('field-invalid');
   await closeSheet(app);
   await pressInSheet(app, 'Discard changes');

@@ -125,7 +125,7 @@ export const messages = createMessages('library', {
   unclosedQuote: 'A quotation mark is not closed.',
   extraCells: 'It has more cells than there are headings.',
   missingFocalLength: 'It has no focal length.',
-  invalidFocalLength: 'The focal length is not like 50 or 24-290.',
+  invalidFocalLength: 'The focal length should look like 50 or 24-290.',
   missingSetName: 'It has no set name.',
   roundedSerial:
     'The spreadsheet rounded the serial. Format its column as text.',

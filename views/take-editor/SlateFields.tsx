@@ -8,6 +8,7 @@ import type {SlateCorrectionTexts} from '../../domain/slateForm';
 import {typography} from '../../helpers/typography';
 import {useAppSelector} from '../../store/hooks';
 import {selectProject} from '../../store/rowSelectors';
+import {useIsNarrowLayout} from '../take-fields/useIsNarrowLayout';
 import {messages} from './messages';
 
 type FieldName = keyof SlateCorrectionTexts;
@@ -21,6 +22,9 @@ const KEYBOARD_TYPES = {
   clipNumber: 'number-pad',
 } as const;
 
+/** The characters that fit a quarter of the narrowest screen. */
+const MAX_SHORT_SCENE_LENGTH = 4;
+
 interface SlateFieldsProps {
   take: Take;
   hasTakeNumber: boolean;
@@ -33,6 +37,7 @@ export const SlateFields: FC<SlateFieldsProps> = ({
   isReadOnly,
 }) => {
   const {formatMessage} = useIntl();
+  const isNarrow = useIsNarrowLayout();
   const isEpisodic = useAppSelector(
     state => selectProject(state, take.projectId)?.episodic,
   );
@@ -46,8 +51,12 @@ export const SlateFields: FC<SlateFieldsProps> = ({
     ] satisfies (FieldName | null)[]
   ).filter(name => name !== null);
 
+  const hasLongScene = (take.scene ?? '').length > MAX_SHORT_SCENE_LENGTH;
+  const regularColumnCount = names.length === 4 ? 4 : 3;
+  const columnCount = isNarrow || hasLongScene ? 2 : regularColumnCount;
+
   return (
-    <TileGrid columnCount={names.length === 4 ? 4 : 3}>
+    <TileGrid columnCount={columnCount}>
       {names.map(name => (
         <TextField
           key={name}

@@ -59,7 +59,7 @@ export const TakeForm: FC<TakeFormProps> = ({take}) => {
     );
   };
 
-  const footer = canWrite && (
+  const footer = canWrite && hasChanges && (
     <>
       {canApplyToSetup && (
         <SwitchRow
@@ -75,7 +75,6 @@ export const TakeForm: FC<TakeFormProps> = ({take}) => {
       )}
       <Button
         label={formatMessage(messages.save)}
-        isDisabled={!hasChanges}
         isBusy={editor.isFinishing}
         onPress={formik.submitForm}
       />

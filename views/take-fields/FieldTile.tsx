@@ -21,6 +21,7 @@ export interface FieldTileContent {
 interface FieldTileProps extends FieldTileContent {
   isChanged: boolean;
   isDisabled: boolean;
+  isCondensed: boolean;
   maxLineCount?: number;
   onPress: () => void;
 }
@@ -34,6 +35,7 @@ export const FieldTile: FC<FieldTileProps> = ({
   spokenValue = value,
   isChanged,
   isDisabled,
+  isCondensed,
   maxLineCount,
   onPress,
 }) => {
@@ -57,9 +59,10 @@ export const FieldTile: FC<FieldTileProps> = ({
       </AppText>
       {value ? (
         <AppText
-          variant="value"
+          variant={isCondensed ? 'captionStrong' : 'value'}
           color={isChanged ? 'accent' : 'textPrimary'}
-          numberOfLines={maxLineCount}>
+          numberOfLines={maxLineCount}
+          style={isCondensed && styles.condensed}>
           {value}
           {detail ? (
             <AppText variant="caption" color="textSecondary">
@@ -91,6 +94,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     backgroundColor: colors.surface,
   },
+  condensed: {marginTop: 3},
   placeholder: {lineHeight: 21},
   changeMark: {
     position: 'absolute',

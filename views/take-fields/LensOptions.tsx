@@ -1,16 +1,19 @@
+import chunk from 'lodash/chunk';
 import {useMemo, useState} from 'react';
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
-import {FlatList, StyleSheet} from 'react-native';
+import {FlatList} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {SearchInput} from '../../components/SearchInput';
 import {groupLensesBySet} from '../../domain/library';
 import type {Lens} from '../../domain/rows';
 import {MAX_UNSEARCHED_LENS_COUNT, searchLenses} from '../../domain/search';
-import {spacing} from '../../helpers/metrics';
 import {LensSetTiles} from './LensSetTiles';
 import {messages} from './messages';
+
+/** A larger set is split, so the list can virtualise it. Fills 2 or 3 columns. */
+const MAX_TILES_PER_ITEM = 12;
 
 interface LensOptionsProps {
   lenses: Lens[];
@@ -25,8 +28,14 @@ export const LensOptions: FC<LensOptionsProps> = ({
 }) => {
   const {formatMessage} = useIntl();
   const [query, setQuery] = useState('');
-  const lensSets = useMemo(
-    () => groupLensesBySet(searchLenses(lenses, query)),
+  const items = useMemo(
+    () =>
+      groupLensesBySet(searchLenses(lenses, query)).flatMap(lensSet =>
+        chunk(lensSet.lenses, MAX_TILES_PER_ITEM).map((part, index) => ({
+          lensSet: {...lensSet, lenses: part},
+          hasHeading: index === 0,
+        })),
+      ),
     [lenses, query],
   );
   return (
@@ -39,20 +48,15 @@ export const LensOptions: FC<LensOptionsProps> = ({
         />
       )}
       <FlatList
-        data={lensSets}
+        data={items}
         extraData={selectedId}
         initialNumToRender={5}
         maxToRenderPerBatch={3}
         windowSize={5}
-        keyExtractor={({name}) => name}
+        keyExtractor={({lensSet}) => lensSet.lenses[0]?.id ?? lensSet.name}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
         renderItem={({item}) => (
-          <LensSetTiles
-            lensSet={item}
-            selectedId={selectedId}
-            onSelect={onSelect}
-          />
+          <LensSetTiles {...item} selectedId={selectedId} onSelect={onSelect} />
         )}
         ListEmptyComponent={
           <AppText color="textSecondary">
@@ -77,5 +81,3 @@ export const LensOptions: FC<LensOptionsProps> = ({
     </>
   );
 };
-
-const styles = StyleSheet.create({list: {gap: spacing.lg}});

@@ -14,33 +14,40 @@ import {
 } from '../../domain/takeLabels';
 import {spacing} from '../../helpers/metrics';
 import {messages} from './messages';
+import {useIsNarrowLayout} from './useIsNarrowLayout';
 
 interface LensSetTilesProps {
   lensSet: LensSet;
+  /** False on the later parts of a set that the list has split. */
+  hasHeading: boolean;
   selectedId: string | null;
   onSelect: (lens: Lens) => void;
 }
 
 export const LensSetTiles: FC<LensSetTilesProps> = ({
   lensSet: {name, makes, lenses},
+  hasHeading,
   selectedId,
   onSelect,
 }) => {
   const {formatMessage} = useIntl();
+  const isNarrow = useIsNarrowLayout();
   // Without a serial, only the make tells two lenses of a mixed set apart.
   const getDetail = (lens: Lens): string =>
     formatSerial(lens.serial) ||
     (makes.length > 1 && lens.make) ||
     formatMessage(messages.noSerial);
   return (
-    <View style={styles.set}>
-      <AppText role="heading" variant="bodyStrong" numberOfLines={2}>
-        {name}
-        <AppText variant="caption" color="textSecondary">
-          {`  ${makes.join(', ')}`}
+    <View style={[styles.set, !hasHeading && styles.continuation]}>
+      {hasHeading && (
+        <AppText role="heading" variant="bodyStrong" numberOfLines={2}>
+          {name}
+          <AppText variant="caption" color="textSecondary">
+            {`  ${makes.join(', ')}`}
+          </AppText>
         </AppText>
-      </AppText>
-      <TileGrid columnCount={3}>
+      )}
+      <TileGrid columnCount={isNarrow ? 2 : 3}>
         {lenses.map(lens => (
           <OptionTile
             key={lens.id}
@@ -60,4 +67,7 @@ export const LensSetTiles: FC<LensSetTilesProps> = ({
   );
 };
 
-const styles = StyleSheet.create({set: {gap: spacing.sm}});
+const styles = StyleSheet.create({
+  set: {gap: spacing.sm, paddingBottom: spacing.lg},
+  continuation: {marginTop: -10},
+});

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
+import {Button} from '../../components/Button';
 import {CameraBadge} from '../../components/CameraBadge';
 import {Sheet} from '../../components/Sheet';
 import type {Lens} from '../../domain/rows';
@@ -58,14 +59,16 @@ export const LensSheet: FC<FieldSheetProps> = props => {
       />
     );
   }
+  const addAction = {
+    label: formatMessage(messages.addLens),
+    onPress: () => setIsAdding(true),
+  };
   return (
     <Sheet
       title={formatMessage(messages.lensTitle, {takeLabel})}
       leading={<CameraBadge letter={cameraLetter} />}
-      action={{
-        label: formatMessage(messages.addLens),
-        onPress: () => setIsAdding(true),
-      }}
+      action={lenses.length > 0 ? addAction : undefined}
+      footer={lenses.length === 0 && <Button {...addAction} />}
       isScrollable={false}
       onClose={onClose}>
       <LensOptions

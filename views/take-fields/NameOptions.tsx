@@ -24,6 +24,10 @@ import {NAME_PRESETS} from './presets';
 /** Typing a name that exists selects it, so no name counts as taken. */
 const validationSchema = createNameSchema(new Set());
 
+/** Equal for `ND .6`, `ND 0.6` and `nd6`, so none is suggested beside another. */
+const getSpellingKey = (name: string): string =>
+  name.toLowerCase().replace(/0?\.|\s/g, '');
+
 interface NameOptionsProps {
   projectId: string;
   table: 'filters' | 'luts';
@@ -74,7 +78,7 @@ export const NameOptions: FC<NameOptionsProps> = ({
   const suggestions = NAME_PRESETS[table].filter(
     name =>
       getNameKey({name}).includes(query) &&
-      rows.every(row => getNameKey(row) !== getNameKey({name})),
+      rows.every(row => getSpellingKey(row.name) !== getSpellingKey(name)),
   );
 
   return (

@@ -1,10 +1,7 @@
 import type {FC} from 'react';
-import {useWindowDimensions} from 'react-native';
 import {OptionTile} from '../../components/OptionTile';
 import {TileGrid} from '../../components/TileGrid';
-
-/** Above this text size a preset such as `1/100 s` needs a wider tile. */
-const LARGE_FONT_SCALE = 1.15;
+import {useIsNarrowLayout} from './useIsNarrowLayout';
 
 interface PresetGridProps {
   presets: string[];
@@ -19,9 +16,9 @@ export const PresetGrid: FC<PresetGridProps> = ({
   columnCount = 4,
   onSelect,
 }) => {
-  const {fontScale} = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   return (
-    <TileGrid columnCount={columnCount - Number(fontScale > LARGE_FONT_SCALE)}>
+    <TileGrid columnCount={isNarrow ? columnCount - 1 : columnCount}>
       {presets.map(preset => (
         <OptionTile
           key={preset}

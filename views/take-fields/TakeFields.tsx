@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import type {FC, ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {TileGrid} from '../../components/TileGrid';
 import type {TakeSettings} from '../../domain/rows';
 import {hasSettingChanged} from '../../domain/takeFields';
@@ -11,8 +11,9 @@ import {FieldTile} from './FieldTile';
 import {FlagChips} from './FlagChips';
 import {useFieldContents} from './useFieldContents';
 import type {FieldName} from './useFieldContents';
+import {useIsNarrowLayout} from './useIsNarrowLayout';
 
-const NARROW_FIELD_NAMES: FieldName[] = [
+const SMALL_FIELD_NAMES: FieldName[] = [
   'stop',
   'focus',
   'height',
@@ -23,8 +24,8 @@ const NARROW_FIELD_NAMES: FieldName[] = [
   'whiteBalance',
 ];
 
-/** In points at 100% text size; below it `23.976` does not fit a quarter. */
-const MIN_FOUR_COLUMN_WIDTH = 335;
+/** A longer value, such as a focus pull, needs smaller type in a small tile. */
+const MAX_SMALL_VALUE_LENGTH = 7;
 
 interface TakeFieldsProps {
   projectId: string;
@@ -47,7 +48,7 @@ export const TakeFields: FC<TakeFieldsProps> = ({
   ...sheetProps
 }) => {
   const {projectId, settings, onChange} = sheetProps;
-  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const distanceUnit = useAppSelector(
     state => selectProject(state, projectId)?.distanceUnit ?? 'metric',
   );
@@ -64,8 +65,13 @@ export const TakeFields: FC<TakeFieldsProps> = ({
         hasSettingChanged(name, settings, previousSettings)
       }
       isDisabled={isDisabled}
+      isCondensed={
+        !isNarrow &&
+        SMALL_FIELD_NAMES.includes(name) &&
+        contents[name].value.length > MAX_SMALL_VALUE_LENGTH
+      }
       maxLineCount={
-        isExpanded || NARROW_FIELD_NAMES.includes(name) ? undefined : 1
+        isExpanded || SMALL_FIELD_NAMES.includes(name) ? undefined : 1
       }
       onPress={() => setOpenFieldName(name)}
     />
@@ -77,8 +83,8 @@ export const TakeFields: FC<TakeFieldsProps> = ({
         {renderTile('lens')}
         {renderTile('filters')}
       </TileGrid>
-      <TileGrid columnCount={width / fontScale < MIN_FOUR_COLUMN_WIDTH ? 2 : 4}>
-        {NARROW_FIELD_NAMES.map(renderTile)}
+      <TileGrid columnCount={isNarrow ? 2 : 4}>
+        {SMALL_FIELD_NAMES.map(renderTile)}
       </TileGrid>
       <TileGrid columnCount={isExpanded ? 1 : 2}>
         {renderTile('lut')}

@@ -5,11 +5,14 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useState} from 'react';
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
+import {CameraBadge} from '../../components/CameraBadge';
 import {Chip} from '../../components/Chip';
 import {ChipGroup} from '../../components/ChipGroup';
 import {OptionSheet} from '../../components/OptionSheet';
 import {SearchInput} from '../../components/SearchInput';
+import {useAppStore} from '../../store/hooks';
 import type {TakeSection} from '../../store/takeSections';
+import {selectCameraLetter} from '../../store/takeSelectors';
 import {formatDayName} from '../days/formatDayName';
 import {getDayOption} from './getDayOption';
 import type {TakeFilter} from './listItems';
@@ -28,6 +31,7 @@ export const TakeFilters: FC<TakeFiltersProps> = ({
   onChange,
 }) => {
   const {formatMessage} = useIntl();
+  const {getState} = useAppStore();
   const [openSheet, setOpenSheet] = useState<'day' | 'roll' | null>(null);
   const days = uniq(
     sections.flatMap(({day, roll}) =>
@@ -100,7 +104,13 @@ export const TakeFilters: FC<TakeFiltersProps> = ({
           title={formatMessage(messages.rollTitle)}
           options={[
             {value: null, label: formatMessage(messages.allRolls)},
-            ...rolls.map(({id, code}) => ({value: id, label: code})),
+            ...rolls.map(roll => ({
+              value: roll.id,
+              label: roll.code,
+              leading: (
+                <CameraBadge letter={selectCameraLetter(getState(), roll)} />
+              ),
+            })),
           ]}
           selected={rollId}
           onSelect={value => applyChoice({rollId: value})}
