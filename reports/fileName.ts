@@ -1,4 +1,5 @@
 import deburr from 'lodash/deburr';
+import {isSameUnit} from '../domain/days';
 import {MAX_LENGTH} from '../domain/limits';
 import {MAIN_UNIT_NAME} from '../domain/rows';
 
@@ -26,9 +27,6 @@ const sanitizePart = (text: string, fallback: string): string =>
     .slice(0, MAX_LENGTH.name)
     .replace(/^[._-]+|[._-]+$/g, '') || fallback;
 
-const isMainUnit = (unitName: string): boolean =>
-  unitName.toLowerCase() === MAIN_UNIT_NAME.toLowerCase();
-
 /** `Proj_A_A001_Day01_20270114.pdf`; the result holds only `[A-Za-z0-9._-]`. */
 export const buildReportFileName = ({
   projectName,
@@ -48,7 +46,9 @@ export const buildReportFileName = ({
     rollCode === undefined ? null : sanitizePart(rollCode, 'Roll'),
     dayNumber === null ? 'AllDays' : `Day${String(dayNumber).padStart(2, '0')}`,
     date?.replace(/\D/g, ''),
-    isMainUnit(unitName) ? null : sanitizePart(unitName, 'Unit'),
+    isSameUnit(unitName, MAIN_UNIT_NAME)
+      ? null
+      : sanitizePart(unitName, 'Unit'),
     ...suffixes,
   ];
   return `${parts.filter(Boolean).join('_')}.${extension}`;

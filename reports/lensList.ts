@@ -1,6 +1,5 @@
 import groupBy from 'lodash/groupBy';
-import sortBy from 'lodash/sortBy';
-import type {Lens} from '../domain/rows';
+import {groupLensesBySet} from '../domain/library';
 import {formatFocalLength} from '../domain/takeLabels';
 import {CLIP_COLUMNS, CSV_POSITION_COLUMNS} from './clipColumns';
 import {listClips} from './clips';
@@ -10,21 +9,15 @@ import type {ReportFile} from './planReport';
 import {createColumn, createTable, createTotal} from './table';
 import type {Column, ReportSection, Table} from './table';
 
-/** Pads each run of digits, so that `Set 2` sorts before `Set 10`. */
-const getSetSortValue = ({setName}: Lens): string =>
-  setName.toLowerCase().replace(/\d+/g, digits => digits.padStart(10, '0'));
-
 /** One array a lens, by set and focal length; the takes with no lens are last. */
 const groupClipsByLens = ({source, segments}: ReportFile): Clip[][] => {
   const clipsByLens = groupBy(
     listClips(source, segments),
     ({lens}) => lens?.id ?? '',
   );
-  const lenses = sortBy(Object.values(source.tables.lenses), [
-    getSetSortValue,
-    'focalMm',
-    'serial',
-  ]);
+  const lenses = groupLensesBySet(Object.values(source.tables.lenses)).flatMap(
+    set => set.lenses,
+  );
   return [...lenses.map(({id}) => id), '']
     .map(lensId => clipsByLens[lensId])
     .filter(clips => clips !== undefined);

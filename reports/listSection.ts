@@ -1,4 +1,5 @@
 import uniq from 'lodash/uniq';
+import {isSameUnit} from '../domain/days';
 import {MAIN_UNIT_NAME} from '../domain/rows';
 import type {ShootDay} from '../domain/rows';
 import {formatShootDate} from '../domain/shootDate';
@@ -8,7 +9,9 @@ import type {LabeledValue, ReportSection, Table} from './table';
 
 /** `12`, or `3 (Second Unit)`. */
 export const formatDayNumber = ({dayNumber, unitName}: ShootDay): string =>
-  unitName === MAIN_UNIT_NAME ? `${dayNumber}` : `${dayNumber} (${unitName})`;
+  isSameUnit(unitName, MAIN_UNIT_NAME)
+    ? `${dayNumber}`
+    : `${dayNumber} (${unitName})`;
 
 /** `first–last`, or one value when both are equal. */
 export const formatRange = (

@@ -13,12 +13,6 @@ interface FinishedPage {
   drawFooter: FooterPainter;
 }
 
-/**
- * Deflate takes longer than the rest of a page, so it starts only where a file
- * would otherwise approach the size limit of a mail attachment.
- */
-const MAX_UNCOMPRESSED_BYTES = 8_000_000;
-
 /** The current page and the vertical position on it. */
 export class PageFlow {
   readonly left = MARGINS.side;
@@ -33,7 +27,6 @@ export class PageFlow {
   private readonly document: PDFDocument;
   private readonly pageSize: {width: number; height: number};
   private readonly pages: FinishedPage[] = [];
-  private contentByteCount = 0;
 
   constructor(document: PDFDocument, paperSize: PaperSize) {
     this.document = document;
@@ -46,10 +39,7 @@ export class PageFlow {
 
   finishPage(): void {
     this.pages.push({
-      contentRef: this.registerContent(
-        this.canvas,
-        this.contentByteCount > MAX_UNCOMPRESSED_BYTES,
-      ),
+      contentRef: this.registerContent(this.canvas),
       drawFooter: this.drawFooter,
     });
     this.canvas = new PageCanvas(this.pageSize.height);
@@ -79,12 +69,11 @@ export class PageFlow {
     }
   }
 
-  private registerContent(canvas: PageCanvas, isCompressed = false): PDFRef {
+  /** Not compressed: deflate would double the time of a report. */
+  private registerContent(canvas: PageCanvas): PDFRef {
     const {context} = this.document;
-    const content = utf8fromString(canvas.getContent());
-    this.contentByteCount += content.length;
     return context.register(
-      isCompressed ? context.flateStream(content) : context.stream(content),
+      context.stream(utf8fromString(canvas.getContent())),
     );
   }
 }

@@ -3,8 +3,11 @@ import sumBy from 'lodash/sumBy';
 import {getProjectTile} from '../../domain/projectTile';
 import type {ReportProject} from '../reportSource';
 import {joinParts} from '../table';
-import type {LabeledValue, ReportSection} from '../table';
+import type {ReportSection} from '../table';
+import {drawDetails} from './drawDetails';
 import type {GlyphSource} from './glyphSource';
+import {layoutFields} from './layoutFields';
+import type {Field} from './layoutFields';
 import {getTextWidth, loadAndLayoutText} from './layoutText';
 import type {TextLine} from './layoutText';
 import type {PageFlow} from './PageFlow';
@@ -20,45 +23,12 @@ export interface HeaderContext {
   logo: PDFImage | null;
 }
 
-interface Field {
-  labelLines: TextLine[];
-  valueLines: TextLine[];
-  width: number;
-}
-
 const MARK_SIZE = 40;
 const MAX_LOGO_WIDTH = 120;
 const GAP = 11;
 const BADGE_PADDING = 13;
 const LONG_TITLE_LINE_HEIGHT = 15;
-const LABEL_LINE_HEIGHT = 8;
-const MAX_DETAIL_WIDTH = 220;
-const DETAIL_GAP = {min: 20, max: 56};
-
-const layoutFields = async (
-  glyphSource: GlyphSource,
-  values: readonly LabeledValue[],
-  style: TextStyle,
-  maxWidth?: number,
-): Promise<Field[]> => {
-  const fields: Field[] = [];
-  for (const {label, value} of values) {
-    const labelSpan = {text: label.toUpperCase(), style: TEXT_STYLES.label};
-    const labelLines = await loadAndLayoutText(
-      glyphSource,
-      [labelSpan],
-      maxWidth,
-    );
-    const valueLines = await loadAndLayoutText(
-      glyphSource,
-      [{text: value, style}],
-      maxWidth,
-    );
-    const width = getTextWidth([...labelLines, ...valueLines]);
-    fields.push({labelLines, valueLines, width});
-  }
-  return fields;
-};
+const HEADER_GAP = 14;
 
 /** Draws the logo, or the project's initials; returns the right edge. */
 const drawMark = async ({
@@ -142,53 +112,6 @@ const drawTitle = async (
   return subtitleBaseline + (subtitleLines.length - 1) * LINE_HEIGHT + 4;
 };
 
-const wrapFields = (fields: readonly Field[], maxWidth: number): Field[][] => {
-  const rows: Field[][] = [];
-  for (const field of fields) {
-    const row = rows.at(-1);
-    if (
-      row &&
-      sumBy(row, ({width}) => width + DETAIL_GAP.min) + field.width <= maxWidth
-    ) {
-      row.push(field);
-    } else {
-      rows.push([field]);
-    }
-  }
-  return rows;
-};
-
-const drawDetails = (flow: PageFlow, fields: readonly Field[]): void => {
-  const {canvas, left, width, y: top} = flow;
-  const innerWidth = width - 2 * GAP;
-  let y = top + 6;
-  for (const row of wrapFields(fields, innerWidth)) {
-    const spareWidth = innerWidth - sumBy(row, field => field.width);
-    const gap = Math.min(spareWidth / (row.length - 1 || 1), DETAIL_GAP.max);
-    let x = left + GAP;
-    let rowBottom = y;
-    for (const {labelLines, valueLines, width: fieldWidth} of row) {
-      const labelBottom = y + labelLines.length * LABEL_LINE_HEIGHT;
-      canvas.drawLines(
-        labelLines,
-        x,
-        y + LABEL_LINE_HEIGHT,
-        INK.secondary,
-        LABEL_LINE_HEIGHT,
-      );
-      canvas.drawLines(valueLines, x, labelBottom + LINE_HEIGHT, INK.text);
-      rowBottom = Math.max(
-        rowBottom,
-        labelBottom + valueLines.length * LINE_HEIGHT,
-      );
-      x += fieldWidth + gap;
-    }
-    y = rowBottom + 6;
-  }
-  flow.y = y + 4;
-  canvas.fillBox({x: left, y: top, width, height: flow.y - top}, INK.panel, 7);
-};
-
 /** Draws the top of a section's first page and moves `flow` below it. */
 export const drawHeader = async (
   context: HeaderContext,
@@ -210,19 +133,6 @@ export const drawHeader = async (
     badgesLeft - GAP - titleLeft,
   );
   drawBadges(flow, badges, badgesLeft);
-  flow.y += Math.max(MARK_SIZE, titleHeight) + 14;
-
-  const details = section.details.filter(({value}) => value !== '');
-  if (details.length > 0) {
-    drawDetails(
-      flow,
-      await layoutFields(
-        glyphSource,
-        details,
-        TEXT_STYLES.body,
-        MAX_DETAIL_WIDTH,
-      ),
-    );
-    flow.y += GAP;
-  }
+  flow.y += Math.max(MARK_SIZE, titleHeight) + HEADER_GAP;
+  await drawDetails(flow, glyphSource, section.details);
 };

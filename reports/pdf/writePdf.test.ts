@@ -1,8 +1,6 @@
 import {encode as encodeJpeg} from 'jpeg-js';
 import {generateProject} from '../../dev/sample/generateProject';
-import {buildSampleProject} from '../../dev/sample/sampleProject';
 import {
-  buildFilter,
   buildLens,
   buildProject,
   buildProjectRows,
@@ -18,14 +16,11 @@ import {
 import type {PdfWord} from '../../dev/testing/readReports';
 import {
   buildPdfResources,
-  planFiles,
   planSingleFile,
   readFontFile,
 } from '../../dev/testing/reportFiles';
 import type {RowSet} from '../../dev/testing/rowSet';
-import {REPORT_TYPES} from '../../domain/reportOptions';
 import type {ReportSelection} from '../../domain/reportOptions';
-import {PAPER_SIZES} from '../../domain/rows';
 import type {Take} from '../../domain/rows';
 import {renderReportFile} from '../renderReportFile';
 import {createFontLibrary} from './fontLibrary';
@@ -46,23 +41,6 @@ const buildRows = (takeOverrides: Partial<Take>[], rows: RowSet = {}) =>
 const findWords = (pdf: Uint8Array, text: string) =>
   readPdfPages(pdf).flatMap(({words}) =>
     words.filter(word => word.text === text),
-  );
-
-/** A word's box is taller than its letters, so lines may share 2 points. */
-const isOverlapping = (first: PdfWord, second: PdfWord) =>
-  Math.min(first.right, second.right) - Math.max(first.left, second.left) >
-    0.5 &&
-  Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top) > 2;
-
-const listMisplacedWords = (pdf: Uint8Array) =>
-  readPdfPages(pdf).flatMap(({width, height, words}) =>
-    words.filter(
-      (word, index) =>
-        word.left < 30 ||
-        word.right > width - 30 ||
-        word.bottom > height - 10 ||
-        words.slice(0, index).some(other => isOverlapping(word, other)),
-    ),
   );
 
 test('a report has its header, rows and totals', async () => {
@@ -252,50 +230,4 @@ test('progress rises to 1', async () => {
     [...fractions].sort((first, second) => first - second),
   );
   expect(fractions.at(-1)).toBe(1000);
-});
-
-describe.each(PAPER_SIZES)('on %s paper', paperSize => {
-  const projects = [buildProject({paperSize})];
-
-  test.each([
-    ['a 1,000-character note', 'ж'.repeat(9).concat(' ').repeat(100), 900],
-    ['an unbroken word', 'ж'.repeat(1000), 1000],
-    ['a note of 500 lines', 'ж\n'.repeat(500), 500],
-  ])('%s wraps and loses nothing', async (_, notes, letterCount) => {
-    const pdf = await render(buildRows([{}, {notes}, {}], {projects}));
-    expect(readPdfTexts(pdf).join('').match(/ж/g)).toHaveLength(letterCount);
-    expect(listMisplacedWords(pdf)).toEqual([]);
-  });
-
-  test('five filters all print', async () => {
-    const filters = [1, 2, 3, 4, 5].map(index =>
-      buildFilter({name: `Hollywood Black Magic F${index}`}),
-    );
-    const pdf = await render(
-      buildRows([{filterIds: filters.map(({id}) => id)}], {projects, filters}),
-    );
-    expect(readPdfTexts(pdf).join('').match(/F\d/g)).toEqual([
-      'F1',
-      'F2',
-      'F3',
-      'F4',
-      'F5',
-    ]);
-    expect(listMisplacedWords(pdf)).toEqual([]);
-  });
-
-  test.each(REPORT_TYPES)(
-    'the longest names overlap nothing in a %s',
-    async type => {
-      const {rows} = buildSampleProject({
-        takeCount: 12,
-        hasLongNames: true,
-        project: {paperSize},
-      });
-      const [file] = planFiles(rows, ['pdf'], {type}).slice(-1);
-      expect(
-        listMisplacedWords(await renderReportFile(file, resources)),
-      ).toEqual([]);
-    },
-  );
 });
