@@ -7,7 +7,6 @@ import {
   renderTakeText,
 } from '../dev/testing/csvFixture';
 import {readCsv} from '../dev/testing/readReports';
-import type {Take} from '../domain/rows';
 
 describe('the ZoeLog layout', () => {
   test('quotes values, leaves empty cells bare and has no byte order mark', async () => {

@@ -16,7 +16,6 @@ import {
 } from '../dev/testing/csvFixture';
 import {readCsv} from '../dev/testing/readReports';
 import {buildReportSource} from '../dev/testing/reportFiles';
-import type {Take} from '../domain/rows';
 import {renderTakesCsv} from './takesCsv';
 
 describe('the Camera Report CSV', () => {
