@@ -20,7 +20,7 @@ test('a first project', async ({app, capture}) => {
   await capture('project-editor-error');
   await app.screen.getByLabel('Project name').fill('Spring Spot');
   await pickLogo(app, Buffer.from('not an image'));
-  await app.screen.getByRole('alert').scrollIntoViewIfNeeded();
+  await app.screen.getByRole('alert').waitFor();
   await capture('project-editor-logo-unreadable');
   await pickLogo(app, buildRingPng());
   await expect(
@@ -53,7 +53,7 @@ test('logo failures', async ({app, capture}) => {
     mediaStore.faults.failCalls('put');
   });
   await pressButton(app, 'Change logo');
-  await app.screen.getByRole('alert').scrollIntoViewIfNeeded();
+  await app.screen.getByRole('alert').waitFor();
   await capture('project-editor-logo-denied');
   await pressButton(app, 'Save');
   await app.notice.waitFor();
@@ -71,7 +71,7 @@ test('a long name and a long slate', async ({app, capture}) => {
   await app.seedSample({
     hasLongNames: true,
     cameraCount: 26,
-    project: {slatingStyle: 'UK', episodic: true, isShared: true},
+    project: {slatingStyle: 'UK', episodic: true},
   });
   await capture('projects-long-name');
   await pressButton(app, /takes/);

@@ -66,6 +66,12 @@ export const ProjectEditor: FC<RouteParams['ProjectEditor']> = ({
         autoCapitalize="words"
         readOnly={isReadOnly}
       />
+      <LogoField
+        projectId={editor.rowId}
+        projectName={formik.values.name}
+        savedLogoKey={project?.logoKey ?? null}
+        isReadOnly={isReadOnly}
+      />
       <SlatingFields projectId={editor.rowId} isReadOnly={isReadOnly} />
       <FieldRow>
         <SegmentedField
@@ -81,12 +87,6 @@ export const ProjectEditor: FC<RouteParams['ProjectEditor']> = ({
           isDisabled={isReadOnly}
         />
       </FieldRow>
-      <LogoField
-        projectId={editor.rowId}
-        projectName={formik.values.name}
-        savedLogoKey={project?.logoKey ?? null}
-        isReadOnly={isReadOnly}
-      />
       {isNew && (
         <GuideLink
           pageId="firstProject"
