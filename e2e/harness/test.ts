@@ -15,7 +15,6 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright parses this parameter.
   async startApp({}, provide, testInfo) {
     const uncaughtErrors: string[] = [];
     const consoleErrors: string[] = [];
