@@ -33,6 +33,9 @@ const openSampleEditor = async (app: AppDriver) => {
 test('takes browser', async ({app, capture}) => {
   await openSampleTakes(app);
   await capture('takes-list');
+  await app.page.mouse.move(200, 500);
+  await app.page.mouse.wheel(0, 900);
+  await capture('takes-scrolled');
   await pressButton(app, /^Day filter/);
   await capture('takes-day-filter');
   await closeSheet(app);
@@ -51,6 +54,18 @@ test('takes browser without takes', async ({app, capture}) => {
   const projectId = await app.seedRows(buildProjectRows());
   await app.pushScreen('Takes', {projectId});
   await capture('takes-empty');
+});
+
+test('takes browser while loading', async ({app, capture}) => {
+  await app.signIn();
+  const {projectId} = await app.seedSample();
+  await app.seedRows(buildProjectRows());
+  await app.restart();
+  await app.useServices(({storage}) => {
+    storage.faults.suspendCalls('getMany');
+  });
+  await app.pushScreen('Takes', {projectId});
+  await capture('takes-loading');
 });
 
 test('take editor', async ({app, capture}) => {

@@ -17,6 +17,7 @@ import type {MissedClipValues} from '../../domain/takeForm';
 import {formatClip} from '../../domain/takeLabels';
 import {useAppSelector, useAppStore} from '../../store/hooks';
 import {selectTakeLoadProgress} from '../../store/rowSelectors';
+import {selectIsDownloading} from '../../store/syncStatus';
 import {selectRollTakes, selectSetupTakes} from '../../store/takeSelectors';
 import {editTakes, insertMissedClip} from '../../store/takeThunks';
 import {slateFieldMessages} from '../log/slateFieldMessages';
@@ -43,9 +44,11 @@ export const MissedClipSheet: FC<MissedClipSheetProps> = ({
   const navigation = useNavigation();
   const {showUndo} = useNotice();
   const [isBusy, runAction] = useBusyAction();
+  // `null` while some clips of the roll may be missing from this device.
   const rollTakes = useAppSelector(
     state =>
-      selectTakeLoadProgress(state, projectId).isComplete
+      selectTakeLoadProgress(state, projectId).isComplete &&
+      !selectIsDownloading(state, projectId)
         ? selectRollTakes(state, projectId, rollId)
         : null,
     shallowEqual,

@@ -1,44 +1,35 @@
 import union from 'lodash/union';
 import without from 'lodash/without';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
 import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {CameraBadge} from '../../components/CameraBadge';
-import {Sheet} from '../../components/Sheet';
 import {MAX_FILTERS_PER_TAKE} from '../../domain/limits';
 import type {FieldSheetProps} from './FieldSheetProps';
 import {messages} from './messages';
-import {NameOptions} from './NameOptions';
+import {NameSheet} from './NameSheet';
 
-export const FiltersSheet: FC<FieldSheetProps> = ({
-  projectId,
-  cameraLetter,
-  takeLabel,
-  settings,
-  onChange,
-  onClose,
-}) => {
+export const FiltersSheet: FC<FieldSheetProps> = props => {
+  const {settings, onChange, onClose} = props;
   const {formatMessage} = useIntl();
-  // Held here, since `settings` can lag behind a quick second tap.
-  const [filterIds, setFilterIds] = useState(settings.filterIds);
+  // A filter is selected only once it is stored, after later taps have rendered.
+  const latestIds = useRef(settings.filterIds);
   const [wasRefused, setWasRefused] = useState(false);
 
-  const changeFilterIds = (nextIds: string[]): void => {
-    const isOverLimit = nextIds.length > MAX_FILTERS_PER_TAKE;
+  const changeFilterIds = (filterIds: string[]): void => {
+    const isOverLimit = filterIds.length > MAX_FILTERS_PER_TAKE;
     setWasRefused(isOverLimit);
     if (!isOverLimit) {
-      setFilterIds(nextIds);
-      onChange({filterIds: nextIds});
+      latestIds.current = filterIds;
+      onChange({filterIds});
     }
   };
 
   return (
-    <Sheet
-      title={formatMessage(messages.filtersTitle, {takeLabel})}
-      leading={<CameraBadge letter={cameraLetter} />}
-      action={{label: formatMessage(messages.done), onPress: onClose}}
+    <NameSheet
+      {...props}
+      table="filters"
+      selectedIds={settings.filterIds}
       footer={
         wasRefused && (
           <Banner
@@ -49,23 +40,12 @@ export const FiltersSheet: FC<FieldSheetProps> = ({
           />
         )
       }
-      onClose={onClose}>
-      <NameOptions
-        projectId={projectId}
-        table="filters"
-        selectedIds={filterIds}
-        onSelect={id => changeFilterIds(union(filterIds, [id]))}
-        onDeselect={id => changeFilterIds(without(filterIds, id))}
-      />
-      <Button
-        label={formatMessage(messages.noFilters)}
-        variant="secondary"
-        size="compact"
-        onPress={() => {
-          changeFilterIds([]);
-          onClose();
-        }}
-      />
-    </Sheet>
+      onSelect={id => changeFilterIds(union(latestIds.current, [id]))}
+      onDeselect={id => changeFilterIds(without(latestIds.current, id))}
+      onClear={() => {
+        changeFilterIds([]);
+        onClose();
+      }}
+    />
   );
 };

@@ -203,6 +203,18 @@ test('a typed filter is added to the library and the take', async () => {
   expect(onChange).toHaveBeenCalledWith({filterIds: [filter?.id]});
 });
 
+test('two quick taps select both filters', async () => {
+  const filters = [
+    buildFilter({id: 'nd'}),
+    buildFilter({id: 'pola', name: 'Pola'}),
+  ];
+  const {onChange} = await renderFields({}, {filters});
+  await pressControl('button', /^Filters,/);
+  await pressControl('checkbox', 'ND .6');
+  await pressControl('checkbox', 'Pola');
+  expect(onChange).toHaveBeenLastCalledWith({filterIds: ['nd', 'pola']});
+});
+
 test('marking a false clip removes the circle', async () => {
   const settings = buildTakeSettings({circled: true});
   const {onChange} = await renderFields({settings});

@@ -49,15 +49,15 @@ export const messages = createMessages('takeFields', {
   zoomInvalid: 'This zoom goes from {min} to {max} mm.',
 
   filtersTitle: 'Filters for {takeLabel}',
-  lutTitle: 'LUT for {takeLabel}',
+  lutsTitle: 'LUT for {takeLabel}',
   filtersInput: 'Find or add a filter',
   lutsInput: 'Find or add a LUT',
   add: 'Add',
   addName: 'Add {name}',
   suggestions: 'Add to the library',
   tooManyFilters: 'A take holds up to {max} filters. Take one off first.',
-  noFilters: 'No filters',
-  noLut: 'No LUT',
+  filtersClear: 'No filters',
+  lutsClear: 'No LUT',
 
   notesTitle: 'Notes for {takeLabel}',
   notesPlaceholder: 'What post should know about this take',

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {CameraBadge} from '../../components/CameraBadge';
 import {formatShootDate} from '../../domain/shootDate';
+import {colors} from '../../helpers/colors';
 import {spacing} from '../../helpers/metrics';
 import {useAppSelector} from '../../store/hooks';
 import type {TakeSection} from '../../store/takeSections';
@@ -52,8 +53,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingTop: spacing.lg,
+    paddingTop: spacing.md,
     paddingBottom: spacing.sm,
+    backgroundColor: colors.background,
   },
   title: {flex: 1},
 });

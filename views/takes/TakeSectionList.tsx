@@ -31,11 +31,16 @@ const UNANCHORED = {disabled: true};
 
 interface TakeSectionListProps {
   items: TakeListItem[];
+  headerIndexes: number[];
   /** The list returns to its top when this changes. */
   filter: TakeFilter;
 }
 
-export const TakeSectionList: FC<TakeSectionListProps> = ({items, filter}) => {
+export const TakeSectionList: FC<TakeSectionListProps> = ({
+  items,
+  headerIndexes,
+  filter,
+}) => {
   const listRef = useRef<FlashListRef<TakeListItem>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
@@ -44,6 +49,7 @@ export const TakeSectionList: FC<TakeSectionListProps> = ({items, filter}) => {
     <FlashList
       ref={listRef}
       data={items}
+      stickyHeaderIndices={headerIndexes}
       keyExtractor={getItemKey}
       getItemType={getItemType}
       renderItem={renderItem}

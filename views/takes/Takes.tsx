@@ -45,7 +45,7 @@ export const Takes: FC<RouteParams['Takes']> = ({projectId}) => {
   // Typing and background loading stay responsive while the list catches up.
   const listFilter = useDeferredValue(filter);
   const listSections = useDeferredValue(sections);
-  const {items, clipCount, circledCount} = useMemo(
+  const {items, headerIndexes, clipCount, circledCount} = useMemo(
     () => buildTakeList(listSections, listFilter, lenses),
     [listSections, listFilter, lenses],
   );
@@ -109,7 +109,11 @@ export const Takes: FC<RouteParams['Takes']> = ({projectId}) => {
           />
         </EmptyState>
       ) : (
-        <TakeSectionList items={items} filter={listFilter} />
+        <TakeSectionList
+          items={items}
+          headerIndexes={headerIndexes}
+          filter={listFilter}
+        />
       )}
     </Screen>
   );

@@ -1,5 +1,4 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import flatMap from 'lodash/flatMap';
 import sumBy from 'lodash/sumBy';
 import type {Lens, RowsById, Take} from '../../domain/rows';
 import {searchTakes} from '../../domain/search';
@@ -36,6 +35,11 @@ export interface TakeList {
   circledCount: number;
 }
 
+export interface SectionedTakeList extends TakeList {
+  /** The position of each section header in `items`. */
+  headerIndexes: number[];
+}
+
 const isCircled = ({circled}: Take): boolean => circled;
 
 /** Cached by array, so an unfiltered section is built once while days load. */
@@ -61,7 +65,7 @@ export const buildTakeList = (
   allSections: TakeSection[],
   {query, dayId, rollId, isCircledOnly}: TakeFilter,
   lenses: RowsById<Lens>,
-): TakeList => {
+): SectionedTakeList => {
   const sections = allSections.filter(
     ({day, roll}) =>
       (dayId === null || day?.id === dayId) &&
@@ -78,8 +82,15 @@ export const buildTakeList = (
     const takes = matches[index] ?? [];
     return takes.length > 0 ? [buildSectionList(takes, section)] : [];
   });
+  const items: TakeListItem[] = [];
+  const headerIndexes: number[] = [];
+  for (const list of sectionLists) {
+    headerIndexes.push(items.length);
+    items.push(...list.items);
+  }
   return {
-    items: flatMap(sectionLists, list => list.items),
+    items,
+    headerIndexes,
     clipCount: sumBy(sectionLists, 'clipCount'),
     circledCount: sumBy(sectionLists, 'circledCount'),
   };

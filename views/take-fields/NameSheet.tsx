@@ -1,14 +1,12 @@
 import {useFormik} from 'formik';
-import Plus from 'lucide-react-native/icons/plus';
-import type {FC} from 'react';
+import type {FC, ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {Button} from '../../components/Button';
-import {Chip} from '../../components/Chip';
-import {ChipGroup} from '../../components/ChipGroup';
+import {CameraBadge} from '../../components/CameraBadge';
 import {Form} from '../../components/forms/Form';
 import {TextField} from '../../components/forms/TextField';
 import {OptionTile} from '../../components/OptionTile';
-import {Section} from '../../components/Section';
+import {Sheet} from '../../components/Sheet';
 import {TileGrid} from '../../components/TileGrid';
 import {getNameKey, normalizeName, sortByName} from '../../domain/library';
 import {createNameSchema} from '../../domain/librarySchemas';
@@ -17,36 +15,39 @@ import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {addLibraryRows, createLibraryRow} from '../../store/libraryThunks';
 import {selectRowsById} from '../../store/rowSelectors';
 import {messages as libraryMessages} from '../library/messages';
-import {useBusyAction} from '../shell/useBusyAction';
+import {useAction} from '../shell/useAction';
+import type {FieldSheetProps} from './FieldSheetProps';
 import {messages} from './messages';
-import {NAME_PRESETS} from './presets';
+import {NameSuggestions} from './NameSuggestions';
 
 /** Typing a name that exists selects it, so no name counts as taken. */
 const validationSchema = createNameSchema(new Set());
 
-/** Equal for `ND .6`, `ND 0.6` and `nd6`, so none is suggested beside another. */
-const getSpellingKey = (name: string): string =>
-  name.toLowerCase().replace(/0?\.|\s/g, '');
-
-interface NameOptionsProps {
-  projectId: string;
+interface NameSheetProps extends FieldSheetProps {
   table: 'filters' | 'luts';
   selectedIds: string[];
+  footer?: ReactNode;
   onSelect: (id: string) => void;
   onDeselect: (id: string) => void;
+  onClear: () => void;
 }
 
 /** The filters or LUTs of the library, with a field that finds or adds one. */
-export const NameOptions: FC<NameOptionsProps> = ({
+export const NameSheet: FC<NameSheetProps> = ({
   projectId,
+  cameraLetter,
+  takeLabel,
   table,
   selectedIds,
+  footer,
   onSelect,
   onDeselect,
+  onClear,
+  onClose,
 }) => {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
-  const [isBusy, runAction] = useBusyAction();
+  const runAction = useAction();
   const rowsById = useAppSelector(state =>
     selectRowsById(state, projectId, table),
   );
@@ -75,34 +76,30 @@ export const NameOptions: FC<NameOptionsProps> = ({
   );
   const query = getNameKey({name: normalizeName(formik.values.name)});
   const matchingRows = rows.filter(row => getNameKey(row).includes(query));
-  const suggestions = NAME_PRESETS[table].filter(
-    name =>
-      getNameKey({name}).includes(query) &&
-      rows.every(row => getSpellingKey(row.name) !== getSpellingKey(name)),
-  );
+  // While a name is typed, the header adds it, so Done cannot drop it.
+  const action =
+    query === ''
+      ? {label: formatMessage(messages.done), onPress: onClose}
+      : {label: formatMessage(messages.add), onPress: formik.submitForm};
 
   return (
-    <Form formik={formik} messages={libraryMessages}>
-      <TextField
-        name="name"
-        label={formatMessage(messages[`${table}Input`])}
-        placeholder={formatMessage(messages[`${table}Input`])}
-        isLabelHidden
-        isSunken
-        enterKeyHint="done"
-        onSubmitEditing={() => query !== '' && formik.submitForm()}
-        trailing={
-          query !== '' && (
-            <Button
-              label={formatMessage(messages.add)}
-              variant="text"
-              size="compact"
-              isBusy={isBusy}
-              onPress={formik.submitForm}
-            />
-          )
-        }
-      />
+    <Sheet
+      title={formatMessage(messages[`${table}Title`], {takeLabel})}
+      leading={<CameraBadge letter={cameraLetter} />}
+      action={action}
+      footer={footer}
+      onClose={onClose}>
+      <Form formik={formik} messages={libraryMessages}>
+        <TextField
+          name="name"
+          label={formatMessage(messages[`${table}Input`])}
+          placeholder={formatMessage(messages[`${table}Input`])}
+          isLabelHidden
+          isSunken
+          enterKeyHint="done"
+          onSubmitEditing={action.onPress}
+        />
+      </Form>
       {matchingRows.length > 0 && (
         <TileGrid columnCount={table === 'filters' ? 3 : 2}>
           {matchingRows.map(({id, name}) => (
@@ -111,29 +108,27 @@ export const NameOptions: FC<NameOptionsProps> = ({
               role={table === 'filters' ? 'checkbox' : 'radio'}
               label={name}
               isSelected={selectedIds.includes(id)}
-              onPress={() =>
-                selectedIds.includes(id) ? onDeselect(id) : onSelect(id)
-              }
+              onPress={() => {
+                formik.resetForm();
+                if (selectedIds.includes(id)) {
+                  onDeselect(id);
+                } else {
+                  onSelect(id);
+                }
+              }}
             />
           ))}
         </TileGrid>
       )}
-      {suggestions.length > 0 && (
-        <Section title={formatMessage(messages.suggestions)}>
-          <ChipGroup>
-            {suggestions.map(name => (
-              <Chip
-                key={name}
-                label={name}
-                accessibilityLabel={formatMessage(messages.addName, {name})}
-                icon={Plus}
-                isRaised
-                onPress={() => addName(name)}
-              />
-            ))}
-          </ChipGroup>
-        </Section>
+      {query === '' && (
+        <NameSuggestions table={table} rows={rows} onAdd={addName} />
       )}
-    </Form>
+      <Button
+        label={formatMessage(messages[`${table}Clear`])}
+        variant="secondary"
+        size="compact"
+        onPress={onClear}
+      />
+    </Sheet>
   );
 };
