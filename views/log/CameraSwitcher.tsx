@@ -11,12 +11,15 @@ import {HeaderChip} from './HeaderChip';
 import {messages} from './messages';
 import {useColumnWidth} from './useColumnWidth';
 
-/** The width that the day, the roll and the sync button need beside the switcher. */
-const SIBLING_WIDTH = 236;
+/** The padding, icons and gaps of the day chip, the roll chip and the sync button. */
+const SIBLING_CHROME_WIDTH = 148;
+const CHARACTER_WIDTH = 9;
 
 interface CameraSwitcherProps {
   cameras: RowGroup<Camera>[];
   current: RowGroup<Camera>;
+  /** The day and roll texts in the same row, which must not be truncated. */
+  siblingText: string;
   onSelect: (cameraId: string) => void;
   onOpenSheet: () => void;
 }
@@ -25,12 +28,16 @@ interface CameraSwitcherProps {
 export const CameraSwitcher: FC<CameraSwitcherProps> = ({
   cameras,
   current,
+  siblingText,
   onSelect,
   onOpenSheet,
 }) => {
   const {formatMessage} = useIntl();
   const {fontScale} = useWindowDimensions();
-  const availableWidth = useColumnWidth() - SIBLING_WIDTH * fontScale;
+  const availableWidth =
+    useColumnWidth() -
+    SIBLING_CHROME_WIDTH -
+    siblingText.length * CHARACTER_WIDTH * fontScale;
 
   if (
     cameras.length === 1 ||

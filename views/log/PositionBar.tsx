@@ -73,6 +73,7 @@ export const PositionBar: FC<PositionBarProps> = ({
       <CameraSwitcher
         cameras={context.cameras.live}
         current={camera}
+        siblingText={dayLabel + formatRoll(roll)}
         onSelect={selectCamera}
         onOpenSheet={() => onOpenSheet({name: 'camera'})}
       />
@@ -103,6 +104,6 @@ export const PositionBar: FC<PositionBarProps> = ({
 const styles = StyleSheet.create({
   // The negative margin aligns the sync icon, not its touch target, with the column.
   bar: {flexDirection: 'row', gap: 6, marginRight: -spacing.sm},
-  unit: {maxWidth: 64},
+  unit: {maxWidth: 52},
   fill: {flex: 1},
 });

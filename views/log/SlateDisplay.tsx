@@ -52,7 +52,7 @@ export const SlateDisplay: FC<SlateDisplayProps> = ({
   const {slateStyle, takeStyle} = getNumeralStyles(
     slateLabel,
     takeText,
-    (columnWidth - (hasChip ? chipWidth : 0) - 2 * spacing.sm) / fontScale,
+    columnWidth - (hasChip ? chipWidth : 0) - 2 * spacing.sm,
   );
   const numberedCaption = isRepeated
     ? messages.repeatedTake
@@ -99,6 +99,7 @@ export const SlateDisplay: FC<SlateDisplayProps> = ({
           <AppText
             variant={slateLabel ? 'slate' : 'figure'}
             color={slateLabel ? 'textPrimary' : 'textSecondary'}
+            allowFontScaling={false}
             style={slateLabel !== '' && slateStyle}>
             {slateText}
           </AppText>
@@ -124,7 +125,12 @@ export const SlateDisplay: FC<SlateDisplayProps> = ({
             clip: formatClip(current.clipNumber),
           })}
           style={[styles.numeral, styles.take]}>
-          <AppText variant="slate" color="accent" isTabular style={takeStyle}>
+          <AppText
+            variant="slate"
+            color="accent"
+            isTabular
+            allowFontScaling={false}
+            style={takeStyle}>
             {takeText}
           </AppText>
         </Touchable>
