@@ -62,6 +62,7 @@ describe('saveLogo', () => {
     await expect(
       store.dispatch(saveLogo(PROJECT_ID, SECOND_LOGO)),
     ).rejects.toThrow();
+    services[service].faults.clear();
 
     expect([getLogoKey(), listFiles()]).toEqual([previousKey, [[1, 2, 3]]]);
   });
