@@ -45,7 +45,11 @@ export const createTestStore = async ({
   services = createFakeServices(),
 }: TestStoreOptions = {}): Promise<TestStore> => {
   const store = createStore(services);
-  addTestCleanup(() => store.dispatch(closeSession()));
+  addTestCleanup(() => {
+    // redux-persist can still write after the test, and logs a failed write.
+    services.storage.faults.clear();
+    return store.dispatch(closeSession());
+  });
   await store.dispatch(restoreSession());
   if (user) {
     await store.dispatch(completeSignIn(createFakeCustomToken(user)));
