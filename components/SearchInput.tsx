@@ -9,12 +9,15 @@ import {messages} from './messages';
 interface SearchInputProps {
   /** Also the accessibility label. */
   placeholder: string;
+  /** For an input on a card or sheet. */
+  isSunken?: boolean;
   query: string;
   onQueryChange: (query: string) => void;
 }
 
 export const SearchInput: FC<SearchInputProps> = ({
   placeholder,
+  isSunken,
   query,
   onQueryChange,
 }) => {
@@ -25,6 +28,7 @@ export const SearchInput: FC<SearchInputProps> = ({
       aria-label={placeholder}
       placeholder={placeholder}
       icon={Search}
+      isSunken={isSunken}
       value={query}
       onChangeText={onQueryChange}
       autoCapitalize="none"
