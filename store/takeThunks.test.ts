@@ -201,7 +201,7 @@ describe('insertMissedClip', () => {
 
   test('changes nothing when storage fails', async () => {
     const {dispatch, getTakes, services} = await setUp(rows);
-    services.storage.faults.failCalls('setMany');
+    services.storage.faults.failNextCall('setMany');
     await expect(dispatch(insertAfterFirst)).rejects.toThrow();
     expect(getClipNumbers(getTakes())).toEqual([1, 2, 3, 2]);
   });
