@@ -45,6 +45,7 @@ export const LensOptions: FC<LensOptionsProps> = ({
           placeholder={formatMessage(messages.searchLenses)}
           query={query}
           onQueryChange={setQuery}
+          isSunken
         />
       )}
       <FlatList
