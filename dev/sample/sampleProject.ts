@@ -90,8 +90,8 @@ const extendNames = (
 };
 
 /**
- * "Night Ferry" on Day 12, which is today: cameras A and B have shot 24 and 24A,
- * and the next take is 24A take 3. `takeCount` excludes those two setups.
+ * "Night Ferry" on Day 12, which is today: cameras A and B roll together,
+ * and the next take is 24A take 3. `takeCount` excludes scene 24.
  */
 export const buildSampleProject = ({
   hasLongNames = false,
@@ -118,5 +118,13 @@ export const buildSampleProject = ({
       }
     },
   );
-  return hasLongNames ? {...sample, rows: extendNames(sample.rows)} : sample;
+  const cameraIds = sample.rows.cameras.map(({id}) => id);
+  return {
+    ...sample,
+    rows: hasLongNames ? extendNames(sample.rows) : sample.rows,
+    logState: {
+      ...sample.logState,
+      rollingCameraIds: cameraIds.length > 1 ? cameraIds.slice(0, 2) : [],
+    },
+  };
 };
