@@ -13,6 +13,8 @@ export interface ActiveSession {
   engine: SyncEngine;
   /** Reads in progress, by `<projectId>/<dayId>`. */
   dayLoads: Map<string, Promise<void>>;
+  /** Projects that the user gives up on purpose; their purge needs no notice. */
+  expectedRemovalIds: Set<string>;
 }
 
 export interface SessionHolder {

@@ -101,7 +101,14 @@ const createSession =
         dispatch(setOpenProject(null));
       }
     });
-    return {account, rowStore, clock, engine, dayLoads: new Map()};
+    return {
+      account,
+      rowStore,
+      clock,
+      engine,
+      dayLoads: new Map(),
+      expectedRemovalIds: new Set(),
+    };
   };
 
 /**

@@ -1,5 +1,5 @@
 import {configureStore} from '@reduxjs/toolkit';
-import {PERSIST, persistReducer, persistStore} from 'redux-persist';
+import {FLUSH, PERSIST, persistReducer, persistStore} from 'redux-persist';
 import type {Storage} from 'redux-persist';
 import type {KeyValueStorage} from '../services/KeyValueStorage';
 import type {Services} from '../services/Services';
@@ -39,6 +39,7 @@ export const createStore = (services: Services): AppStore => {
         serializableCheck: {
           ignoredPaths: ['rows'],
           ignoredActions: [
+            FLUSH,
             PERSIST,
             projectLoaded.type,
             projectCommitted.type,

@@ -22,10 +22,13 @@ export const pullProject =
   };
 
 const showRemovalNotice =
-  ({reason, projectName, keptTakeCount}: DataRemoval): AppThunk =>
-  (_dispatch, _getState, {notices, navigation}) => {
-    // The owner needs no notice of their own deletion.
-    if (reason === 'projectDeleted' && keptTakeCount === 0) {
+  ({reason, projectId, projectName, keptTakeCount}: DataRemoval): AppThunk =>
+  (_dispatch, _getState, {notices, navigation, sessionHolder}) => {
+    const isExpected =
+      reason === 'projectDeleted' ||
+      (reason === 'accessLost' &&
+        requireSession(sessionHolder).expectedRemovalIds.delete(projectId));
+    if (isExpected && keptTakeCount === 0) {
       return;
     }
     const action = {

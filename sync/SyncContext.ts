@@ -20,6 +20,7 @@ export type Connection =
 /** Local data that the server made this device give up. */
 export interface DataRemoval {
   reason: 'accessLost' | 'readOnly' | 'projectDeleted';
+  projectId: string;
   projectName: string;
   /** The number of takes that were moved to the unsynced takes. */
   keptTakeCount: number;

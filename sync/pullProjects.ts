@@ -3,6 +3,7 @@ import type {TableRow} from '../domain/rows';
 import {parseRow} from '../domain/rowSchemas';
 import {getQueueLength} from './manifest';
 import {purgeProject} from './purge';
+import {readProject} from './readRows';
 import {applyPulledRow, getRowRef, getVisibleRow} from './storedRow';
 import type {SyncContext} from './SyncContext';
 
@@ -39,7 +40,12 @@ export const pullProjectList = async (
 
   for (const projectId of syncedIds) {
     if (!documents.some(({id}) => id === projectId)) {
-      await purgeProject(context, projectId, 'accessLost');
+      const project = await readProject(rowStore.userStorage, projectId);
+      await purgeProject(
+        context,
+        projectId,
+        project?.ownerId === userId ? 'projectDeleted' : 'accessLost',
+      );
     }
   }
 

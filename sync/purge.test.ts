@@ -44,6 +44,20 @@ describe('a removed participant', () => {
     ]);
   });
 
+  test('gets no notice after leaving on purpose', async () => {
+    const server = createSharedServer();
+    const device = await connectDevice(server, PARTICIPANT);
+    device.store.dispatch((_dispatch, _getState, {sessionHolder}) =>
+      sessionHolder.current.expectedRemovalIds.add(PROJECT_ID),
+    );
+
+    removeParticipant(server);
+    await device.store.dispatch(syncNow());
+
+    expect(getProjectCount(device)).toBe(0);
+    expect(getNotices(device)).toEqual([]);
+  });
+
   test('keeps only the takes that had not synced', async () => {
     const server = createSharedServer({takes: [buildTake()]});
     const device = await connectDevice(server, PARTICIPANT);

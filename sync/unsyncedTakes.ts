@@ -89,6 +89,7 @@ export const keepUnsyncedTakes = async (
   return {
     removal: {
       reason,
+      projectId,
       projectName: projectName ?? '',
       keptTakeCount: pendingTakes.length,
     },
