@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import {FLUSH} from 'redux-persist';
 import type {LogState} from '../../domain/logState';
 import type {AuthUser} from '../../services/AuthService';
 import {loadProjectTakes, updateLogState} from '../../store/rowThunks';
@@ -36,6 +37,10 @@ export interface TestStore {
   services: FakeServices;
 }
 
+/** Runs redux-persist's timer-driven write now, before a test injects a storage fault. */
+const flushPersistedState = (store: AppStore): Promise<unknown> =>
+  new Promise(resolve => store.dispatch({type: FLUSH, result: resolve}));
+
 /** The real store and row store on fakes, with the open project fully loaded. */
 export const createTestStore = async ({
   rows = {},
@@ -65,5 +70,6 @@ export const createTestStore = async ({
     await store.dispatch(openProject(openProjectId));
     await store.dispatch(loadProjectTakes(openProjectId));
   }
+  await flushPersistedState(store);
   return {store, services};
 };
