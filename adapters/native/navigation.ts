@@ -67,16 +67,16 @@ export const createNavigation = (): NavigationService => {
     }
   };
 
-  const push: NavigationService['push'] = (screenId, route, params) =>
-    runExclusively(`push ${screenId}`, () =>
-      Navigation.push(screenId, {
-        component: {
-          id: addScreen(route, screenId),
-          name: route,
-          passProps: params,
-        },
-      }),
-    );
+  const pushScreen: NavigationService['push'] = async (
+    screenId,
+    route,
+    params,
+  ) => {
+    const id = addScreen(route, screenId);
+    await Navigation.push(screenId, {
+      component: {id, name: route, passProps: params},
+    });
+  };
 
   const close: NavigationService['close'] = async screenId => {
     const screen = openScreens.get(screenId);
@@ -113,7 +113,10 @@ export const createNavigation = (): NavigationService => {
   });
 
   return {
-    push,
+    push: (screenId, route, params) =>
+      runExclusively(`push ${screenId}`, () =>
+        pushScreen(screenId, route, params),
+      ),
     close,
     async replace(screenId, route, params) {
       const parentId = openScreens.get(screenId)?.parentId;
@@ -122,7 +125,7 @@ export const createNavigation = (): NavigationService => {
       }
       removeScreen(screenId);
       await Navigation.pop(screenId, {animations: {pop: {enabled: false}}});
-      await push(parentId, route, params);
+      await pushScreen(parentId, route, params);
     },
     showModal: (route, params) =>
       runExclusively(`showModal ${route}`, async () => {

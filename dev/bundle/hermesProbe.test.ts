@@ -72,6 +72,10 @@ it('formats plurals', () => {
   ]);
 });
 
+it("finds the paper size of a locale's region", () => {
+  expect(['en', 'en-GB'].map(probe.getPaperSize)).toEqual(['Letter', 'A4']);
+});
+
 it('converts a transparent PNG logo to a white JPEG', async () => {
   const jpeg = await probe.convertLogo(TRANSPARENT_PNG);
 

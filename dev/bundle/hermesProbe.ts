@@ -3,6 +3,7 @@ import '../../adapters/native/polyfills';
 import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
 import keyBy from 'lodash/keyBy';
 import {convertToLogoJpeg} from '../../domain/logoImage';
+import {getRegionalSettings} from '../../domain/projects';
 import {DEFAULT_REPORT_SELECTION} from '../../domain/reportOptions';
 import {parseRow} from '../../domain/rowSchemas';
 import {slateFieldSchemas} from '../../domain/slateSchema';
@@ -71,6 +72,8 @@ const probe = {
       },
       {count},
     ),
+  getPaperSize: (locale: string): string =>
+    getRegionalSettings(locale).paperSize,
   convertLogo: async (image: string): Promise<string> =>
     toBase64(await convertToLogoJpeg(fromBase64(image))),
 };
