@@ -21,9 +21,10 @@ interface Work {
   text: string;
 }
 
-/** Joins hard-wrapped lines, which would wrap a second time on a phone. */
+/** Removes rules and hard line breaks, which would wrap again on a phone. */
 const unwrapText = (text: string): string =>
   text
+    .replace(/^\s*[-=*]{4,}\s*$/gm, '')
     .trim()
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.trim().replace(/\s+/g, ' '))
