@@ -9,6 +9,9 @@ import {getProjectKeys, getUserKeys} from './storageKeys';
 import {parseJson, readText} from './UserStorage';
 import type {UserStorage} from './UserStorage';
 
+/** Bounds how long a logged take waits behind a transaction of push or pull. */
+export const ROWS_PER_TRANSACTION = 50;
+
 export interface ProjectCommit {
   projectId: string;
   manifest: Manifest;

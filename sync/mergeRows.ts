@@ -1,11 +1,9 @@
 import chunk from 'lodash/chunk';
 import type {TableRow} from '../domain/rows';
 import {createYielder} from '../helpers/yieldToEventLoop';
+import {ROWS_PER_TRANSACTION} from './RowStore';
 import type {RowStore} from './RowStore';
 import {applyPulledRow, getRowRef} from './storedRow';
-
-/** Bounds how long a logged take waits behind one pull transaction. */
-const ROWS_PER_TRANSACTION = 50;
 
 /** Stores rows that came from the server; the newest version of each wins. */
 export const mergeServerRows = async (

@@ -2,6 +2,7 @@ import times from 'lodash/times';
 import {
   buildCamera,
   buildProject,
+  buildRoll,
   buildTake,
   PROJECT_ID,
 } from '../dev/testing/builders';
@@ -11,6 +12,7 @@ import {
   createSharedServer,
   PARTICIPANT,
 } from '../dev/testing/sync/syncScenario';
+import {ServerError} from '../domain/serverApi';
 import {selectProject} from '../store/rowSelectors';
 import {selectOverallSyncStatus} from '../store/syncStatus';
 import {syncNow} from '../store/syncThunks';
@@ -33,7 +35,7 @@ beforeEach(() => {
 });
 
 describe('the queue', () => {
-  test('is sent in order, in batches of 100', async () => {
+  test('is sent in order, in requests that grow to 100 rows', async () => {
     const server = createSharedServer();
     const device = await connectDevice(server);
     const takes = times(230, () => buildTake());
@@ -41,10 +43,48 @@ describe('the queue', () => {
     await device.writeTakes(...takes);
     await advanceTime();
 
-    expect(server.batches.map(batch => batch.length)).toEqual([100, 100, 30]);
+    expect(server.batches.map(batch => batch.length)).toEqual([
+      20, 100, 100, 10,
+    ]);
     expect(server.batches.flat().map(({row}) => row.id)).toEqual(
       takes.map(({id}) => id),
     );
+  });
+
+  test('makes progress on a link that is too slow for a full request', async () => {
+    const server = createSharedServer();
+    const device = await connectDevice(server);
+    const {remoteStore} = device.services;
+    const {writeRows} = remoteStore;
+    remoteStore.writeRows = rows =>
+      rows.length > 20
+        ? Promise.reject(new ServerError('timeout', 'Too slow'))
+        : writeRows(rows);
+
+    await device.writeTakes(...times(70, () => buildTake()));
+    await advanceTime(60_000);
+
+    expect(server.getTakes()).toHaveLength(70);
+  });
+
+  test('sends no take before the roll that precedes it', async () => {
+    const server = createSharedServer();
+    const device = await connectDevice(server);
+    const {remoteStore} = device.services;
+    const {writeRows} = remoteStore;
+    remoteStore.writeRows = rows =>
+      rows[0].table === 'rolls' ? new Promise(() => {}) : writeRows(rows);
+    const buildTakeRows = count =>
+      times(count, () => ({table: 'takes', row: buildTake()}));
+
+    await device.writeRows([
+      ...buildTakeRows(120),
+      {table: 'rolls', row: buildRoll({id: 'roll-2'})},
+      ...buildTakeRows(200),
+    ]);
+    await advanceTime();
+
+    expect(server.getTakes()).toHaveLength(120);
   });
 
   test('sends a new project before its rows', async () => {

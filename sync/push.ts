@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import {getProjectRole} from '../domain/roles';
 import {isLiveRow} from '../domain/rows';
 import type {TableRow} from '../domain/rows';
@@ -7,19 +8,37 @@ import {getQueueLength} from './manifest';
 import {mergeServerRows} from './mergeRows';
 import {discardPendingChanges} from './purge';
 import {readBatch, settleBatch} from './pushBatch';
-import type {PushOutcome} from './pushBatch';
+import type {PushBatch, PushOutcome} from './pushBatch';
 import {readProject} from './readRows';
 import type {SyncContext} from './SyncContext';
 
+const MAX_ROWS_PER_REQUEST = 100;
+/** A push starts small, so that a slow link makes progress within the timeout. */
+const FIRST_BATCH_SIZES = [20, 100];
+const MAX_BATCH_SIZE = 300;
+
+/** No take refers to another, so requests that hold only takes can overlap. */
+const writeRows = async (
+  {remoteStore}: SyncContext,
+  rows: readonly TableRow[],
+): Promise<void> => {
+  const requests = chunk(rows, MAX_ROWS_PER_REQUEST);
+  if (rows.every(({table}) => table === 'takes')) {
+    await Promise.all(requests.map(request => remoteStore.writeRows(request)));
+    return;
+  }
+  for (const request of requests) {
+    await remoteStore.writeRows(request);
+  }
+};
+
 /** Returns false when the server denies the write. */
 const writeUnlessDenied = async (
-  {remoteStore}: SyncContext,
+  context: SyncContext,
   rows: readonly TableRow[],
 ): Promise<boolean> => {
   try {
-    if (rows.length > 0) {
-      await remoteStore.writeRows(rows);
-    }
+    await writeRows(context, rows);
     return true;
   } catch (error) {
     if (error instanceof RequestDeniedError) {
@@ -75,7 +94,7 @@ const pushSingleRow = async (
  */
 const resolveDeniedBatch = async (
   context: SyncContext,
-  projectId: string,
+  {projectId, entryCount}: PushBatch,
 ): Promise<boolean> => {
   const access = await fetchAccess(context, projectId);
   if (access === 'none') {
@@ -87,7 +106,7 @@ const resolveDeniedBatch = async (
   }
   // The device's clock may have been changed since it was measured.
   await context.clock.fetchServerTime();
-  const batch = await readBatch(context, projectId);
+  const batch = await readBatch(context, projectId, entryCount);
   const outcomes: PushOutcome[] = [];
   for (const row of batch.rows) {
     outcomes.push(await pushSingleRow(context, row));
@@ -106,16 +125,18 @@ export const pushProject = async (
 ): Promise<boolean> => {
   const {rowStore, clock} = context;
   const wasOnServer = rowStore.getManifest(projectId).isOnServer;
+  let batchCount = 0;
   while (getQueueLength(rowStore.getManifest(projectId)) > 0) {
     await clock.synchronise();
-    const batch = await readBatch(context, projectId);
+    const batchSize = FIRST_BATCH_SIZES[batchCount++] ?? MAX_BATCH_SIZE;
+    const batch = await readBatch(context, projectId, batchSize);
     if (await writeUnlessDenied(context, batch.rows)) {
       await settleBatch(
         context,
         batch,
         batch.rows.map(sent => ({type: 'written', sent})),
       );
-    } else if (!(await resolveDeniedBatch(context, projectId))) {
+    } else if (!(await resolveDeniedBatch(context, batch))) {
       return true;
     }
     if (!rowStore.getManifest(projectId).isOnServer) {

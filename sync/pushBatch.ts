@@ -1,3 +1,5 @@
+import chunk from 'lodash/chunk';
+import isEqual from 'lodash/isEqual';
 import type {TableRow} from '../domain/rows';
 import {getQueueLength} from './manifest';
 import {
@@ -7,6 +9,9 @@ import {
   removeQueueKeys,
   setRowRefused,
 } from './pendingQueue';
+import type {ProjectTransaction} from './ProjectTransaction';
+import {ROWS_PER_TRANSACTION} from './RowStore';
+import type {RowRef} from './storageKeys';
 import {
   applyAcknowledgement,
   applyPulledRow,
@@ -15,13 +20,12 @@ import {
 } from './storedRow';
 import type {SyncContext} from './SyncContext';
 
-const MAX_BATCH_SIZE = 100;
-
 export interface PushBatch {
   projectId: string;
   rows: TableRow[];
-  /** The number of queue entries that `rows` cover. */
+  /** The number of queue entries that `rows` cover, and the rows that they name. */
   entryCount: number;
+  queuedRefs: RowRef[];
 }
 
 export type PushOutcome =
@@ -33,54 +37,84 @@ export type PushOutcome =
  * Reads the head of the queue. A project that the server lacks goes alone and
  * first, since the rules check every other row against the stored project.
  */
-export const readBatch = (
+export const readBatch = async (
   {rowStore, clock}: SyncContext,
   projectId: string,
-): Promise<PushBatch> =>
-  rowStore.transact(projectId, async transaction => {
-    const {manifest} = transaction;
-    const entryCount = manifest.isOnServer
-      ? Math.min(getQueueLength(manifest), MAX_BATCH_SIZE)
-      : 0;
-    const refs = manifest.isOnServer
-      ? await readQueue(rowStore.userStorage, transaction, entryCount)
-      : [{table: 'projects' as const, id: projectId}];
-    await transaction.loadRows(refs);
-    const rows = refs.flatMap(ref => {
-      const stored = restampIfAhead(transaction.getRow(ref), clock.getNow());
-      transaction.setRow(ref, stored);
-      return stored.pending ?? [];
-    });
-    return {projectId, rows, entryCount};
-  });
+  maxCount: number,
+): Promise<PushBatch> => {
+  const manifest = rowStore.getManifest(projectId);
+  const {isOnServer} = manifest;
+  const entryCount = isOnServer
+    ? Math.min(getQueueLength(manifest), maxCount)
+    : 0;
+  const queuedRefs = await rowStore.transact(projectId, transaction =>
+    readQueue(rowStore.userStorage, transaction, entryCount),
+  );
+  const allRefs: RowRef[] = isOnServer
+    ? queuedRefs
+    : [{table: 'projects', id: projectId}];
 
-/** Dequeues the batch. A row that changed since it was sent is queued again. */
+  const rows: TableRow[] = [];
+  for (const refs of chunk(allRefs, ROWS_PER_TRANSACTION)) {
+    await rowStore.transact(projectId, async transaction => {
+      await transaction.loadRows(refs);
+      for (const ref of refs) {
+        const stored = restampIfAhead(transaction.getRow(ref), clock.getNow());
+        transaction.setRow(ref, stored);
+        if (stored.pending) {
+          rows.push(stored.pending);
+        }
+      }
+    });
+  }
+  return {projectId, rows, entryCount, queuedRefs};
+};
+
+/** A row that changed since it was sent is queued again. */
+const applyOutcome = (
+  transaction: ProjectTransaction,
+  outcome: PushOutcome,
+): void => {
+  const ref = getRowRef(outcome.sent);
+  let stored = transaction.getRow(ref);
+  if (outcome.type === 'superseded') {
+    stored = applyPulledRow(stored, outcome.serverRow);
+  }
+  if (outcome.type !== 'refused') {
+    stored = applyAcknowledgement(stored, outcome.sent);
+  }
+  transaction.setRow(ref, stored);
+
+  const isUnchanged =
+    stored.pending?.row.updatedAt === outcome.sent.row.updatedAt;
+  setRowRefused(transaction, ref, isUnchanged);
+  if (stored.pending && !isUnchanged) {
+    enqueueRow(transaction, ref);
+  }
+};
+
+/** Stores the outcomes, then dequeues the batch. */
 export const settleBatch = async (
   {rowStore}: SyncContext,
-  {projectId, entryCount}: PushBatch,
-  outcomes: readonly PushOutcome[],
+  {projectId, entryCount, queuedRefs}: PushBatch,
+  allOutcomes: readonly PushOutcome[],
 ): Promise<void> => {
   const {queueHead} = rowStore.getManifest(projectId);
+  for (const outcomes of chunk(allOutcomes, ROWS_PER_TRANSACTION)) {
+    await rowStore.transact(projectId, async transaction => {
+      await transaction.loadRows(outcomes.map(({sent}) => getRowRef(sent)));
+      outcomes.forEach(outcome => applyOutcome(transaction, outcome));
+    });
+  }
   await rowStore.transact(projectId, async transaction => {
-    await transaction.loadRows(outcomes.map(({sent}) => getRowRef(sent)));
-    dequeueRows(transaction, entryCount);
-    for (const outcome of outcomes) {
-      const ref = getRowRef(outcome.sent);
-      let stored = transaction.getRow(ref);
-      if (outcome.type === 'superseded') {
-        stored = applyPulledRow(stored, outcome.serverRow);
-      }
-      if (outcome.type !== 'refused') {
-        stored = applyAcknowledgement(stored, outcome.sent);
-      }
-      transaction.setRow(ref, stored);
-
-      const isUnchanged =
-        stored.pending?.row.updatedAt === outcome.sent.row.updatedAt;
-      setRowRefused(transaction, ref, isUnchanged);
-      if (stored.pending && !isUnchanged) {
-        enqueueRow(transaction, ref);
-      }
+    const headRefs = await readQueue(
+      rowStore.userStorage,
+      transaction,
+      entryCount,
+    );
+    // They differ if the project was purged and shared again during the request.
+    if (isEqual(headRefs, queuedRefs)) {
+      dequeueRows(transaction, entryCount);
     }
     const {manifest} = transaction;
     if (getQueueLength(manifest) === 0 && !manifest.isDownloading) {

@@ -8,13 +8,14 @@ import type {AppStore, RootState} from '../../../store/types';
 import {getEmulatorOptions} from '../../backendAddress';
 import type {BackendPorts} from '../../backendAddress';
 import {createFakeServices} from '../../fakes/createFakeServices';
+import type {FakeServices} from '../../fakes/createFakeServices';
 import {getTestBackend} from '../testBackend';
 
 export interface EmulatorDevice {
   userId: string;
   /** The name of the device's Firebase app. */
   appName: string;
-  services: Services;
+  services: Services & Pick<FakeServices, 'storage'>;
   store: AppStore;
 }
 
