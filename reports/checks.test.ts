@@ -78,10 +78,10 @@ test('two cameras can shoot the same slate and take', async () => {
   ).toEqual([]);
 });
 
-test('a repeat on another day is not an issue of one day’s report', async () => {
+test('a take of the selected day repeats one of another day', async () => {
   expect(
     await check([{}, {dayId: 'day-2', takeNumber: 1}], {dayId: DAY_ID}),
-  ).toEqual([]);
+  ).toMatchObject([{kind: 'repeatedTake', take: {id: 'take-1'}}]);
 });
 
 test('a gap leads to the clip after it', async () => {

@@ -121,22 +121,13 @@ export const findReportIssues = async (
   );
   const issueGroups: ReportIssue[][] = [];
 
-  // Take numbers restart each day, so other days count only in a report of all days.
-  const isOnSelectedDay = createTakeFilter(source, {
-    ...selection,
-    cameraId: null,
-    rollId: null,
-    isCircledOnly: false,
-  });
   const takesByScene = await groupAroundSelection(
     options,
     selectedTakes,
     take => take.slateNumber ?? take.scene,
   );
   for (const sceneTakes of takesByScene) {
-    issueGroups.push(
-      findTakeIssues(source, sceneTakes.filter(isOnSelectedDay)),
-    );
+    issueGroups.push(findTakeIssues(source, sceneTakes));
     await checkpoint();
   }
 
