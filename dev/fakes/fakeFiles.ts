@@ -6,8 +6,6 @@ export interface FakeFiles extends FileService {
   /** The contents of the cached files, by `CachedFile.path`. */
   cache: Map<string, Uint8Array>;
   savedFiles: CachedFile[];
-  /** While true, `saveToDevice` saves nothing, as if the user cancelled. */
-  isSaveCancelled: boolean;
   faults: FaultInjector<keyof FileService>;
   readCacheFile(file: CachedFile): Uint8Array;
 }
@@ -18,7 +16,6 @@ export const createFakeFiles = (
   const files: FakeFiles = {
     cache: new Map(),
     savedFiles: [],
-    isSaveCancelled: false,
     faults: createFaultInjector(),
     async writeCacheFile(name, mimeType, bytes) {
       await files.faults.applyFaults('writeCacheFile');
@@ -41,9 +38,6 @@ export const createFakeFiles = (
     },
     async saveToDevice(cachedFiles) {
       await files.faults.applyFaults('saveToDevice');
-      if (files.isSaveCancelled) {
-        return 0;
-      }
       files.savedFiles.push(...cachedFiles);
       return cachedFiles.length;
     },

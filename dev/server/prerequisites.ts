@@ -26,6 +26,13 @@ export const assertEmulatorsInstalled = (): void => {
   );
 };
 
+export const assertPopplerInstalled = (): void => {
+  findCommand(
+    ['pdftotext'],
+    'Poppler is not on PATH: the tests read PDF files with pdftotext and pdftoppm.',
+  );
+};
+
 export const findChromium = (): string =>
   findCommand(
     process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : CHROMIUM_COMMANDS,

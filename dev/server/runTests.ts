@@ -1,7 +1,7 @@
 /** `npm test`. Usage: runTests.ts [suite] [arguments of Jest or Playwright] */
 import os from 'node:os';
 import once from 'lodash/once';
-import {findChromium} from './prerequisites';
+import {assertPopplerInstalled, findChromium} from './prerequisites';
 import {servePreviewBuild} from './previewServer';
 import {getBinaryPath, runProcess} from './processes';
 import {runCommand} from './runCommand';
@@ -70,6 +70,9 @@ runCommand(
 
     if (suites.includes('e2e') || suites.includes('screenshots')) {
       findChromium();
+    }
+    if (suites.includes('e2e')) {
+      assertPopplerInstalled();
     }
     const failedSuites: Suite[] = [];
     for (const suite of suites) {

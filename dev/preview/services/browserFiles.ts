@@ -26,7 +26,7 @@ export const createBrowserFiles = (): FakeFiles => {
   const recordSave = files.saveToDevice;
   files.saveToDevice = async cachedFiles => {
     const savedCount = await recordSave(cachedFiles);
-    cachedFiles.slice(0, savedCount).forEach(file => downloadFile(files, file));
+    cachedFiles.forEach(file => downloadFile(files, file));
     return savedCount;
   };
   return files;

@@ -15,14 +15,18 @@ const renderPages = async (
   GlobalWorkerOptions.workerSrc = workerUrl;
   // pdf.js transfers the buffer to its worker, which would empty the cached file.
   const pdf = await getDocument({data: bytes.slice()}).promise;
-  for (let number = 1; number <= pdf.numPages && !signal.aborted; number++) {
-    const page = await pdf.getPage(number);
+  for (
+    let pageNumber = 1;
+    pageNumber <= pdf.numPages && !signal.aborted;
+    pageNumber++
+  ) {
+    const page = await pdf.getPage(pageNumber);
     const viewport = page.getViewport({scale: RENDER_SCALE});
     const canvas = Object.assign(document.createElement('canvas'), {
       width: viewport.width,
       height: viewport.height,
       role: 'img',
-      ariaLabel: `Page ${number} of ${pdf.numPages}`,
+      ariaLabel: `Page ${pageNumber} of ${pdf.numPages}`,
     });
     const canvasContext = canvas.getContext('2d');
     if (canvasContext) {
