@@ -70,6 +70,8 @@ test('First pull', async ({app, launchApp, capture}) => {
   await tablet.screen.getByRole('button', {name: /^Night Ferry/}).click();
   await tablet.expectRoute('ProjectHome');
   await capture('sync-first-pull-home', tablet);
+  await tablet.selectTab('Log');
+  await capture('sync-first-pull-log', tablet);
 });
 
 test('Unsynced takes', async ({app, launchApp, capture}) => {

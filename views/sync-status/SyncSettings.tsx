@@ -9,6 +9,7 @@ import {spacing} from '../../helpers/metrics';
 import {useAppSelector} from '../../store/hooks';
 import {selectProjects} from '../../store/rowSelectors';
 import {selectUnsyncedRecordIds} from '../../store/syncStatus';
+import {GuideLink} from '../shell/GuideLink';
 import {useNavigation} from '../shell/useNavigation';
 import {messages} from './messages';
 import {RefusedChanges} from './RefusedChanges';
@@ -33,6 +34,10 @@ export const SyncSettings: FC = () => {
               <RefusedChanges key={project.id} project={project} />
             ))}
           <SyncActionButton phase={description.phase} />
+          <GuideLink
+            pageId="offline"
+            label={formatMessage(messages.offlineGuide)}
+          />
         </View>
         {hasUnsyncedTakes && (
           <ListRow
@@ -49,5 +54,5 @@ export const SyncSettings: FC = () => {
 };
 
 const styles = StyleSheet.create({
-  status: {gap: spacing.xs, paddingBottom: spacing.lg},
+  status: {gap: spacing.xs, paddingBottom: spacing.xs},
 });
