@@ -13,9 +13,12 @@ import {
 } from '../dev/testing/logBuilders';
 import {
   findLateJoinOffer,
+  findResumedSlateOffer,
   findUnloggedCameras,
   findUnmarkedCameras,
+  isDayPostponed,
   isNewDayDue,
+  proposeNextSetup,
   proposeNextDay,
   proposeSceneSlateNumber,
 } from './logOffers';
@@ -77,6 +80,77 @@ describe('proposeNextDay', () => {
     expect(proposeNextDay(context.days, position, NEXT_MORNING).dayNumber).toBe(
       2,
     );
+  });
+});
+
+describe('isDayPostponed', () => {
+  const createSecondDay = (date: string) =>
+    buildDay({id: 'day-2', dayNumber: 2, date});
+
+  test.each([
+    ['an empty day', {}, true],
+    [
+      'an empty day before a future one',
+      {days: [buildDay(), createSecondDay('2026-01-16')]},
+      true,
+    ],
+    ['a day with a take', {takes: [buildTake()]}, false],
+    [
+      'an empty day before one dated today',
+      {days: [buildDay(), createSecondDay('2026-01-15')]},
+      false,
+    ],
+  ])('%s', (_name, rows, expected) => {
+    const {context, position} = buildLogSnapshot(rows);
+    expect(isDayPostponed(context.days, position, NEXT_MORNING)).toBe(expected);
+  });
+});
+
+describe('findResumedSlateOffer', () => {
+  const findOffer = (takes: ReturnType<typeof buildTake>[]) => {
+    const days = [buildDay(), buildDay({id: 'earlier', dayNumber: 9})];
+    const {context, position} = buildLogSnapshot(
+      buildTwoCameraRows({days, takes}),
+      buildTwoCameraLogState(),
+    );
+    return findResumedSlateOffer(context, position);
+  };
+
+  test('names the highest take of the rolling cameras and its day', () => {
+    expect(
+      findOffer([
+        buildTake({dayId: 'earlier', takeNumber: 1}),
+        buildTake({dayId: 'earlier', takeNumber: 3, cameraId: CAMERA_B_ID}),
+      ]),
+    ).toMatchObject({lastTakeNumber: 3, day: {dayNumber: 9}});
+  });
+
+  test('offers nothing once the count has passed the other day’s takes', () => {
+    expect(
+      findOffer([buildTake({dayId: 'earlier'}), buildTake({takeNumber: 2})]),
+    ).toBeNull();
+  });
+});
+
+describe('proposeNextSetup', () => {
+  const proposeSuffix = (takes: ReturnType<typeof buildTake>[]) => {
+    const {context, position} = buildLogSnapshot(buildTwoCameraRows({takes}));
+    return proposeNextSetup(context, position).setupSuffix;
+  };
+
+  test('skips the setups that the camera has shot on any day', () => {
+    expect(
+      proposeSuffix([
+        buildTake({setupSuffix: 'A'}),
+        buildTake({setupSuffix: 'B', dayId: 'earlier'}),
+      ]),
+    ).toBe('C');
+  });
+
+  test('joins a setup that only another camera has shot', () => {
+    expect(
+      proposeSuffix([buildTake({setupSuffix: 'A', cameraId: CAMERA_B_ID})]),
+    ).toBe('A');
   });
 });
 
@@ -153,15 +227,16 @@ test('findUnmarkedCameras finds a rolling camera that lacks the circle', () => {
 });
 
 test.each([
+  [311, 313],
   [312, 313],
   [313, 313],
 ])(
-  'a new UK scene after slate 312 was shot moves slate %i to %i',
+  'a new UK scene after slates 311 and 312 were shot moves slate %i to %i',
   (nextUkSlate, expected) => {
     const {context, position} = buildLogSnapshot(
       {
         projects: [buildProject({slatingStyle: 'UK'})],
-        takes: [buildTake({slateNumber: 312})],
+        takes: [buildTake({slateNumber: 311}), buildTake({slateNumber: 312})],
       },
       buildLogState({nextUkSlate}),
     );

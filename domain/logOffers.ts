@@ -2,14 +2,21 @@ import {hoursToMilliseconds} from 'date-fns/hoursToMilliseconds';
 import maxBy from 'lodash/maxBy';
 import {getUnitDays, proposeDay} from './days';
 import type {DayFields} from './days';
-import {getCameraPosition, getCameraState, getUnitDayIds} from './logPosition';
+import {
+  getActiveCameras,
+  getCameraPosition,
+  getCameraState,
+  getUnitDayIds,
+  getUsedTakeNumbers,
+} from './logPosition';
 import type {CameraPosition, LogContext, LogPosition} from './logPosition';
+import {getNextSetupSlate} from './logTransitions';
 import type {RowGroups} from './rowGroups';
-import type {ShootDay} from './rows';
+import type {ShootDay, Slate} from './rows';
 import {toShootDate} from './shootDate';
 import {getSlateKey} from './slate';
 import {hasNoteOrCircle, isFalseClip} from './takeDraft';
-import {isSlateNumberUsed} from './takeIndex';
+import {findSlateTakes, isSlateNumberUsed} from './takeIndex';
 
 const NEW_DAY_IDLE_MS = hoursToMilliseconds(6);
 
@@ -18,6 +25,12 @@ export interface LateJoinOffer {
   cameraLetter: string;
   otherCameraLetter: string;
   takeNumbers: number[];
+}
+
+export interface ResumedSlateOffer {
+  lastTakeNumber: number;
+  /** The day of that take; `undefined` until the day's row has synced. */
+  day: ShootDay | undefined;
 }
 
 /** The unit's day that is dated `now` and is not the current one, or else a new day. */
@@ -41,6 +54,49 @@ export const isNewDayDue = (
   day !== null &&
   day.row.date < toShootDate(now) &&
   now - (dayTakes.at(-1)?.createdAt ?? 0) >= NEW_DAY_IDLE_MS;
+
+/** Whether the current day is its unit's latest past day and has no takes, as when made in prep. */
+export const isDayPostponed = (
+  days: RowGroups<ShootDay>,
+  {day, dayTakes}: Pick<LogPosition, 'day' | 'dayTakes'>,
+  now: number,
+): boolean =>
+  day !== null &&
+  dayTakes.length === 0 &&
+  getUnitDays(days, day.row.unitName).every(
+    ({date}) => date <= day.row.date || date > toShootDate(now),
+  );
+
+/**
+ * Take numbers restart each day, so a slate that is resumed from another day
+ * would repeat them. Finds the rolling cameras' highest take, to count on from.
+ */
+export const findResumedSlateOffer = (
+  context: LogContext,
+  {slate, rolling}: LogPosition,
+): ResumedSlateOffer | null => {
+  const isRepeating = rolling.some(
+    ({camera, state, takeNumber}) =>
+      state.takeNumberOverride === null &&
+      getUsedTakeNumbers(context, camera, slate).includes(takeNumber),
+  );
+  if (!isRepeating) {
+    return null;
+  }
+  const cameraIds = rolling.flatMap(({camera}) => camera.ids);
+  const highestTake = maxBy(
+    findSlateTakes(context.takesByDay, slate).filter(({cameraId}) =>
+      cameraIds.includes(cameraId),
+    ),
+    'takeNumber',
+  );
+  return highestTake?.takeNumber
+    ? {
+        lastTakeNumber: highestTake.takeNumber,
+        day: context.days.byRowId[highestTake.dayId]?.row,
+      }
+    : null;
+};
 
 /** Offers another camera's take number to a rolling camera with no take on the slate. */
 export const findLateJoinOffer = (
@@ -124,12 +180,36 @@ export const findUnmarkedCameras = ({
   );
 };
 
+/**
+ * The first setup after the current one that this device's cameras have not
+ * shot. A setup that only another camera has shot is not skipped, because its
+ * assistant may be logging the same slate on another device.
+ */
+export const proposeNextSetup = (
+  context: LogContext,
+  position: LogPosition,
+): Slate => {
+  const cameras = getActiveCameras(position);
+  const isShot = (slate: Slate): boolean =>
+    cameras.some(
+      ({camera}) => getUsedTakeNumbers(context, camera, slate).length > 0,
+    );
+  let slate = getNextSetupSlate(position.slate);
+  while (isShot(slate)) {
+    slate = getNextSetupSlate(slate);
+  }
+  return slate;
+};
+
 /** A new UK scene takes the next slate number unless the current one is still unused. */
 export const proposeSceneSlateNumber = (
-  {days, takesByDay}: LogContext,
-  {day, slate: {slateNumber}}: LogPosition,
-): number | null =>
-  slateNumber !== null &&
-  isSlateNumberUsed(takesByDay, getUnitDayIds(days, day), slateNumber)
-    ? slateNumber + 1
+  context: LogContext,
+  position: LogPosition,
+): number | null => {
+  const {slateNumber} = position.slate;
+  const unitDayIds = getUnitDayIds(context.days, position.day);
+  return slateNumber !== null &&
+    isSlateNumberUsed(context.takesByDay, unitDayIds, slateNumber)
+    ? proposeNextSetup(context, position).slateNumber
     : slateNumber;
+};

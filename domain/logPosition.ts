@@ -15,7 +15,11 @@ import type {
   Take,
 } from './rows';
 import {getSlateKey} from './slate';
-import {findHighestSlateNumber, listHighestClips} from './takeIndex';
+import {
+  findHighestSlateNumber,
+  findSlateTakes,
+  listHighestClips,
+} from './takeIndex';
 import type {IndexedTakes, TakesByDay} from './takeIndex';
 
 /** Everything that slating reads. */
@@ -143,19 +147,28 @@ export const getCameraState = (
   logState.cameras[getCameraStateKey(logState, camera)] ??
   INITIAL_CAMERA_LOG_STATE;
 
+/** The take numbers of `camera` on `slate` among `takes`. */
 export const getLoggedTakeNumbers = (
-  dayTakes: readonly Take[],
+  takes: readonly Take[],
   camera: RowGroup<Camera>,
   slate: Slate,
 ): number[] => {
   const slateKey = getSlateKey(slate);
-  return dayTakes
+  return takes
     .filter(
       take =>
         camera.ids.includes(take.cameraId) && getSlateKey(take) === slateKey,
     )
     .flatMap(take => take.takeNumber ?? []);
 };
+
+/** The take numbers of `camera` on `slate`, on any day. */
+export const getUsedTakeNumbers = (
+  {takesByDay}: Pick<LogContext, 'takesByDay'>,
+  camera: RowGroup<Camera>,
+  slate: Slate,
+): number[] =>
+  getLoggedTakeNumbers(findSlateTakes(takesByDay, slate), camera, slate);
 
 export const getNextTakeNumber = (loggedTakeNumbers: number[]): number =>
   Math.max(0, ...loggedTakeNumbers) + 1;

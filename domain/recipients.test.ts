@@ -13,6 +13,11 @@ describe('createRecipientInputSchema', () => {
     ['text with no valid address', 'post@example', 'addressInvalid'],
     ['more than 1 MB', 'a'.repeat(1_000_001), 'pasteTooLarge'],
     ['2,001 rows', 'post@example.com\n'.repeat(2001), 'pasteTooLarge'],
+    [
+      '2,001 addresses on one line',
+      buildAddresses(2001).join(),
+      'pasteTooLarge',
+    ],
     ['201 addresses', buildAddresses(201).join(), 'tooManyRecipients'],
   ])('refuses %s', (_description, text, expected) => {
     expect(() => validateText(text)).toThrow(expected);

@@ -4,9 +4,17 @@ import type {ObjectSchema} from 'yup';
 import {parseEmailAddresses} from './emailAddresses';
 import {MAX_PASTE_LENGTH, MAX_PASTE_ROWS, MAX_RECIPIENTS} from './limits';
 
+const hasMoreParts = (
+  text: string,
+  separator: string | RegExp,
+  maxCount: number,
+): boolean => text.split(separator, maxCount + 1).length > maxCount;
+
+/** A list on one line counts as one row for each address. */
 export const isPasteTooLarge = (text: string): boolean =>
   text.length > MAX_PASTE_LENGTH ||
-  text.trim().split(/[\r\n]+/, MAX_PASTE_ROWS + 1).length > MAX_PASTE_ROWS;
+  hasMoreParts(text.trim(), /[\r\n]+/, MAX_PASTE_ROWS) ||
+  hasMoreParts(text, '@', MAX_PASTE_ROWS + 1);
 
 const findErrorKey = (
   text: string,

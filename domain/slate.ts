@@ -59,6 +59,12 @@ export const getSlateKey = ({
     ? `US\n${episode ?? ''}\n${scene ?? ''}\n${setupSuffix ?? ''}`
     : `UK\n${episode ?? ''}\n${slateNumber}`;
 
+/** Equal for takes that post cannot tell apart by name: one camera, slate and take number. */
+export const getTakeKey = (take: Take, cameras: RowGroups<Camera>): string => {
+  const cameraKey = cameras.byRowId[take.cameraId]?.key ?? take.cameraId;
+  return `${cameraKey}\n${take.takeNumber}\n${getSlateKey(take)}`;
+};
+
 /**
  * The ids of the `takes` that share a camera, slate and take number with another
  * of `takes`. False clips have no take number and are never included.
@@ -73,8 +79,7 @@ export const findRepeatedTakes = (
     if (take.takeNumber === null) {
       continue;
     }
-    const cameraKey = cameras.byRowId[take.cameraId]?.key ?? take.cameraId;
-    const key = `${cameraKey}\n${take.takeNumber}\n${getSlateKey(take)}`;
+    const key = getTakeKey(take, cameras);
     const firstId = firstIdByKey.get(key);
     if (firstId === undefined) {
       firstIdByKey.set(key, take.id);

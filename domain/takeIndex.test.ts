@@ -1,5 +1,6 @@
-import {buildTake} from '../dev/testing/builders';
-import {findLastSetup, listHighestClips} from './takeIndex';
+import {buildCamera, buildTake, CAMERA_ID} from '../dev/testing/builders';
+import {groupCameras} from './rowGroups';
+import {findLastSetup, findDuplicateTake, listHighestClips} from './takeIndex';
 
 const SCENE = {episode: null, scene: '24'};
 
@@ -37,4 +38,21 @@ test('listHighestClips reads an unchanged day only once', () => {
   );
 
   expect(readRollId).toHaveBeenCalledTimes(1);
+});
+
+describe('findDuplicateTake', () => {
+  const cameras = groupCameras({[CAMERA_ID]: buildCamera()});
+  const take = buildTake({id: 'take'});
+
+  test('finds the same slate and take on another day', () => {
+    const takesByDay = {first: [buildTake()], second: [take]};
+    expect(findDuplicateTake(takesByDay, cameras, take)).toBe(
+      takesByDay.first[0],
+    );
+  });
+
+  test('ignores another camera', () => {
+    const takesByDay = {day: [buildTake({cameraId: 'other'}), take]};
+    expect(findDuplicateTake(takesByDay, cameras, take)).toBeUndefined();
+  });
 });

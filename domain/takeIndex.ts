@@ -1,6 +1,8 @@
+import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
-import type {Slate, Take} from './rows';
-import {compareSetupSuffixes} from './slate';
+import type {RowGroups} from './rowGroups';
+import type {Camera, Slate, Take} from './rows';
+import {compareSetupSuffixes, getSlateKey, getTakeKey} from './slate';
 
 /** Live takes by their stored `dayId`, oldest first. */
 export type TakesByDay = Readonly<Record<string, readonly Take[]>>;
@@ -43,6 +45,34 @@ const getSlateNumbers = memoizeByDay(
 const getHighestDaySlateNumber = memoizeByDay(takes =>
   Math.max(0, ...getSlateNumbers(takes)),
 );
+
+const getTakesBySlateKey = memoizeByDay(takes => groupBy(takes, getSlateKey));
+
+/** The takes of every camera on `slate`, on any day. */
+export const findSlateTakes = (
+  takesByDay: TakesByDay,
+  slate: Slate,
+): Take[] => {
+  const slateKey = getSlateKey(slate);
+  return Object.values(takesByDay).flatMap(
+    takes => getTakesBySlateKey(takes)[slateKey] ?? [],
+  );
+};
+
+/** Another take with the camera, slate and number of `take`, on any day. */
+export const findDuplicateTake = (
+  takesByDay: TakesByDay,
+  cameras: RowGroups<Camera>,
+  take: Take,
+): Take | undefined => {
+  if (take.takeNumber === null) {
+    return undefined;
+  }
+  const takeKey = getTakeKey(take, cameras);
+  return findSlateTakes(takesByDay, take).find(
+    other => other.id !== take.id && getTakeKey(other, cameras) === takeKey,
+  );
+};
 
 /** The highest clip of each day on the roll with the row ids `rollIds`, highest first. */
 export const listHighestClips = (

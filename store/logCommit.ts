@@ -13,6 +13,13 @@ export interface LogChanges {
   logState: LogState;
 }
 
+/** The states of the cameras on both sides of a step that offers Undo. */
+export interface UndoableStep {
+  camerasBefore: LogState['cameras'];
+  /** The step can be undone while `LogState.cameras` is this object. */
+  camerasAfter: LogState['cameras'];
+}
+
 export const requireLogSnapshot = (
   state: RootState,
   projectId: string,
@@ -71,3 +78,18 @@ export const commitLogChanges =
       }),
     );
   };
+
+/** Restores the cameras and writes `buildRows`, unless another step has followed. */
+export const undoLogStep = (
+  projectId: string,
+  {camerasBefore, camerasAfter}: UndoableStep,
+  buildRows: (state: RootState) => RowWrite[],
+): AppThunk<Promise<void>> =>
+  commitLogChanges(projectId, (logState, {context}, state) =>
+    context.logState.cameras === camerasAfter
+      ? {
+          rows: buildRows(state),
+          logState: {...logState, cameras: camerasBefore},
+        }
+      : null,
+  );

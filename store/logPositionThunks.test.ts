@@ -21,7 +21,9 @@ import {
   setUpProject,
   switchDay,
   switchRoll,
+  undoReload,
 } from './logPositionThunks';
+import {logTakes} from './logThunks';
 import {selectLiveRows} from './rowSelectors';
 
 const DAY_TWO = {date: '2026-01-15', dayNumber: 2, unitName: 'Main'};
@@ -97,6 +99,61 @@ describe('reloadCamera', () => {
         {code: 'A002', status: 'open'},
       ],
     );
+  });
+});
+
+describe('undoReload', () => {
+  const reload = async (rolls = [buildRoll()]) => {
+    const log = await createLogStore({
+      rows: buildProjectRows({rolls, takes: [buildTake()]}),
+    });
+    const started = await log.dispatch(
+      reloadCamera(PROJECT_ID, CAMERA_ID, 'A002'),
+    );
+    return {
+      ...log,
+      undo: () => log.dispatch(undoReload(PROJECT_ID, started)),
+      getRolls: () => selectLiveRows(log.store.getState(), PROJECT_ID, 'rolls'),
+    };
+  };
+
+  test('continues the clips of the reopened roll', async () => {
+    const {undo, getPosition} = await reload();
+
+    await undo();
+
+    expect(getPosition()).toMatchObject({
+      roll: {code: 'A001', status: 'open'},
+      clipNumber: 2,
+    });
+  });
+
+  test('deletes the roll that the reload created', async () => {
+    const {undo, getRolls} = await reload();
+
+    await undo();
+
+    expect(getRolls()).toMatchObject([{code: 'A001'}]);
+  });
+
+  test('keeps a roll that was prepared earlier', async () => {
+    const {undo, getRolls} = await reload([
+      buildRoll(),
+      buildRoll({id: 'roll-2', code: 'A002'}),
+    ]);
+
+    await undo();
+
+    expect(getRolls()).toHaveLength(2);
+  });
+
+  test('does nothing after a take on the new roll', async () => {
+    const {undo, dispatch, getPosition} = await reload();
+    await dispatch(logTakes(PROJECT_ID));
+
+    await undo();
+
+    expect(getPosition().roll?.code).toBe('A002');
   });
 });
 

@@ -6,7 +6,9 @@ import {buildReload} from '../domain/reload';
 import {buildSetupRows} from '../domain/logSetup';
 import {setDay, setRoll, setRollingCameras} from '../domain/logTransitions';
 import {getDayKey, getRollKey} from '../domain/rowGroups';
-import {commitLogChanges, requireLogSnapshot} from './logCommit';
+import type {Roll, UnstampedRow} from '../domain/rows';
+import {commitLogChanges, requireLogSnapshot, undoLogStep} from './logCommit';
+import type {UndoableStep} from './logCommit';
 import {
   selectDayGroups,
   selectRollGroups,
@@ -14,6 +16,12 @@ import {
 } from './rowSelectors';
 import {loadProjectTakes, updateLogState} from './rowThunks';
 import type {AppThunk} from './types';
+
+export interface StartedRoll extends UndoableStep {
+  code: string;
+  /** The rolls that the reload closed or created, as it stored them. */
+  rolls: UnstampedRow<Roll>[];
+}
 
 /** Creates whichever of camera A, its first roll and Day 1 the project lacks. */
 export const setUpProject = (projectId: string): AppThunk<Promise<void>> =>
@@ -87,20 +95,24 @@ export const switchRoll =
     );
   };
 
-/** Closes the current roll of the camera and starts roll `code`, in one transaction. */
+/**
+ * Closes the current roll of the camera and starts roll `code`, in one
+ * transaction. Resolves to `null` if the project has no such camera.
+ */
 export const reloadCamera =
   (
     projectId: string,
     cameraId: string,
     code: string,
-  ): AppThunk<Promise<void>> =>
+  ): AppThunk<Promise<StartedRoll | null>> =>
   async (dispatch, getState) => {
     const rolls = selectRollGroups(getState(), projectId);
     if (rolls.all.some(({key}) => key === getRollKey({code}))) {
       await dispatch(loadProjectTakes(projectId));
     }
+    let started: StartedRoll | null = null;
     await dispatch(
-      commitLogChanges(projectId, (logState, {context, position}) => {
+      commitLogChanges(projectId, (pinned, {context, position}, state) => {
         const camera = context.cameras.byRowId[cameraId];
         if (!camera) {
           return null;
@@ -109,12 +121,35 @@ export const reloadCamera =
           context.rolls,
           getCameraPosition(context, position, camera),
           {id: createId(), code, createdAt: Date.now()},
-          selectRowsById(getState(), projectId, 'crew'),
+          selectRowsById(state, projectId, 'crew'),
         );
-        return {
-          rows: rows.map(row => ({table: 'rolls', row})),
-          logState: setRoll(logState, camera, rollId),
+        const logState = setRoll(pinned, camera, rollId);
+        started = {
+          code,
+          rolls: rows,
+          camerasBefore: pinned.cameras,
+          camerasAfter: logState.cameras,
         };
+        return {rows: rows.map(row => ({table: 'rolls', row})), logState};
       }),
     );
+    return started;
   };
+
+/** Reopens the roll that the reload closed and deletes the one that it created. */
+export const undoReload = (
+  projectId: string,
+  started: StartedRoll,
+): AppThunk<Promise<void>> =>
+  undoLogStep(projectId, started, state =>
+    started.rolls.map(roll => {
+      const row = selectRowsById(state, projectId, 'rolls')[roll.id] ?? roll;
+      return {
+        table: 'rolls',
+        row:
+          roll.status === 'closed'
+            ? {...row, status: 'open'}
+            : {...row, deletedAt: Date.now()},
+      };
+    }),
+  );

@@ -1,16 +1,17 @@
-import {
-  correctSlate,
-  getNextSetupSlate,
-  startSetup,
-} from '../domain/logTransitions';
+import {proposeNextSetup} from '../domain/logOffers';
+import {correctSlate, startSetup} from '../domain/logTransitions';
 import type {SlateCorrection} from '../domain/logTransitions';
 import type {Slate} from '../domain/rows';
 import {commitLogChanges} from './logCommit';
 import type {AppThunk} from './types';
 
 export const startNextSetup = (projectId: string): AppThunk<Promise<void>> =>
-  commitLogChanges(projectId, (logState, {position}) => ({
-    logState: startSetup(logState, position, getNextSetupSlate(position.slate)),
+  commitLogChanges(projectId, (logState, {context, position}) => ({
+    logState: startSetup(
+      logState,
+      position,
+      proposeNextSetup(context, position),
+    ),
   }));
 
 export const startScene = (

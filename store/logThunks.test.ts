@@ -125,7 +125,7 @@ describe('logTakes', () => {
   test('counts on from the take that a late camera joined on', async () => {
     const {dispatch, getPosition} = await createLogStore();
 
-    await dispatch(setNextTakeNumber(PROJECT_ID, CAMERA_ID, 4));
+    await dispatch(setNextTakeNumber(PROJECT_ID, [CAMERA_ID], 4));
     await dispatch(logTakes(PROJECT_ID));
 
     expect(getPosition().takeNumber).toBe(5);
@@ -200,7 +200,7 @@ describe('undoLoggedTakes', () => {
     const {dispatch, getDraft, getPosition} = await createLogStore({
       logState: buildSceneLogState({circled: true, notes: 'Flare'}),
     });
-    await dispatch(setNextTakeNumber(PROJECT_ID, CAMERA_ID, 4));
+    await dispatch(setNextTakeNumber(PROJECT_ID, [CAMERA_ID], 4));
 
     await dispatch(
       undoLoggedTakes(PROJECT_ID, await dispatch(logTakes(PROJECT_ID))),

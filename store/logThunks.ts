@@ -1,7 +1,7 @@
 import {v4 as createId} from 'uuid';
 import {findUnloggedCameras} from '../domain/logOffers';
 import {getCameraState} from '../domain/logPosition';
-import type {LogState} from '../domain/logState';
+import type {CameraLogState} from '../domain/logState';
 import {patchCameraState} from '../domain/logTransitions';
 import {
   buildNextTakes,
@@ -10,17 +10,15 @@ import {
 } from '../domain/nextTake';
 import type {TakeBlocker} from '../domain/nextTake';
 import type {Take, TakeSettings, UnstampedRow} from '../domain/rows';
-import {commitLogChanges} from './logCommit';
+import {commitLogChanges, undoLogStep} from './logCommit';
+import type {UndoableStep} from './logCommit';
 import {selectCameraGroups, selectTake} from './rowSelectors';
 import {updateLogState} from './rowThunks';
 import {selectUser} from './session';
 import type {AppThunk} from './types';
 
-export interface LoggedTakes {
+export interface LoggedTakes extends UndoableStep {
   takes: UnstampedRow<Take>[];
-  camerasBefore: LogState['cameras'];
-  /** The takes can be undone while `LogState.cameras` is this object. */
-  camerasAfter: LogState['cameras'];
 }
 
 /** `unlogged`: the cameras whose draft has a note or circle. */
@@ -67,50 +65,52 @@ export const logTakes =
     return result;
   };
 
-/** Deletes the takes and restores the drafts, unless another step has followed. */
+/** Deletes the takes and restores the drafts. */
 export const undoLoggedTakes = (
   projectId: string,
-  {takes, camerasBefore, camerasAfter}: LoggedTakes,
+  logged: LoggedTakes,
 ): AppThunk<Promise<void>> =>
-  commitLogChanges(projectId, (logState, {context}, state) => {
-    if (context.logState.cameras !== camerasAfter) {
-      return null;
-    }
-    const deletedAt = Date.now();
-    return {
-      rows: takes.map(take => ({
-        table: 'takes',
-        row: {...(selectTake(state, projectId, take.id) ?? take), deletedAt},
-      })),
-      logState: {...logState, cameras: camerasBefore},
-    };
-  });
+  undoLogStep(projectId, logged, state =>
+    logged.takes.map(take => ({
+      table: 'takes',
+      row: {
+        ...(selectTake(state, projectId, take.id) ?? take),
+        deletedAt: Date.now(),
+      },
+    })),
+  );
 
-export const setNextTakeNumber = (
-  projectId: string,
-  cameraId: string,
-  takeNumberOverride: number,
-): AppThunk<Promise<void>> =>
-  updateLogState(projectId, (logState, state) => {
-    const camera = selectCameraGroups(state, projectId).byRowId[cameraId];
-    return camera
-      ? patchCameraState(logState, camera, {takeNumberOverride})
-      : logState;
-  });
-
-export const updateDrafts = (
+const updateCameraStates = (
   projectId: string,
   cameraIds: readonly string[],
-  patch: Partial<TakeSettings>,
+  getPatch: (state: CameraLogState) => Partial<CameraLogState>,
 ): AppThunk<Promise<void>> =>
   updateLogState(projectId, (logState, state) =>
     cameraIds
       .flatMap(id => selectCameraGroups(state, projectId).byRowId[id] ?? [])
       .reduce(
         (updated, camera) =>
-          patchCameraState(updated, camera, {
-            draft: {...getCameraState(updated, camera).draft, ...patch},
-          }),
+          patchCameraState(
+            updated,
+            camera,
+            getPatch(getCameraState(updated, camera)),
+          ),
         logState,
       ),
   );
+
+export const setNextTakeNumber = (
+  projectId: string,
+  cameraIds: readonly string[],
+  takeNumberOverride: number,
+): AppThunk<Promise<void>> =>
+  updateCameraStates(projectId, cameraIds, () => ({takeNumberOverride}));
+
+export const updateDrafts = (
+  projectId: string,
+  cameraIds: readonly string[],
+  patch: Partial<TakeSettings>,
+): AppThunk<Promise<void>> =>
+  updateCameraStates(projectId, cameraIds, ({draft}) => ({
+    draft: {...draft, ...patch},
+  }));

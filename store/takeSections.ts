@@ -2,10 +2,8 @@ import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import type {RowGroups} from '../domain/rowGroups';
-import type {Camera, Roll, ShootDay, Take} from '../domain/rows';
-import {findRepeatedTakes} from '../domain/slate';
+import type {Roll, ShootDay, Take} from '../domain/rows';
 import {
-  selectCameraGroups,
   selectDayGroups,
   selectRollGroups,
   selectTakesByDay,
@@ -18,7 +16,6 @@ export interface TakeSection {
   day: ShootDay | undefined;
   roll: Roll | undefined;
   takes: Take[];
-  repeatedIds: Set<string>;
 }
 
 const getRollPositions = weakMapMemoize(
@@ -30,14 +27,11 @@ const getRollPositions = weakMapMemoize(
 const getDaySections = weakMapMemoize(
   (
     rolls: RowGroups<Roll>,
-    cameras: RowGroups<Camera>,
     day: ShootDay | undefined,
     ...takeLists: Take[][]
   ): TakeSection[] => {
-    const dayTakes = takeLists.flat();
-    const repeatedIds = findRepeatedTakes(dayTakes, cameras);
     const takesByRollId = groupBy(
-      dayTakes,
+      takeLists.flat(),
       ({rollId}) => rolls.byRowId[rollId]?.row.id ?? rollId,
     );
     const sections = Object.entries(takesByRollId).map(([rollId, takes]) => ({
@@ -45,7 +39,6 @@ const getDaySections = weakMapMemoize(
       day,
       roll: rolls.byRowId[rollId]?.row,
       takes: sortBy(takes, 'clipNumber'),
-      repeatedIds,
     }));
     return sortBy(
       sections,
@@ -56,12 +49,11 @@ const getDaySections = weakMapMemoize(
 
 /** Every loaded take of a project: newest day first, then by roll code. */
 export const selectTakeSections = createSelector(
-  [selectTakesByDay, selectDayGroups, selectRollGroups, selectCameraGroups],
-  (takesByDay, days, rolls, cameras): TakeSection[] => {
+  [selectTakesByDay, selectDayGroups, selectRollGroups],
+  (takesByDay, days, rolls): TakeSection[] => {
     const getSections = (day: ShootDay | undefined, dayIds: string[]) =>
       getDaySections(
         rolls,
-        cameras,
         day,
         ...dayIds
           .map(id => takesByDay[id])

@@ -5,6 +5,7 @@ import {
   findSetupTakes,
   getGroupIds,
 } from '../domain/takeEdits';
+import {findDuplicateTake} from '../domain/takeIndex';
 import {
   selectAllTakes,
   selectCameraGroups,
@@ -19,6 +20,16 @@ export const selectCameraLetter = (
   state: RootState,
   {projectId, cameraId}: Pick<Take, 'projectId' | 'cameraId'>,
 ): string => selectCameraGroups(state, projectId).byRowId[cameraId]?.key ?? '?';
+
+export const selectDuplicateTake = (
+  state: RootState,
+  take: Take,
+): Take | undefined =>
+  findDuplicateTake(
+    selectTakesByDay(state, take.projectId),
+    selectCameraGroups(state, take.projectId),
+    take,
+  );
 
 /*
  * The selectors below return a new array on each call: use them in a thunk or

@@ -38,7 +38,6 @@ test('Log on a shoot day', async ({app, capture}) => {
   await app.signIn();
   await app.seedSample();
   await app.selectTab('Log');
-  await log.toggleRollingCamera('B');
   await capture('log');
 
   await log.pressNextTake();

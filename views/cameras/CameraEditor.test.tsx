@@ -6,7 +6,7 @@ import {
   CAMERA_ID,
   PROJECT_ID,
 } from '../../dev/testing/builders';
-import {fillField, pressControl} from '../../dev/testing/formActions';
+import {enterText, pressButton} from '../../dev/testing/screenActions';
 import {buildParticipantRows} from '../../dev/testing/participantRows';
 import {renderScreen} from '../../dev/testing/renderScreen';
 import {CameraEditor} from './CameraEditor';
@@ -27,9 +27,9 @@ const ROWS_WITH_DELETED_B = buildProjectRows({
 describe('CameraEditor', () => {
   it('refuses a letter that is in use', async () => {
     await renderEditor(null);
-    await fillField('Letter', 'a');
+    await enterText('Letter', 'a');
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(screen.getByText(/already used/)).toBeOnTheScreen();
   });
@@ -37,7 +37,7 @@ describe('CameraEditor', () => {
   it('adds a deleted camera again', async () => {
     const {services} = await renderEditor(null, ROWS_WITH_DELETED_B);
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     await waitFor(() =>
       expect(services.navigation.commands).toEqual([{type: 'close'}]),
@@ -46,18 +46,18 @@ describe('CameraEditor', () => {
 
   it('refuses a rename that would merge the takes of a deleted camera', async () => {
     await renderEditor(CAMERA_ID, ROWS_WITH_DELETED_B);
-    await fillField('Letter', 'B');
+    await enterText('Letter', 'B');
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(screen.getByText(/already used/)).toBeOnTheScreen();
   });
 
   it('saves a body without a question before any roll is shot', async () => {
     const {services} = await renderEditor(CAMERA_ID);
-    await fillField('Serial', '62051');
+    await enterText('Serial', '62051');
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     await waitFor(() =>
       expect(services.navigation.commands).toEqual([{type: 'close'}]),
@@ -70,7 +70,7 @@ describe('CameraEditor', () => {
       buildProjectRows({takes: [buildTake(), buildTake()]}),
     );
 
-    await pressControl('Delete camera');
+    await pressButton('Delete camera');
 
     await waitFor(() =>
       expect(services.notices.shownNotices.at(-1).message).toBe(

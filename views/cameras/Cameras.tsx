@@ -10,6 +10,7 @@ import {useAppSelector} from '../../store/hooks';
 import {selectCameraGroups, selectCanWrite} from '../../store/rowSelectors';
 import {GroupListScreen} from '../project-parts/GroupListScreen';
 import {useTakeCountLabel} from '../project-parts/useTakeCountLabel';
+import {GuideLink} from '../shell/GuideLink';
 import {useNavigation} from '../shell/useNavigation';
 import {messages} from './messages';
 
@@ -43,6 +44,12 @@ export const Cameras: FC<RouteParams['Cameras']> = ({projectId}) => {
         isDisabled: isFull,
         onPress: () => openEditor(null),
       }}
+      guideLink={
+        <GuideLink
+          pageId="camerasAndUnits"
+          label={formatMessage(messages.guide)}
+        />
+      }
       renderRow={({row, ids}) => (
         <ListRow
           leading={<CameraBadge letter={row.letter} size={32} />}

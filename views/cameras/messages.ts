@@ -9,6 +9,7 @@ export const messages = createMessages('cameras', {
   name: 'Camera {letter}',
   serial: 'Serial {serial}',
   noBody: 'No body entered',
+  guide: 'Working with several cameras',
   newTitle: 'New camera',
   letter: 'Letter',
   delete: 'Delete camera',

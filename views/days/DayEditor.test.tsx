@@ -1,6 +1,10 @@
 import {screen} from '@testing-library/react-native';
 import {buildProjectRows, DAY_ID, PROJECT_ID} from '../../dev/testing/builders';
-import {fillField, pressControl} from '../../dev/testing/formActions';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+} from '../../dev/testing/screenActions';
 import {buildParticipantRows} from '../../dev/testing/participantRows';
 import {renderScreen, SCREEN_ID} from '../../dev/testing/renderScreen';
 import {DayEditor} from './DayEditor';
@@ -18,7 +22,7 @@ describe('DayEditor', () => {
   it('proposes Day 1 for a new unit', async () => {
     await renderEditor(null);
 
-    await pressControl('2nd Unit', 'checkbox');
+    await pressControl('checkbox', '2nd Unit');
 
     expect(screen.getByLabelText('Day number')).toHaveDisplayValue('1');
   });
@@ -26,16 +30,16 @@ describe('DayEditor', () => {
   it('keeps the spaces of a unit name while it is typed', async () => {
     await renderEditor(null);
 
-    await fillField('Unit', 'Aerial ');
+    await enterText('Unit', 'Aerial ');
 
     expect(screen.getByLabelText('Unit')).toHaveProp('value', 'Aerial ');
   });
 
   it('refuses a day number that the unit has', async () => {
     await renderEditor(null);
-    await fillField('Day number', '1');
+    await enterText('Day number', '1');
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(
       screen.getByText('This unit has already used Day 1.'),
@@ -45,7 +49,7 @@ describe('DayEditor', () => {
   it('intercepts closing while an edit is unsaved', async () => {
     const {services} = await renderEditor(DAY_ID);
 
-    await fillField('Day number', '3');
+    await enterText('Day number', '3');
 
     expect(services.navigation.topBars.get(SCREEN_ID).isCloseIntercepted).toBe(
       true,

@@ -10,6 +10,7 @@ import {selectCurrentPosition} from '../../store/logSelectors';
 import {selectCanWrite, selectDayGroups} from '../../store/rowSelectors';
 import {GroupListScreen} from '../project-parts/GroupListScreen';
 import {useTakeCountLabel} from '../project-parts/useTakeCountLabel';
+import {GuideLink} from '../shell/GuideLink';
 import {useNavigation} from '../shell/useNavigation';
 import {useVisibleSelector} from '../shell/useVisibleSelector';
 import {formatDayName} from './formatDayName';
@@ -42,6 +43,12 @@ export const Days: FC<RouteParams['Days']> = ({projectId}) => {
         label: formatMessage(messages.add),
         onPress: () => openEditor(null),
       }}
+      guideLink={
+        <GuideLink
+          pageId="camerasAndUnits"
+          label={formatMessage(messages.guide)}
+        />
+      }
       renderRow={({row, ids}) => {
         const date = formatShootDate(row.date);
         const isCurrent = row.id === currentDay?.id;

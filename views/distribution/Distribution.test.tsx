@@ -4,7 +4,7 @@ import {
   buildRecipient,
   PROJECT_ID,
 } from '../../dev/testing/builders';
-import {fillField, pressControl} from '../../dev/testing/formActions';
+import {enterText, pressButton} from '../../dev/testing/screenActions';
 import {buildParticipantRows} from '../../dev/testing/participantRows';
 import {renderScreen} from '../../dev/testing/renderScreen';
 import {Distribution} from './Distribution';
@@ -16,8 +16,8 @@ const renderDistribution = (
 ) => renderScreen(<Distribution projectId={PROJECT_ID} />, {rows});
 
 const submitAddresses = async (text: string) => {
-  await fillField('Add recipients', text);
-  await pressControl('Add');
+  await enterText('Add recipients', text);
+  await pressButton('Add');
 };
 
 describe('Distribution', () => {
@@ -70,9 +70,9 @@ describe('Distribution', () => {
   it('pastes the clipboard after what was typed', async () => {
     const {services} = await renderDistribution();
     services.clipboard.text = 'vfx@example.com';
-    await fillField('Add recipients', 'dit@example.com');
+    await enterText('Add recipients', 'dit@example.com');
 
-    await pressControl('Paste a list');
+    await pressButton('Paste a list');
 
     expect(screen.getByLabelText('Add recipients')).toHaveProp(
       'value',
@@ -84,7 +84,7 @@ describe('Distribution', () => {
     const {services} = await renderDistribution();
     services.clipboard.text = 'a'.repeat(1_000_001);
 
-    await pressControl('Paste a list');
+    await pressButton('Paste a list');
 
     await waitFor(() =>
       expect(services.notices.shownNotices.at(-1).message).toMatch(/too long/),
@@ -93,12 +93,12 @@ describe('Distribution', () => {
 
   it('inserts a token at the cursor', async () => {
     await renderDistribution();
-    await fillField('Subject', 'Day report');
+    await enterText('Subject', 'Day report');
     fireEvent(screen.getByLabelText('Subject'), 'selectionChange', {
       nativeEvent: {selection: {start: 3, end: 3}},
     });
 
-    await pressControl('Insert Day in Subject');
+    await pressButton('Insert Day in Subject');
 
     expect(screen.getByLabelText('Subject')).toHaveDisplayValue(
       'Day {day} report',
@@ -108,7 +108,7 @@ describe('Distribution', () => {
   it('shows the example as the subject is typed', async () => {
     await renderDistribution();
 
-    await fillField('Subject', '{project} D{day} {date}');
+    await enterText('Subject', '{project} D{day} {date}');
 
     expect(screen.getByText('Proj D1 14 Jan 2026')).toBeOnTheScreen();
   });

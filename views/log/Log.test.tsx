@@ -7,16 +7,19 @@ import {
   buildTake,
   PROJECT_ID,
 } from '../../dev/testing/builders';
-import {
-  buildSceneLogState,
-  buildTwoCameraLogState,
-  buildTwoCameraRows,
-} from '../../dev/testing/logBuilders';
+import {buildSceneLogState} from '../../dev/testing/logBuilders';
 import {renderScreen} from '../../dev/testing/renderScreen';
+import {
+  enterText,
+  findButton,
+  pressButton,
+} from '../../dev/testing/screenActions';
 import {INITIAL_LOG_STATE} from '../../domain/logState';
 import type {Take} from '../../domain/rows';
 import {toShootDate} from '../../domain/shootDate';
-import {selectAllTakes} from '../../store/rowSelectors';
+import {projectCommitted} from '../../store/rows';
+import {selectAllTakes, selectProjectRows} from '../../store/rowSelectors';
+import {downloadProgressed} from '../../store/sync';
 import * as circleButtonModule from '../take-list/CircleButton';
 import {Log} from './Log';
 
@@ -24,19 +27,6 @@ const days = [buildDay({date: toShootDate(Date.now())})];
 
 const renderLog = (takes: Take[] = [], logState = buildSceneLogState()) =>
   renderScreen(<Log />, {rows: buildProjectRows({days, takes}), logState});
-
-const findButton = (name: string | RegExp) =>
-  screen.findByRole('button', {name});
-
-const pressButton = async (name: string | RegExp) => {
-  const button = await findButton(name);
-  await act(async () => fireEvent.press(button));
-};
-
-const typeText = async (label: string, text: string) => {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
-};
 
 describe('Next Take', () => {
   test('gives haptic feedback', async () => {
@@ -109,7 +99,7 @@ describe('returning to a scene', () => {
   const returnToScene = async () => {
     await renderLog([buildTake({scene: 'A7', setupSuffix: 'H'})]);
     await pressButton('New Scene');
-    await typeText('Scene', ' a7 ');
+    await enterText('Scene', ' a7 ');
   };
 
   test('offers its next unused letter', async () => {
@@ -139,7 +129,7 @@ describe('the slate sheet', () => {
   test('counts the take of the typed slate', async () => {
     await openSlateSheet();
 
-    await typeText('Setup', 'b');
+    await enterText('Setup', 'b');
     await pressButton('Save');
 
     expect(await findButton('Next Take, 24B take 1')).toBeOnTheScreen();
@@ -148,8 +138,8 @@ describe('the slate sheet', () => {
   test('keeps a typed take when the slate changes', async () => {
     await openSlateSheet();
 
-    await typeText('Take', '9');
-    await typeText('Setup', 'b');
+    await enterText('Take', '9');
+    await enterText('Setup', 'b');
     await pressButton('Save');
 
     expect(await findButton('Next Take, 24B take 9')).toBeOnTheScreen();
@@ -158,7 +148,7 @@ describe('the slate sheet', () => {
   test('names the range of an invalid clip', async () => {
     await openSlateSheet();
 
-    await typeText('Clip', '0');
+    await enterText('Clip', '0');
     await pressButton('Save');
 
     expect(
@@ -171,46 +161,49 @@ test('the roll sheet refuses a used code', async () => {
   await renderLog();
   await pressButton('Roll, A001');
 
-  await typeText('Next roll', 'a001');
+  await enterText('Next roll', 'a001');
   await pressButton(/^Close A001/);
 
   expect(await screen.findByText(/has already been used/)).toBeOnTheScreen();
 });
 
-test('a late camera takes the other camera’s number in one tap', async () => {
-  const rows = buildTwoCameraRows({days, takes: [buildTake({takeNumber: 3})]});
-  await renderScreen(<Log />, {rows, logState: buildTwoCameraLogState()});
+describe('during the first pull', () => {
+  const renderFirstPull = async () => {
+    const {store} = await renderScreen(<Log />, {
+      rows: buildProjectRows(),
+      logState: buildSceneLogState(),
+    });
+    const {manifest} = selectProjectRows(store.getState(), PROJECT_ID);
+    await act(async () => {
+      store.dispatch(
+        projectCommitted({
+          projectId: PROJECT_ID,
+          manifest: {...manifest, isDownloading: true},
+          changes: [],
+          logState: null,
+          hasQueuedRows: false,
+        }),
+      );
+      store.dispatch(
+        downloadProgressed({
+          projectId: PROJECT_ID,
+          progress: {pulledCount: 200, totalCount: 450},
+        }),
+      );
+    });
+  };
 
-  await pressButton('Start B on take 4');
+  test('shows the progress', async () => {
+    await renderFirstPull();
 
-  expect(await findButton('Next Take, A take 4 · B take 4')).toBeOnTheScreen();
-});
-
-test('a circle on one rolling camera is offered for the other', async () => {
-  const {store} = await renderScreen(<Log />, {
-    rows: buildTwoCameraRows({days}),
-    logState: buildTwoCameraLogState({circled: true}),
+    expect(screen.getByText('Downloading takes: 200 of 450')).toBeOnTheScreen();
   });
 
-  await pressButton('Same for B');
-  await pressButton(/^Next Take/);
+  test('offers no new day', async () => {
+    await renderFirstPull();
 
-  await findButton('Undo');
-  expect(selectAllTakes(store.getState(), PROJECT_ID)).toMatchObject([
-    {circled: true},
-    {circled: true},
-  ]);
-});
-
-test('a past day offers the next one', async () => {
-  await renderScreen(<Log />, {
-    rows: buildProjectRows(),
-    logState: buildSceneLogState(),
+    expect(screen.queryByRole('button', {name: 'Not now'})).toBeNull();
   });
-
-  await pressButton('Start Day 2');
-
-  expect(await findButton('Shoot day, Day 2')).toBeOnTheScreen();
 });
 
 describe('a reader', () => {

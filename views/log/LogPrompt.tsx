@@ -3,22 +3,23 @@ import type {FC} from 'react';
 import {useIntl} from 'react-intl';
 import {
   findLateJoinOffer,
-  findUnmarkedCameras,
+  findResumedSlateOffer,
   isNewDayDue,
-  proposeNextDay,
 } from '../../domain/logOffers';
-import {formatShootDate, toShootDate} from '../../domain/shootDate';
-import {TAKE_FLAG_CODES} from '../../domain/takeLabels';
-import {useAppDispatch} from '../../store/hooks';
-import {switchDay} from '../../store/logPositionThunks';
+import {toShootDate} from '../../domain/shootDate';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import type {LogSnapshot} from '../../store/logSelectors';
-import {setNextTakeNumber, updateDrafts} from '../../store/logThunks';
-import type {AppThunk} from '../../store/types';
+import {setNextTakeNumber} from '../../store/logThunks';
+import {selectIsDownloading} from '../../store/syncStatus';
+import {formatDayName} from '../days/formatDayName';
 import {useAction} from '../shell/useAction';
-import {formatCameras, formatDay} from './logLabels';
+import {LoggedTakePrompt} from './LoggedTakePrompt';
+import {formatCameras, formatSlateTake} from './logLabels';
 import {messages} from './messages';
+import {NewDayPrompt} from './NewDayPrompt';
 import {PromptBar} from './PromptBar';
-import {UndoPrompt} from './UndoPrompt';
+import type {PromptAction} from './PromptBar';
+import {SharedMarksPrompt} from './SharedMarksPrompt';
 import {useNow} from './useNow';
 import type {Slating} from './useSlating';
 
@@ -30,8 +31,8 @@ interface LogPromptProps {
 
 /** The most urgent offer, if any: Undo, a new day, a take number, or shared marks. */
 export const LogPrompt: FC<LogPromptProps> = ({
-  snapshot: {context, position},
-  slating: {undoableTakes, undoTakes},
+  snapshot,
+  slating: {undoableStep, undoStep},
   onOpenNote,
 }) => {
   const {formatMessage} = useIntl();
@@ -39,46 +40,90 @@ export const LogPrompt: FC<LogPromptProps> = ({
   const runAction = useAction();
   const now = useNow();
   const [dismissedDate, setDismissedDate] = useState<string | null>(null);
+  const {context, position} = snapshot;
+  const {day, current, rolling, slate} = position;
   const projectId = context.project.id;
-  const {day, current} = position;
-  const runThunk = (thunk: AppThunk<Promise<void>>) =>
-    runAction(() => dispatch(thunk));
-
-  const lateJoin = findLateJoinOffer(context, position);
-  const currentTake = undoableTakes?.find(({cameraId}) =>
-    current?.camera.ids.includes(cameraId),
+  const isDownloading = useAppSelector(state =>
+    selectIsDownloading(state, projectId),
   );
-  const undoableTake =
-    currentTake ?? (lateJoin ? undefined : undoableTakes?.[0]);
-  if (undoableTakes && undoableTake) {
+  const lateJoin = findLateJoinOffer(context, position);
+
+  const buildTakeAction = (
+    cameraIds: string[],
+    cameras: string,
+    takeNumber: number,
+  ): PromptAction => ({
+    label: formatMessage(messages.startOnTake, {takeNumber}),
+    accessibilityLabel: formatMessage(messages.startOnTakeLabel, {
+      cameras,
+      takeNumber,
+    }),
+    onPress: () =>
+      runAction(() =>
+        dispatch(setNextTakeNumber(projectId, cameraIds, takeNumber)),
+      ),
+  });
+
+  if (undoableStep && 'code' in undoableStep) {
     return (
-      <UndoPrompt
-        cameras={context.cameras}
-        takes={undoableTakes}
-        take={undoableTake}
-        onOpenNote={onOpenNote}
-        onUndo={undoTakes}
+      <PromptBar
+        message={formatMessage(messages.startedRoll, {code: undoableStep.code})}
+        actions={[{label: formatMessage(messages.undo), onPress: undoStep}]}
       />
     );
   }
 
-  if (day && isNewDayDue(position, now) && dismissedDate !== toShootDate(now)) {
-    const nextDay = proposeNextDay(context.days, position, now);
+  const loggedTakes = undoableStep?.takes ?? [];
+  const loggedTake =
+    loggedTakes.find(({cameraId}) => current?.camera.ids.includes(cameraId)) ??
+    (lateJoin ? undefined : loggedTakes[0]);
+  if (loggedTake) {
+    return (
+      <LoggedTakePrompt
+        cameras={context.cameras}
+        takes={loggedTakes}
+        take={loggedTake}
+        onOpenNote={onOpenNote}
+        onUndo={undoStep}
+      />
+    );
+  }
+
+  // During the first pull, the day's latest takes may be missing.
+  if (
+    day &&
+    !isDownloading &&
+    isNewDayDue(position, now) &&
+    dismissedDate !== toShootDate(now)
+  ) {
+    return (
+      <NewDayPrompt
+        snapshot={snapshot}
+        day={day.row}
+        now={now}
+        onDismiss={() => setDismissedDate(toShootDate(now))}
+      />
+    );
+  }
+
+  const resumed = findResumedSlateOffer(context, position);
+  if (resumed) {
+    const {lastTakeNumber} = resumed;
+    const cameraIds = rolling.map(({camera}) => camera.row.id);
     return (
       <PromptBar
-        message={formatMessage(messages.newDayDue, {
-          day: formatDay(day.row),
-          date: formatShootDate(day.row.date, 'd MMM'),
+        message={formatMessage(messages.resumedSlate, {
+          take: formatSlateTake(slate, lastTakeNumber),
+          day: resumed.day
+            ? formatDayName(resumed.day)
+            : formatMessage(messages.otherDay),
         })}
         actions={[
-          {
-            label: formatMessage(messages.notNow),
-            onPress: () => setDismissedDate(toShootDate(now)),
-          },
-          {
-            label: formatMessage(messages.startDay, {day: formatDay(nextDay)}),
-            onPress: () => runThunk(switchDay(projectId, nextDay)),
-          },
+          buildTakeAction(
+            cameraIds,
+            formatCameras(rolling),
+            lastTakeNumber + 1,
+          ),
         ]}
       />
     );
@@ -92,44 +137,12 @@ export const LogPrompt: FC<LogPromptProps> = ({
           letter,
           otherLetter: otherCameraLetter,
         })}
-        actions={lateJoin.takeNumbers.map(takeNumber => ({
-          label: formatMessage(messages.joinOnTake, {takeNumber}),
-          accessibilityLabel: formatMessage(messages.joinOnTakeLabel, {
-            letter,
-            takeNumber,
-          }),
-          onPress: () =>
-            runThunk(setNextTakeNumber(projectId, cameraId, takeNumber)),
-        }))}
+        actions={lateJoin.takeNumbers.map(takeNumber =>
+          buildTakeAction([cameraId], letter, takeNumber),
+        )}
       />
     );
   }
 
-  const unmarkedCameras = findUnmarkedCameras(position);
-  if (!current || unmarkedCameras.length === 0) {
-    return null;
-  }
-  const {circled, flags} = current.state.draft;
-  const marks = [
-    ...(circled ? [formatMessage(messages.circle)] : []),
-    ...flags.map(flag => TAKE_FLAG_CODES[flag]),
-  ];
-  const cameraIds = unmarkedCameras.map(({camera}) => camera.row.id);
-  return (
-    <PromptBar
-      message={formatMessage(messages.marksOnOneCamera, {
-        marks: marks.join(', '),
-        letter: current.camera.row.letter,
-      })}
-      actions={[
-        {
-          label: formatMessage(messages.copyMarks, {
-            cameras: formatCameras(unmarkedCameras),
-          }),
-          onPress: () =>
-            runThunk(updateDrafts(projectId, cameraIds, {circled, flags})),
-        },
-      ]}
-    />
-  );
+  return <SharedMarksPrompt snapshot={snapshot} />;
 };

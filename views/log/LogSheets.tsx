@@ -65,6 +65,7 @@ export const LogSheets: FC<LogSheetsProps> = ({
         <RollSheet
           context={context}
           cameraPosition={getCameraPosition(context, position, camera)}
+          onReload={slating.offerUndo}
           onClose={onClose}
         />
       );

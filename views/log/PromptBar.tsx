@@ -1,4 +1,4 @@
-import type {FC} from 'react';
+import type {FC, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Touchable} from '../../components/Touchable';
@@ -12,17 +12,19 @@ export interface PromptAction {
 }
 
 interface PromptBarProps {
+  leading?: ReactNode;
   message: string;
   actions: PromptAction[];
 }
 
 /** One line above the Log buttons, in thumb reach; it covers no control. */
-export const PromptBar: FC<PromptBarProps> = ({message, actions}) => (
-  <View style={styles.bar}>
+export const PromptBar: FC<PromptBarProps> = ({leading, message, actions}) => (
+  <View style={[styles.bar, !leading && styles.padded]}>
+    {leading}
     <AppText
       variant="control"
       aria-live="polite"
-      numberOfLines={2}
+      numberOfLines={3}
       style={styles.message}>
       {message}
     </AppText>
@@ -44,11 +46,11 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: 14,
     paddingRight: spacing.xs,
     borderRadius: radii.tile,
     backgroundColor: colors.accentSurface,
   },
+  padded: {paddingLeft: 14},
   message: {flex: 1, paddingVertical: spacing.xs},
   action: {
     justifyContent: 'center',

@@ -7,7 +7,7 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import type {LogContext} from '../../domain/logPosition';
 import type {Take} from '../../domain/rows';
-import {findRepeatedTakes} from '../../domain/slate';
+import {findDuplicateTake} from '../../domain/takeIndex';
 import {spacing} from '../../helpers/metrics';
 import {GuideLink} from '../shell/GuideLink';
 import {useNavigation} from '../shell/useNavigation';
@@ -34,7 +34,6 @@ export const RecentTakes: FC<RecentTakesProps> = ({
   const {formatMessage} = useIntl();
   const navigation = useNavigation();
   const projectId = context.project.id;
-  const repeatedIds = findRepeatedTakes(takes, context.cameras);
 
   return (
     <>
@@ -53,7 +52,10 @@ export const RecentTakes: FC<RecentTakesProps> = ({
               projectId={projectId}
               take={take}
               isFirst={index === 0}
-              isRepeated={repeatedIds.has(take.id)}
+              isRepeated={
+                findDuplicateTake(context.takesByDay, context.cameras, take) !==
+                undefined
+              }
               onNotePress={index === 0 ? onNotePress : undefined}
             />
           ))}

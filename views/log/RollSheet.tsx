@@ -17,6 +17,7 @@ import {
 } from '../../domain/reload';
 import {createRollCodeSchema} from '../../domain/rollCode';
 import {reloadCamera, switchRoll} from '../../store/logPositionThunks';
+import type {StartedRoll} from '../../store/logPositionThunks';
 import {useNavigation} from '../shell/useNavigation';
 import {messages} from './messages';
 import {SlateField} from './SlateField';
@@ -25,6 +26,7 @@ import {useSheetAction} from './useSheetAction';
 interface RollSheetProps {
   context: LogContext;
   cameraPosition: CameraPosition;
+  onReload: (started: StartedRoll | null) => void;
   onClose: () => void;
 }
 
@@ -32,6 +34,7 @@ interface RollSheetProps {
 export const RollSheet: FC<RollSheetProps> = ({
   context: {project, rolls},
   cameraPosition,
+  onReload,
   onClose,
 }) => {
   const {formatMessage} = useIntl();
@@ -48,7 +51,13 @@ export const RollSheet: FC<RollSheetProps> = ({
     initialValues: {code: proposeReloadCode(rolls, cameraPosition)},
     validationSchema: object({code: codeSchema}),
     onSubmit: ({code}) =>
-      submit(reloadCamera(project.id, cameraId, codeSchema.cast(code))),
+      submit(async dispatch =>
+        onReload(
+          await dispatch(
+            reloadCamera(project.id, cameraId, codeSchema.cast(code)),
+          ),
+        ),
+      ),
   });
   const nextCode =
     codeSchema.cast(formik.values.code) || formatMessage(messages.unnamedRoll);

@@ -4,6 +4,7 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Touchable} from '../../components/Touchable';
+import {getUsedTakeNumbers} from '../../domain/logPosition';
 import type {CameraPosition} from '../../domain/logPosition';
 import {formatSlateLabel} from '../../domain/slate';
 import {isFalseClip} from '../../domain/takeDraft';
@@ -39,7 +40,7 @@ export const SlateDisplay: FC<SlateDisplayProps> = ({
   const {fontScale} = useWindowDimensions();
   const [chipWidth, setChipWidth] = useState(0);
   const {slate, rolling} = position;
-  const {takeNumber, loggedTakeNumbers, state} = current;
+  const {camera, takeNumber, state} = current;
 
   const slateLabel = formatSlateLabel(slate);
   const slateText =
@@ -47,7 +48,9 @@ export const SlateDisplay: FC<SlateDisplayProps> = ({
     formatMessage(canWrite ? messages.enterScene : messages.noScene);
   const takeText = isFalseClip(state.draft) ? '–' : String(takeNumber);
   const isRepeated =
-    !isFalseClip(state.draft) && loggedTakeNumbers.includes(takeNumber);
+    canWrite &&
+    !isFalseClip(state.draft) &&
+    getUsedTakeNumbers(context, camera, slate).includes(takeNumber);
   const hasChip = canWrite && context.cameras.live.length > 1;
   const {slateStyle, takeStyle} = getNumeralStyles(
     slateLabel,

@@ -12,6 +12,7 @@ import {Sheet} from '../../components/Sheet';
 import {
   getLoggedTakeNumbers,
   getNextTakeNumber,
+  getUsedTakeNumbers,
 } from '../../domain/logPosition';
 import type {CameraPosition} from '../../domain/logPosition';
 import {getSlateKey} from '../../domain/slate';
@@ -37,15 +38,13 @@ interface SlateSheetProps {
 
 /** Corrects the slate, and the next take and clip of the camera on screen. */
 export const SlateSheet: FC<SlateSheetProps> = ({
-  snapshot: {
-    context: {project},
-    position,
-  },
+  snapshot: {context, position},
   current,
   onClose,
 }) => {
   const {formatMessage} = useIntl();
   const [isBusy, submit] = useSheetAction(onClose);
+  const {project} = context;
   const isUk = project.slatingStyle === 'UK';
   const {letter} = current.camera.row;
   const formik = useFormik({
@@ -73,6 +72,7 @@ export const SlateSheet: FC<SlateSheetProps> = ({
     current.camera,
     slate,
   );
+  const usedTakeNumbers = getUsedTakeNumbers(context, current.camera, slate);
 
   // The take field follows the typed slate until the user types a take.
   const filled = useRef({slateKey, text: formik.values.takeNumber});
@@ -119,7 +119,7 @@ export const SlateSheet: FC<SlateSheetProps> = ({
           <SlateField name="clipNumber" label={messages.clipField} />
         </FieldRow>
       </Form>
-      {takeNumber !== null && loggedTakeNumbers.includes(takeNumber) && (
+      {takeNumber !== null && usedTakeNumbers.includes(takeNumber) && (
         <Banner
           tone="warning"
           message={formatMessage(messages.repeatWarning, {

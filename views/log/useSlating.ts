@@ -6,6 +6,8 @@ import {formatSlateLabel} from '../../domain/slate';
 import {useAppDispatch, useServices} from '../../store/hooks';
 import type {LogSnapshot} from '../../store/logSelectors';
 import {startNextSetup} from '../../store/logSlateThunks';
+import {undoReload} from '../../store/logPositionThunks';
+import type {StartedRoll} from '../../store/logPositionThunks';
 import {logTakes, undoLoggedTakes} from '../../store/logThunks';
 import type {LoggedTakes, LogScope} from '../../store/logThunks';
 import {useAction} from '../shell/useAction';
@@ -16,17 +18,18 @@ import {messages} from './messages';
 const UNDO_TIMEOUT_MS = 10_000;
 
 export interface Slating {
-  /** The takes that `undoTakes` deletes; `null` when Undo is not offered. */
-  undoableTakes: LoggedTakes['takes'] | null;
+  /** The step that `undoStep` reverts; `null` when Undo is not offered. */
+  undoableStep: LoggedTakes | StartedRoll | null;
+  offerUndo: (step: Slating['undoableStep']) => void;
+  undoStep: () => void;
   /** Resolves to whether takes were logged; otherwise it asks for what is missing. */
   logNextTakes: (scope: LogScope) => Promise<boolean>;
-  undoTakes: () => void;
   /** `performStep`, after offering to log a note or circle that it would discard. */
   requestStep: (step: SlateStep) => void;
   performStep: (step: SlateStep) => void;
 }
 
-/** The behaviour of the Next Take, New Setup and New Scene buttons. */
+/** The behaviour of the Next Take, New Setup and New Scene buttons, and of Undo. */
 export const useSlating = (
   {context, position}: LogSnapshot,
   setSheet: (sheet: LogSheet | null) => void,
@@ -36,17 +39,17 @@ export const useSlating = (
   const {haptics} = useServices();
   const runAction = useAction();
   const {showError} = useNotice();
-  const [logged, setLogged] = useState<LoggedTakes | null>(null);
+  const [lastStep, setLastStep] = useState<Slating['undoableStep']>(null);
   const projectId = context.project.id;
   const hasSlate = formatSlateLabel(position.slate) !== '';
 
   useEffect(() => {
-    if (!logged) {
+    if (!lastStep) {
       return undefined;
     }
-    const timeoutId = setTimeout(() => setLogged(null), UNDO_TIMEOUT_MS);
+    const timeoutId = setTimeout(() => setLastStep(null), UNDO_TIMEOUT_MS);
     return () => clearTimeout(timeoutId);
-  }, [logged]);
+  }, [lastStep]);
 
   const resolveBlocker = (blocker: TakeBlocker): void => {
     switch (blocker.reason) {
@@ -75,7 +78,7 @@ export const useSlating = (
           return;
         }
         haptics.playFeedback('success');
-        setLogged(result);
+        setLastStep(result);
         isLogged = true;
       },
       {failureMessage: messages.takeNotSaved},
@@ -83,10 +86,16 @@ export const useSlating = (
     return isLogged;
   };
 
-  const undoTakes = (): void => {
-    if (logged) {
+  const undoStep = (): void => {
+    if (lastStep) {
       haptics.playFeedback('selection');
-      runAction(() => dispatch(undoLoggedTakes(projectId, logged)));
+      runAction(() =>
+        dispatch(
+          'takes' in lastStep
+            ? undoLoggedTakes(projectId, lastStep)
+            : undoReload(projectId, lastStep),
+        ),
+      );
     }
   };
 
@@ -109,10 +118,11 @@ export const useSlating = (
   };
 
   return {
-    undoableTakes:
-      logged?.camerasAfter === context.logState.cameras ? logged.takes : null,
+    undoableStep:
+      lastStep?.camerasAfter === context.logState.cameras ? lastStep : null,
+    offerUndo: setLastStep,
+    undoStep,
     logNextTakes,
-    undoTakes,
     requestStep,
     performStep,
   };

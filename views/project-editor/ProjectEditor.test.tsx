@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {encode} from 'fast-png';
 import {PROJECT_ID} from '../../dev/testing/builders';
-import {fillField, pressControl} from '../../dev/testing/formActions';
+import {enterText, pressButton} from '../../dev/testing/screenActions';
 import {buildParticipantRows} from '../../dev/testing/participantRows';
 import {renderScreen} from '../../dev/testing/renderScreen';
 import {selectProjects} from '../../store/rowSelectors';
@@ -11,7 +11,7 @@ const PNG = encode({width: 1, height: 1, data: Uint8Array.of(0, 0, 0, 255)});
 
 const renderNamedProject = async () => {
   const rendered = await renderScreen(<ProjectEditor projectId={null} />);
-  await fillField('Project name', 'Night Ferry');
+  await enterText('Project name', 'Night Ferry');
   return rendered;
 };
 
@@ -19,7 +19,7 @@ describe('ProjectEditor', () => {
   it('asks for a name', async () => {
     await renderScreen(<ProjectEditor projectId={null} />);
 
-    await pressControl('Create project');
+    await pressButton('Create project');
 
     expect(screen.getByText('Enter the project’s name.')).toBeOnTheScreen();
   });
@@ -27,8 +27,8 @@ describe('ProjectEditor', () => {
   it('creates one project when the button is pressed twice', async () => {
     const {store} = await renderNamedProject();
 
-    await pressControl('Create project');
-    await pressControl('Create project');
+    await pressButton('Create project');
+    await pressButton('Create project');
 
     await waitFor(() =>
       expect(selectProjects(store.getState())).toHaveLength(1),
@@ -39,7 +39,7 @@ describe('ProjectEditor', () => {
     const {services} = await renderNamedProject();
     services.storage.faults.failCalls('setMany');
 
-    await pressControl('Create project');
+    await pressButton('Create project');
 
     await waitFor(() => expect(services.notices.shownNotices).toHaveLength(1));
     expect(services.navigation.commands).toEqual([]);
@@ -52,7 +52,7 @@ describe('ProjectEditor', () => {
     const {services} = await renderNamedProject();
     services.imagePicker.result = {status};
 
-    await pressControl('Choose logo');
+    await pressButton('Choose logo');
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
@@ -62,8 +62,8 @@ describe('ProjectEditor', () => {
       const rendered = await renderNamedProject();
       rendered.services.imagePicker.result = {status: 'picked', bytes: PNG};
       rendered.services.mediaStore.faults.failCalls('put');
-      await pressControl('Choose logo');
-      await pressControl('Create project');
+      await pressButton('Choose logo');
+      await pressButton('Create project');
       return rendered;
     };
 

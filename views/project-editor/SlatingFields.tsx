@@ -9,7 +9,14 @@ import type {ProjectFields} from '../../domain/projects';
 import {SLATING_STYLES} from '../../domain/rows';
 import {useAppSelector} from '../../store/hooks';
 import {selectTakeLoadProgress} from '../../store/rowSelectors';
+import {GuideLink} from '../shell/GuideLink';
 import {messages} from './messages';
+
+const GUIDE_PAGE_IDS = {
+  US: 'usSlating',
+  UK: 'ukSlating',
+  episodic: 'episodic',
+} as const;
 
 interface SlatingFieldsProps {
   projectId: string;
@@ -30,6 +37,7 @@ export const SlatingFields: FC<SlatingFieldsProps> = ({
   const hasChanged =
     slatingStyle !== initialValues.slatingStyle ||
     episodic !== initialValues.episodic;
+  const guideTopic = episodic ? 'episodic' : slatingStyle;
 
   return (
     <>
@@ -55,6 +63,10 @@ export const SlatingFields: FC<SlatingFieldsProps> = ({
       {hasTakes && hasChanged && (
         <Banner message={formatMessage(messages.slatesKept)} />
       )}
+      <GuideLink
+        pageId={GUIDE_PAGE_IDS[guideTopic]}
+        label={formatMessage(messages[`${guideTopic}Guide`])}
+      />
     </>
   );
 };

@@ -6,7 +6,7 @@ import {
   buildTake,
   PROJECT_ID,
 } from '../../dev/testing/builders';
-import {pressControl} from '../../dev/testing/formActions';
+import {pressButton} from '../../dev/testing/screenActions';
 import {buildParticipantRows} from '../../dev/testing/participantRows';
 import {renderScreen} from '../../dev/testing/renderScreen';
 import {ProjectHome} from './ProjectHome';
@@ -44,7 +44,7 @@ describe('ProjectHome', () => {
   it('names the takes before deleting the project', async () => {
     await renderHome(buildProjectRows({takes: [buildTake(), buildTake()]}));
 
-    await pressControl('Delete project');
+    await pressButton('Delete project');
 
     expect(
       await screen.findByText(/and its 2 takes will be removed/),

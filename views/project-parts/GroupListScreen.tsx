@@ -18,6 +18,7 @@ interface GroupListScreenProps<Row extends BaseRow> {
   renderRow: (group: RowGroup<Row>) => ReactElement;
   emptyState: {icon: IconGlyph; title: string; message: string};
   addAction: {label: string; isDisabled?: boolean; onPress: () => void};
+  guideLink: ReactElement;
   isReadOnly: boolean;
 }
 
@@ -27,6 +28,7 @@ export const GroupListScreen = <Row extends BaseRow>({
   renderRow,
   emptyState,
   addAction,
+  guideLink,
   isReadOnly,
 }: GroupListScreenProps<Row>): ReactElement => {
   const header = isReadOnly && <ReadOnlyBanner />;
@@ -47,6 +49,8 @@ export const GroupListScreen = <Row extends BaseRow>({
         // A row added at the top must come into view.
         maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={styles.content}
+        ListFooterComponent={guideLink}
+        ListFooterComponentStyle={styles.guideLink}
         renderItem={({item, index}) => (
           <View
             style={[
@@ -65,6 +69,7 @@ export const GroupListScreen = <Row extends BaseRow>({
 
 const styles = StyleSheet.create({
   content: {paddingBottom: spacing.lg},
+  guideLink: {paddingTop: spacing.sm},
   row: {paddingHorizontal: spacing.lg, backgroundColor: colors.surface},
   firstRow: {borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card},
   lastRow: {

@@ -4,7 +4,7 @@ import {
   buildTake,
   PROJECT_ID,
 } from '../../dev/testing/builders';
-import {pressControl} from '../../dev/testing/formActions';
+import {pressButton} from '../../dev/testing/screenActions';
 import {buildParticipantRows} from '../../dev/testing/participantRows';
 import {renderScreen} from '../../dev/testing/renderScreen';
 import {selectOpenProjectId} from '../../store/session';
@@ -51,7 +51,7 @@ describe('Projects', () => {
       openProjectId: null,
     });
 
-    await pressControl(/Proj/);
+    await pressButton(/Proj/);
 
     await waitFor(() =>
       expect(selectOpenProjectId(store.getState())).toBe(PROJECT_ID),
@@ -63,7 +63,7 @@ describe('Projects', () => {
       rows: buildProjectRows(),
     });
 
-    await pressControl('I have an invite link');
+    await pressButton('I have an invite link');
 
     await waitFor(() =>
       expect(services.navigation.commands).toEqual([

@@ -8,7 +8,11 @@ import {
   PROJECT_ID,
   ROLL_ID,
 } from '../../dev/testing/builders';
-import {fillField, pressControl} from '../../dev/testing/formActions';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+} from '../../dev/testing/screenActions';
 import {buildParticipantRows} from '../../dev/testing/participantRows';
 import {renderScreen} from '../../dev/testing/renderScreen';
 import {setRollStatus} from '../../store/rollThunks';
@@ -26,16 +30,16 @@ describe('RollEditor', () => {
   it('proposes the code of the chosen camera', async () => {
     await renderEditor(null);
 
-    await pressControl('Camera B', 'radio');
+    await pressControl('radio', 'Camera B');
 
     expect(screen.getByLabelText('Roll code')).toHaveDisplayValue('B001');
   });
 
   it('keeps a typed code when the camera changes', async () => {
     await renderEditor(null);
-    await fillField('Roll code', 'B_0076');
+    await enterText('Roll code', 'B_0076');
 
-    await pressControl('Camera B', 'radio');
+    await pressControl('radio', 'Camera B');
 
     expect(screen.getByLabelText('Roll code')).toHaveDisplayValue('B_0076');
   });
@@ -60,12 +64,12 @@ describe('RollEditor', () => {
 
   it('does not reopen a roll that was closed during the edit', async () => {
     const {store} = await renderEditor(ROLL_ID);
-    await fillField('Media', 'CFexpress');
+    await enterText('Media', 'CFexpress');
     await act(() =>
       store.dispatch(setRollStatus(PROJECT_ID, ROLL_ID, 'closed')),
     );
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     await waitFor(() =>
       expect(

@@ -14,6 +14,7 @@ import {
 } from '../../store/rowSelectors';
 import {GroupListScreen} from '../project-parts/GroupListScreen';
 import {useTakeCountLabel} from '../project-parts/useTakeCountLabel';
+import {GuideLink} from '../shell/GuideLink';
 import {useNavigation} from '../shell/useNavigation';
 import {messages} from './messages';
 import {RollStatusButton} from './RollStatusButton';
@@ -57,6 +58,9 @@ export const Rolls: FC<RouteParams['Rolls']> = ({projectId}) => {
             ? openEditor(null)
             : navigation.push('CameraEditor', {projectId, cameraId: null}),
       }}
+      guideLink={
+        <GuideLink pageId="logging" label={formatMessage(messages.guide)} />
+      }
       renderRow={({row, ids}) => {
         const camera = cameras.byRowId[row.cameraId]?.row;
         const isClosable = canWrite && row.status === 'open';

@@ -19,6 +19,7 @@ export const messages = createMessages('rolls', {
   reopenedNotice: 'Roll {code} reopened.',
   openHint: 'Ready for more takes',
   closedHint: 'Complete: no new takes',
+  guide: 'How clips and reloads work',
   newTitle: 'New roll',
   camera: 'Camera',
   cameraName: 'Camera {letter}',

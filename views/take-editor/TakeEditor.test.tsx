@@ -106,9 +106,14 @@ test('keeps the typed text when storage fails', async () => {
   expect(screen.getByLabelText('Scene')).toHaveDisplayValue('25');
 });
 
-test('flags a repeated slate and take', async () => {
-  await renderEditor({takes: [buildTake({id: 'a'}), buildTake()]});
-  expect(screen.getByText(/has another 24 take 1/)).toBeVisible();
+test('says where a slate and take is repeated on another day', async () => {
+  await renderEditor({
+    days: [buildDay(), buildDay({id: 'day-2', dayNumber: 2})],
+    takes: [buildTake({id: 'a'}), buildTake({dayId: 'day-2', clipNumber: 7})],
+  });
+  expect(
+    await screen.findByText(/has another 24 take 1: Day 2, A001, C007/),
+  ).toBeVisible();
 });
 
 test('gives a reader no enabled control', async () => {

@@ -3,9 +3,7 @@ import isEmpty from 'lodash/isEmpty';
 import Trash from 'lucide-react-native/icons/trash';
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
-import {shallowEqual} from 'react-redux';
 import {AppText} from '../../components/AppText';
-import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Form} from '../../components/forms/Form';
 import {Screen} from '../../components/Screen';
@@ -25,6 +23,7 @@ import {UnsavedChangesGuard} from '../shell/UnsavedChangesGuard';
 import {useNotice} from '../shell/useNotice';
 import {TakeFields} from '../take-fields/TakeFields';
 import {formatTakeLabel} from '../take-list/formatTakeLabel';
+import {DuplicateTakeBanner} from './DuplicateTakeBanner';
 import {messages} from './messages';
 import {PlacementCard} from './PlacementCard';
 import {SlateFields} from './SlateFields';
@@ -43,14 +42,12 @@ export const TakeForm: FC<TakeFormProps> = ({take}) => {
   const {editor, formik, editedTake, hasChanges, ...form} = useTakeForm(take);
   const canWrite = useAppSelector(state => selectCanWrite(state, projectId));
   const letter = useAppSelector(state => selectCameraLetter(state, take));
-  const setupTakeNumbers = useAppSelector(
-    state => selectSetupTakes(state, take).map(other => other.takeNumber),
-    shallowEqual,
+  const setupTakeCount = useAppSelector(
+    state => selectSetupTakes(state, take).length,
   );
   const takeLabel = formatTakeLabel(intl, take);
   const canApplyToSetup =
-    setupTakeNumbers.length > 0 &&
-    !isEmpty(getChangedSettings(editedTake, take));
+    setupTakeCount > 0 && !isEmpty(getChangedSettings(editedTake, take));
 
   const deleteWithUndo = async (): Promise<void> => {
     const deletedTake = await dispatch(deleteTake(projectId, take.id));
@@ -65,7 +62,7 @@ export const TakeForm: FC<TakeFormProps> = ({take}) => {
         <SwitchRow
           title={formatMessage(messages.applyToSetup)}
           subtitle={formatMessage(messages.applyToSetupDetail, {
-            count: setupTakeNumbers.length,
+            count: setupTakeCount,
             slate: formatSlateLabel(take),
             letter,
           })}
@@ -85,12 +82,7 @@ export const TakeForm: FC<TakeFormProps> = ({take}) => {
     <Form formik={formik} messages={slateFieldMessages}>
       <Screen footer={footer}>
         {!canWrite && <ReadOnlyBanner />}
-        {setupTakeNumbers.includes(take.takeNumber) && (
-          <Banner
-            tone="warning"
-            message={formatMessage(messages.repeatedTake, {takeLabel})}
-          />
-        )}
+        <DuplicateTakeBanner take={take} takeLabel={takeLabel} />
         <SlateFields
           take={take}
           hasTakeNumber={!isFalseClip(editedTake)}

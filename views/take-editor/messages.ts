@@ -15,7 +15,7 @@ export const messages = createMessages('takeEditor', {
   moveToRoll: 'Move to an open roll',
   currentClosedRoll: 'Closed. The take is on it now.',
   rollClosed: 'That roll has just been closed. Choose an open roll.',
-  repeatedTake: 'This camera has another {takeLabel} on this day.',
+  repeatedTake: 'This camera has another {takeLabel}: {location}.',
   loggedAt: 'Logged {date}',
   save: 'Save',
   applyToSetup: 'Apply to the whole setup',

@@ -1,12 +1,10 @@
 import uniq from 'lodash/uniq';
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
+import {StyleSheet} from 'react-native';
 import {Touchable} from '../../components/Touchable';
 import type {Take} from '../../domain/rows';
-import {colors} from '../../helpers/colors';
-import {radii, spacing} from '../../helpers/metrics';
+import {spacing} from '../../helpers/metrics';
 import {useAppSelector, useAppStore, useServices} from '../../store/hooks';
 import {selectCanWrite} from '../../store/rowSelectors';
 import {
@@ -16,8 +14,7 @@ import {
 import {setTakesCircled} from '../../store/takeThunks';
 import {useAction} from '../shell/useAction';
 import {messages} from './messages';
-
-const RING_SIZE = 34;
+import {TakeRing} from './TakeRing';
 
 interface CircleButtonProps {
   take: Take;
@@ -83,14 +80,7 @@ export const CircleButton: FC<CircleButtonProps> = ({take, takeLabel}) => {
         }
       }}
       style={styles.button}>
-      <View style={[styles.ring, take.circled && styles.circled]}>
-        <AppText
-          variant="bodyStrong"
-          color={take.circled ? 'accent' : 'textPrimary'}
-          isTabular>
-          {take.takeNumber ?? '–'}
-        </AppText>
-      </View>
+      <TakeRing takeNumber={take.takeNumber} isCircled={take.circled} />
     </Touchable>
   );
 };
@@ -101,15 +91,4 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
   },
-  ring: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: RING_SIZE,
-    minHeight: RING_SIZE,
-    paddingHorizontal: 2,
-    borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
-  circled: {borderWidth: 2.5, borderColor: colors.accent},
 });

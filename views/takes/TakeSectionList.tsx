@@ -4,7 +4,10 @@ import {useEffect, useRef} from 'react';
 import type {FC, ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {CardSlice} from '../../components/CardSlice';
+import {findDuplicateTake} from '../../domain/takeIndex';
 import {spacing} from '../../helpers/metrics';
+import {selectCameraGroups, selectTakesByDay} from '../../store/rowSelectors';
+import {useVisibleSelector} from '../shell/useVisibleSelector';
 import {TakeRow} from '../take-list/TakeRow';
 import type {TakeFilter, TakeListItem} from './listItems';
 import {SectionHeader} from './SectionHeader';
@@ -12,24 +15,11 @@ import {SectionHeader} from './SectionHeader';
 const getItemKey = ({key}: TakeListItem): string => key;
 const getItemType = ({type}: TakeListItem): string => type;
 
-const renderItem = ({item}: {item: TakeListItem}): ReactElement =>
-  item.type === 'header' ? (
-    <SectionHeader section={item.section} clipCount={item.clipCount} />
-  ) : (
-    <CardSlice isFirst={item.isFirst} isLast={item.isLast}>
-      <TakeRow
-        projectId={item.take.projectId}
-        take={item.take}
-        isRepeated={item.isRepeated}
-        isFirst={item.isFirst}
-      />
-    </CardSlice>
-  );
-
 /** Otherwise FlashList follows the first visible row when the filter changes. */
 const UNANCHORED = {disabled: true};
 
 interface TakeSectionListProps {
+  projectId: string;
   items: TakeListItem[];
   headerIndexes: number[];
   /** The list returns to its top when this changes. */
@@ -37,14 +27,38 @@ interface TakeSectionListProps {
 }
 
 export const TakeSectionList: FC<TakeSectionListProps> = ({
+  projectId,
   items,
   headerIndexes,
   filter,
 }) => {
+  const takesByDay = useVisibleSelector(state =>
+    selectTakesByDay(state, projectId),
+  );
+  const cameras = useVisibleSelector(state =>
+    selectCameraGroups(state, projectId),
+  );
   const listRef = useRef<FlashListRef<TakeListItem>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [filter]);
+
+  const renderItem = ({item}: {item: TakeListItem}): ReactElement =>
+    item.type === 'header' ? (
+      <SectionHeader section={item.section} clipCount={item.clipCount} />
+    ) : (
+      <CardSlice isFirst={item.isFirst} isLast={item.isLast}>
+        <TakeRow
+          projectId={projectId}
+          take={item.take}
+          isRepeated={
+            findDuplicateTake(takesByDay, cameras, item.take) !== undefined
+          }
+          isFirst={item.isFirst}
+        />
+      </CardSlice>
+    );
+
   return (
     <FlashList
       ref={listRef}

@@ -110,6 +110,7 @@ export const Takes: FC<RouteParams['Takes']> = ({projectId}) => {
         </EmptyState>
       ) : (
         <TakeSectionList
+          projectId={projectId}
           items={items}
           headerIndexes={headerIndexes}
           filter={listFilter}

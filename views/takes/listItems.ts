@@ -24,7 +24,6 @@ export type TakeListItem =
       type: 'take';
       key: string;
       take: Take;
-      isRepeated: boolean;
       isFirst: boolean;
       isLast: boolean;
     };
@@ -51,7 +50,6 @@ const buildSectionList = weakMapMemoize(
         type: 'take' as const,
         key: take.id,
         take,
-        isRepeated: section.repeatedIds.has(take.id),
         isFirst: index === 0,
         isLast: index === takes.length - 1,
       })),

@@ -4,11 +4,12 @@ import type {LogContext} from '../../domain/logPosition';
 import type {Take, UnstampedRow} from '../../domain/rows';
 import {formatSlateLabel} from '../../domain/slate';
 import {formatClip} from '../../domain/takeLabels';
+import {LoggedTakeRing} from './LoggedTakeRing';
 import {formatCameraLetters, formatSlateTake} from './logLabels';
 import {messages} from './messages';
 import {PromptBar} from './PromptBar';
 
-interface UndoPromptProps {
+interface LoggedTakePromptProps {
   cameras: LogContext['cameras'];
   takes: UnstampedRow<Take>[];
   /** The one of `takes` that a note goes to. */
@@ -17,7 +18,8 @@ interface UndoPromptProps {
   onUndo: () => void;
 }
 
-export const UndoPrompt: FC<UndoPromptProps> = ({
+/** On a short screen this takes the space of the take's row, so it has the row's controls. */
+export const LoggedTakePrompt: FC<LoggedTakePromptProps> = ({
   cameras,
   takes,
   take,
@@ -49,6 +51,11 @@ export const UndoPrompt: FC<UndoPromptProps> = ({
 
   return (
     <PromptBar
+      leading={
+        take.takeNumber !== null && (
+          <LoggedTakeRing take={take} takeIds={takes.map(({id}) => id)} />
+        )
+      }
       message={getMessage()}
       actions={[
         {
