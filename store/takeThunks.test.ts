@@ -143,6 +143,15 @@ describe('editTake applied to the setup', () => {
     await dispatch(applyIso);
     expect(getDraft()?.iso).toBe(expectedIso);
   });
+
+  test('is implied on the only take of a setup', async () => {
+    const {dispatch, getDraft} = await setUp(
+      {takes: [buildTake({id: 'only', iso: 800})]},
+      buildDraftState(null, 800),
+    );
+    await dispatch(editTake(PROJECT_ID, 'only', {iso: 1600}));
+    expect(getDraft()?.iso).toBe(1600);
+  });
 });
 
 describe('deleteTake', () => {

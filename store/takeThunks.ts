@@ -140,7 +140,10 @@ const correctDraft = (
     : undefined;
 };
 
-/** With `isAppliedToSetup`, changed camera settings go to the whole setup. */
+/**
+ * With `isAppliedToSetup`, or on the only take of a setup, changed camera
+ * settings go to the whole setup.
+ */
 export const editTake = (
   projectId: string,
   takeId: string,
@@ -153,10 +156,13 @@ export const editTake = (
       assertRollIsOpen(state, projectId, patch.rollId);
     }
     const setupPatch = getChangedSettings({...take, ...patch}, take);
-    if (!isAppliedToSetup || isEmpty(setupPatch)) {
+    const setupTakes = selectSetupTakes(state, take);
+    const isWholeSetup =
+      isAppliedToSetup || (setupTakes.length === 0 && take.takeNumber !== null);
+    if (!isWholeSetup || isEmpty(setupPatch)) {
       return {edits: [{takeId, patch}]};
     }
-    const setupEdits = selectSetupTakes(state, take).map(({id}) => ({
+    const setupEdits = setupTakes.map(({id}) => ({
       takeId: id,
       patch: setupPatch,
     }));

@@ -25,7 +25,7 @@ export const messages = createMessages('library', {
   lutsEmptyMessage: 'Add the looks that the show is monitored with.',
   crewEmptyTitle: 'No crew yet',
   crewEmptyMessage:
-    'Add the camera team, and their names print on each roll’s report.',
+    'Add the camera team, then choose them on a roll to print their names on its report.',
   readOnlyEmptyMessage: 'Whatever the camera team adds will show here.',
 
   lensesAdd: 'Add lens',

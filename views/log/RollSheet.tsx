@@ -6,6 +6,7 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {CameraBadge} from '../../components/CameraBadge';
 import {Form} from '../../components/forms/Form';
+import {ListRow} from '../../components/ListRow';
 import {OptionRow} from '../../components/OptionRow';
 import {Section} from '../../components/Section';
 import {Sheet} from '../../components/Sheet';
@@ -67,6 +68,11 @@ export const RollSheet: FC<RollSheetProps> = ({
     navigation.push('Rolls', {projectId: project.id});
   };
 
+  const openRollEditor = (rollId: string): void => {
+    onClose();
+    navigation.push('RollEditor', {projectId: project.id, rollId});
+  };
+
   return (
     <Sheet
       title={formatMessage(
@@ -96,6 +102,18 @@ export const RollSheet: FC<RollSheetProps> = ({
       <Form formik={formik} messages={messages}>
         <SlateField name="code" label={messages.nextRollField} />
       </Form>
+      {roll && (
+        <ListRow
+          title={formatMessage(messages.rollDetails, {code: roll.code})}
+          subtitle={[
+            roll.media ?? formatMessage(messages.noMedia),
+            formatMessage(messages.crewCount, {
+              count: roll.crewMemberIds.length,
+            }),
+          ].join(' · ')}
+          onPress={() => openRollEditor(roll.id)}
+        />
+      )}
       {openRolls.length > 0 && (
         <Section title={formatMessage(messages.otherOpenRolls)}>
           {openRolls.map(({row}) => (

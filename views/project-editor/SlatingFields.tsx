@@ -63,10 +63,12 @@ export const SlatingFields: FC<SlatingFieldsProps> = ({
       {hasTakes && hasChanged && (
         <Banner message={formatMessage(messages.slatesKept)} />
       )}
-      <GuideLink
-        pageId={GUIDE_PAGE_IDS[guideTopic]}
-        label={formatMessage(messages[`${guideTopic}Guide`])}
-      />
+      {!isReadOnly && (
+        <GuideLink
+          pageId={GUIDE_PAGE_IDS[guideTopic]}
+          label={formatMessage(messages[`${guideTopic}Guide`])}
+        />
+      )}
     </>
   );
 };

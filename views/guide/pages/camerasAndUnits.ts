@@ -11,28 +11,30 @@ export const camerasAndUnits = createGuidePage('camerasAndUnits', {
       heading: 'Two cameras or more',
       steps: [
         'Add each camera under <b>Cameras</b> on the project’s home screen.',
-        'On <b>Log</b>, tap a camera’s letter to set its roll, lens and settings. Each camera keeps its own.',
-        'Tap <b>Rolling</b> and tick the cameras that are turning over.',
+        'At the top of <b>Log</b>, switch to each camera by its letter and set its roll, lens and settings. Each camera keeps its own.',
+        'Tap <b>Rolling</b>, beside the slate, and tick the cameras that are turning over.',
         '<b>Next Take</b> now logs one take on each of them.',
       ],
       paragraphs: [
-        'Take numbers are per camera. When a camera joins a slate late, one tap starts it on the other camera’s take. When you circle a take, one more tap circles it on the other cameras.',
+        'Take numbers are per camera. When a camera joins a slate late, one tap starts it on the other camera’s take. The number beside <b>Undo</b> circles the take on every camera. When you circle one in the list, one more tap circles it on the others.',
       ],
     },
     {
       heading: 'A body swap',
       paragraphs: [
-        'Change the body or serial under <b>Cameras</b>. Choose <b>New body from now on</b> to leave earlier reports as they are, or <b>Correct earlier rolls</b> for a typing mistake.',
+        'Change the body or serial under <b>Cameras</b>. If a roll has been shot on it, choose <b>New body from now on</b> to leave earlier reports as they are, or <b>Correct earlier rolls</b> for a typing mistake. After a swap, reload, so that the next roll carries the new body.',
       ],
     },
     {
       heading: 'A second unit',
       steps: [
         'Share the project with their assistant, with <b>Write</b> permission.',
-        'They add a day under <b>Days</b> with their own unit name, and a camera with its own letter.',
+        'They add a day under <b>Days</b> with their own unit name, and a camera with its own letter under <b>Cameras</b>.',
+        'At the top of <b>Log</b>, they choose that day and that camera, and start its first roll.',
       ],
       paragraphs: [
         'Each unit counts its own days, and each phone keeps its own slate, camera and roll. The unit’s name is added to its report files.',
+        'If two phones add the same day, camera or roll with no signal, they become one when they sync, with the takes of both.',
       ],
     },
   ],

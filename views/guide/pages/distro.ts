@@ -10,8 +10,8 @@ export const distro = createGuidePage('distro', {
       heading: 'Set it up once',
       steps: [
         'Open <b>Distribution</b> on the project’s home screen.',
-        'Type each address, or paste the whole list from an email or a spreadsheet.',
-        'Change the subject and message if you like. The <b>Project</b>, <b>Day</b> and <b>Date</b> chips are filled in each time, as the example shows.',
+        'Type each address, or paste the whole list from an email or a spreadsheet, and tap <b>Add</b>.',
+        'Change the subject and message if you like, and save them. The <b>Project</b>, <b>Day</b> and <b>Date</b> chips are filled in each time, as the example shows.',
       ],
       paragraphs: [
         'Only the project’s owner can change the list. It holds up to 200 addresses.',

@@ -15,13 +15,13 @@ export const editingTakes = createGuidePage('editingTakes', {
     {
       heading: 'A whole setup is wrong',
       paragraphs: [
-        'Open one take of the setup and correct the lens or setting. Turn on <b>Apply to the whole setup</b> before you save, and that camera’s other takes on the slate get the same change.',
+        'Open one take of the setup and correct the lens or setting. Turn on <b>Apply to the whole setup</b> before you save, and that camera’s other takes of the slate on that day get the same change. If Log is still on the setup, so does the next take.',
       ],
     },
     {
       heading: 'A missed clip',
       paragraphs: [
-        'Open the take next to the gap and choose <b>Insert a missed clip</b>. The rest of the roll is renumbered in one step.',
+        'Open the take next to the gap and choose <b>Insert a missed clip</b>. Say whether it was a false clip or a take, and the rest of the roll is renumbered in one step. If the roll is closed, reopen it under <b>Rolls</b> first.',
       ],
     },
     {

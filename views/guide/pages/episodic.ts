@@ -10,7 +10,7 @@ export const episodic = createGuidePage('episodic', {
       heading: 'Set the episode',
       steps: [
         'Turn on <b>Episodic</b> when you create or edit the project.',
-        'On <b>Log</b>, tap the slate and enter the episode.',
+        'On <b>Log</b>, tap <b>New Scene</b> and enter the episode with the scene.',
       ],
       paragraphs: ['A US slate reads 104/24A and a UK slate reads 104 / 312.'],
     },

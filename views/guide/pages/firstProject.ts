@@ -22,7 +22,7 @@ export const firstProject = createGuidePage('firstProject', {
       steps: [
         'Tap <b>Start logging</b>.',
         'Tap <b>Create camera A, roll A001 and Day 1</b>.',
-        'Tap <b>New Scene</b> and enter the scene number.',
+        'Tap <b>New Scene</b>, enter the scene number and tap <b>Start</b>.',
         'Tap <b>Next Take</b>. The take is saved, and the next one is ready.',
       ],
     },
@@ -30,6 +30,8 @@ export const firstProject = createGuidePage('firstProject', {
       heading: 'In prep',
       paragraphs: [
         'Put your lenses, filters, LUTs and crew in the <b>Library</b>, so that each is one tap on set. Add the body and serial under <b>Cameras</b>, and whoever gets the reports under <b>Distribution</b>.',
+        'Open each camera’s first roll under <b>Rolls</b> and choose its media and crew. They print on its report and carry over to the next roll.',
+        'If Day 1 was made in prep and has no takes, Log offers <b>Make it today</b> on the morning of the shoot.',
       ],
     },
   ],

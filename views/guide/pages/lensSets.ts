@@ -9,9 +9,9 @@ export const lensSets = createGuidePage('lensSets', {
     {
       heading: 'Add a set',
       steps: [
-        'Open <b>Library</b> on the project’s home screen and add <b>A whole set</b>.',
+        'Open <b>Library</b> on the project’s home screen, tap <b>Add lenses</b> and choose <b>A whole set</b>.',
         'Name the set, such as Set 1, and tap the focal lengths in the case.',
-        'Enter each serial. Type a zoom as 24-290.',
+        'Enter each serial. For a zoom, tap <b>Another lens</b> and type its range, such as 24-290.',
       ],
       paragraphs: [
         'Matching focal lengths are grouped across sets. The lens sheet on Log shows each set with its serials, so a take records the exact lens, and the Lens List shows everything that was shot on it.',
@@ -21,8 +21,8 @@ export const lensSets = createGuidePage('lensSets', {
       heading: 'Paste the rental list',
       steps: [
         'Copy the cells from the spreadsheet, with their headings: Set, Focal length, Make and Serial, in any order.',
-        'In Library, choose <b>Paste a rental list</b>.',
-        'Check the preview. A row that can’t be read is named, with the reason.',
+        'In Library, tap <b>Add lenses</b>, choose <b>Paste a rental list</b> and tap <b>Paste from clipboard</b>.',
+        'Check the preview, then add the lenses. A row that can’t be read is named, with the reason.',
       ],
       paragraphs: [
         '<b>Copy from another project</b> brings over the lenses, filters, LUTs and crew of your last job.',

@@ -22,7 +22,7 @@ export const offline = createGuidePage('offline', {
     {
       heading: 'Two people, one take',
       paragraphs: [
-        'If two people edit the same take, the later edit wins. If both log the same slate and take on one camera, both are kept and flagged. Takes from another phone never move your slate, camera or roll.',
+        'If two people edit the same take, the later edit wins. If both log the same slate and take on one camera, both are kept and flagged. Takes from another phone never move your slate, camera or roll, but they count towards your next take and clip when they are on the same camera.',
       ],
     },
     {

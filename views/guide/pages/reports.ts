@@ -9,7 +9,7 @@ export const reports = createGuidePage('reports', {
     {
       heading: 'Make a report',
       steps: [
-        'Open <b>Reports</b>. It starts on the current day.',
+        'Open <b>Reports</b>. It starts on the day that Log is on. A second unit’s day is a separate choice.',
         'Choose the type, then the day, camera and roll.',
         'Choose <b>PDF</b>, <b>CSV</b> or both. The files to be made are listed below.',
         'Tap <b>Preview</b> to read one, or <b>Share/Save</b> to keep them.',

@@ -20,12 +20,13 @@ export const usSlating = createGuidePage('usSlating', {
       heading: 'Going back to a scene',
       paragraphs: [
         'Enter a scene that has been shot before, and Rollsheet offers its next unused letter, or more takes of its last setup.',
+        'For a pickup on an earlier setup, tap the slate and type its letter. <b>New Setup</b> then skips the letters that the camera has already shot.',
       ],
     },
     {
       heading: 'Correcting the slate',
       paragraphs: [
-        'Tap the slate to change the scene, setup, take or clip. A slate and take that the camera already has is flagged, and never refused.',
+        'Tap the slate to change the scene, setup, take or clip. A slate and take that the camera already has, on any day, is flagged, and never refused.',
       ],
     },
   ],
