@@ -1,3 +1,5 @@
+import {buildTake} from '../../dev/testing/builders';
+import {RequestDeniedError} from '../../services/RemoteStore';
 import {
   closeTestClients,
   createTestUser,
@@ -39,4 +41,18 @@ it('reports a function as unreachable when fetch fails', async () => {
   expect(await getOutcome(user.callFunction('getServerTime', {}))).toBe(
     'unreachable',
   );
+});
+
+it('keeps the rows of a failed write out of the device log', async () => {
+  const consoleSpies = ['log', 'info', 'warn', 'error'].map(method =>
+    jest.spyOn(console, method).mockImplementation(),
+  );
+  const row = buildTake({ownerId: user.id, notes: 'Confidential note'});
+
+  await expect(
+    user.remoteStore.writeRows([{table: 'takes', row}]),
+  ).rejects.toThrow(RequestDeniedError);
+
+  const loggedText = JSON.stringify(consoleSpies.map(spy => spy.mock.calls));
+  expect(loggedText).not.toContain('Confidential note');
 });

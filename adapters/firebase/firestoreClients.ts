@@ -7,6 +7,7 @@ import type {Firestore as FullFirestore} from 'firebase/firestore';
 import {
   connectFirestoreEmulator as connectLiteEmulator,
   getFirestore as createLiteClient,
+  setLogLevel as setLiteLogLevel,
 } from 'firebase/firestore/lite';
 import type {Firestore as LiteFirestore} from 'firebase/firestore/lite';
 import once from 'lodash/once';
@@ -27,6 +28,8 @@ export const createFirestoreClients = (
   emulator?: {host: string; firestorePort: number},
 ): FirestoreClients => ({
   getLiteFirestore: once(() => {
+    // At the level `warn`, a failed request is logged with its rows in plain text.
+    setLiteLogLevel('error');
     const firestore = createLiteClient(app);
     if (emulator) {
       connectLiteEmulator(firestore, emulator.host, emulator.firestorePort);
