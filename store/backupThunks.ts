@@ -1,4 +1,5 @@
 import type {BackupSummary} from '../domain/serverApi';
+import {selectUser} from './session';
 import {pullProject, syncNow} from './syncThunks';
 import type {AppThunk} from './types';
 
@@ -10,13 +11,21 @@ export const backUpProject =
     return serverFunctions.callFunction('backupProject', {projectId});
   };
 
-/** Repeating the call with the same `newProjectId` restores only once. */
+/**
+ * Resolves to `newProjectId` when it is downloaded, or to `null` if the user has
+ * signed out meanwhile. A repeat with the same `newProjectId` restores only once.
+ */
 export const restoreBackup =
-  (backupId: string, newProjectId: string): AppThunk<Promise<void>> =>
-  async (dispatch, _, {serverFunctions}) => {
+  (backupId: string, newProjectId: string): AppThunk<Promise<string | null>> =>
+  async (dispatch, getState, {serverFunctions}) => {
+    const userId = selectUser(getState())?.id;
     await serverFunctions.callFunction('restoreBackup', {
       backupId,
       newProjectId,
     });
+    if (selectUser(getState())?.id !== userId) {
+      return null;
+    }
     await dispatch(pullProject(newProjectId));
+    return newProjectId;
   };

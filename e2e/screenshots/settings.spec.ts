@@ -1,5 +1,5 @@
 import {test} from '../harness/test';
-import {openSettingsRow} from '../steps/account';
+import {openSettingsRow, stallCallable} from '../steps/account';
 
 test('settings', async ({app, capture}) => {
   await app.signIn({billing: {status: 'trialing'}});
@@ -31,6 +31,9 @@ test('backups', async ({app, capture}) => {
   await capture('backups-list');
   await app.screen.getByRole('button', {name: 'Restore'}).click();
   await capture('backups-restore');
+  await stallCallable(app, 'restoreBackup');
+  await app.sheet.getByRole('button', {name: 'Restore as a new'}).click();
+  await capture('backups-restoring');
 });
 
 test('guide', async ({app, capture}) => {
@@ -43,4 +46,11 @@ test('guide', async ({app, capture}) => {
   await capture('guide-results');
   await app.screen.getByRole('button', {name: /^Several cameras/}).click();
   await capture('guide-page');
+});
+
+test('error boundary', async ({app, capture}) => {
+  await app.signIn();
+  await app.pushScreen('GuidePage', {pageId: 'missing'});
+  await app.screen.getByText('This screen ran into a problem').waitFor();
+  await capture('screen-error');
 });

@@ -22,12 +22,17 @@ export const messages = createMessages('backups', {
     'The backup from {date}, with {takeCount, plural, one {# take} other {# takes}}, becomes a new project that only you can see. Nothing is overwritten.',
   restoreConfirm: 'Restore as a new project',
   restoring: 'Restoring',
-  restored: 'The backup was restored as a new project.',
+  hideProgress: 'Continue in the background',
+  restored: '{projectName} was restored as a new project.',
+  open: 'Open',
+  restoreFailed:
+    'The restore did not finish. Check your connection and your projects, then try again in Backups.',
   projectNotFound:
     'This project has not synced yet. Check your connection and try again.',
   backupNotFound:
     'That backup has been replaced by a newer one. Choose another.',
-  rateLimited: 'You have reached today’s limit. The daily backup still runs.',
+  rateLimited:
+    'That is too many backups and restores for one hour. Try again later; the daily backup still runs.',
   guide: 'How backups work',
 });
 

@@ -21,7 +21,8 @@ export const backups = createGuidePage('backups', {
         'Tap <b>Restore as a new project</b>.',
       ],
       paragraphs: [
-        'Nothing is overwritten, and the new project is not shared with anyone.',
+        'Nothing is overwritten, and the new project is not shared with anyone. If the original still exists, the copy has “(restored)” after its name.',
+        'A long show takes a while. Tap <b>Continue in the background</b> to go on working: your open project stays open, and a notice tells you when the copy is ready.',
       ],
     },
     {
