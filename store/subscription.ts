@@ -7,9 +7,15 @@ export interface SubscriptionState {
   /** The last status read from the server; `null` before the first read. */
   billingStatus: BillingStatus | null;
   renewal: SubscriptionRenewal | null;
+  /** Counts purchases, restores and cancellations, to detect an outdated read. */
+  revision: number;
 }
 
-const initialState: SubscriptionState = {billingStatus: null, renewal: null};
+const initialState: SubscriptionState = {
+  billingStatus: null,
+  renewal: null,
+  revision: 0,
+};
 
 export const subscriptionSlice = createSlice({
   name: 'subscription',
@@ -17,6 +23,11 @@ export const subscriptionSlice = createSlice({
   reducers: {
     billingStatusReceived(state, action: PayloadAction<BillingStatus>) {
       state.billingStatus = action.payload;
+    },
+    subscriptionChanged(state, action: PayloadAction<BillingStatus>) {
+      state.billingStatus = action.payload;
+      state.renewal = null;
+      state.revision += 1;
     },
     renewalReceived(state, action: PayloadAction<SubscriptionRenewal>) {
       state.renewal = action.payload;
@@ -28,9 +39,11 @@ export const subscriptionSlice = createSlice({
   selectors: {
     selectBillingStatus: state => state.billingStatus,
     selectRenewal: state => state.renewal,
+    selectSubscriptionRevision: state => state.revision,
   },
 });
 
-export const {billingStatusReceived, renewalReceived} =
+export const {billingStatusReceived, subscriptionChanged, renewalReceived} =
   subscriptionSlice.actions;
-export const {selectBillingStatus, selectRenewal} = subscriptionSlice.selectors;
+export const {selectBillingStatus, selectRenewal, selectSubscriptionRevision} =
+  subscriptionSlice.selectors;

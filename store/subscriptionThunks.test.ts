@@ -1,8 +1,11 @@
 import {createTestStore} from '../dev/testing/createTestStore';
 import {signOut} from './sessionThunks';
-import {selectBillingStatus} from './subscription';
+import {selectBillingStatus, selectRenewal} from './subscription';
 import {
   checkSubscriptionAccess,
+  fetchBillingStatus,
+  purchasePlan,
+  refreshRenewal,
   refreshSubscription,
 } from './subscriptionThunks';
 
@@ -57,4 +60,30 @@ it('forgets the cached status on sign-out', async () => {
   const {store} = await createStoreWithCachedStatus({status: 'active'});
   await store.dispatch(signOut());
   expect(selectBillingStatus(store.getState())).toBeNull();
+});
+
+it('ignores a status that was read before a purchase and arrives after it', async () => {
+  const {store, services} = await createTestStore();
+  const outdatedStatus = await services.billing.getStatus();
+  let sendResponse;
+  jest
+    .spyOn(services.billing, 'getStatus')
+    .mockReturnValueOnce(new Promise(resolve => (sendResponse = resolve)));
+  const read = store.dispatch(fetchBillingStatus());
+
+  await store.dispatch(purchasePlan('monthly'));
+  sendResponse(outdatedStatus);
+  await read;
+
+  expect(selectBillingStatus(store.getState()).status).toBe('trialing');
+});
+
+it('ignores a renewal that arrives after sign-out', async () => {
+  const {store, services} = await createTestStore();
+  services.serverFunctions.handlers.getRenewal = async () => {
+    await store.dispatch(signOut());
+    return {planId: 'annual', willRenew: true, isCancelled: false};
+  };
+  await store.dispatch(refreshRenewal());
+  expect(selectRenewal(store.getState())).toBeNull();
 });

@@ -1,5 +1,5 @@
 import {test} from '../harness/test';
-import {openSettingsRow} from '../steps/account';
+import {openSettingsRow, refuseCallable} from '../steps/account';
 
 const openPaywall = async (app, billing, expectedText) => {
   await app.signIn({billing});
@@ -27,6 +27,20 @@ test('trial used', async ({app, capture}) => {
   await app.screen.getByRole('button', {name: 'Subscribe for'}).click();
   await app.screen.getByRole('alert').waitFor();
   await capture('paywall-purchase-failed');
+});
+
+test('payment unavailable', async ({app, capture}) => {
+  await openPaywall(app, {status: 'expired'}, 'Subscribe for');
+  // The preview's billing completes purchases, so it is given a phone's error.
+  await refuseCallable(app, 'startTrial', 'paymentUnavailable');
+  await app.useServices(({billing, serverFunctions}) =>
+    serverFunctions
+      .callFunction('startTrial', {planId: 'annual'})
+      .catch(error => billing.faults.failCalls('purchase', error)),
+  );
+  await app.screen.getByRole('button', {name: 'Subscribe for'}).click();
+  await app.screen.getByText('Payment is not available').waitFor();
+  await capture('paywall-payment-unavailable');
 });
 
 test('grace', async ({app, capture}) => {

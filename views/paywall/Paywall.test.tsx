@@ -6,7 +6,9 @@ import {Paywall} from './Paywall';
 
 const PERIOD_END = new Date(2099, 0, 28, 12).getTime();
 const press = (name, role = 'button') =>
-  act(async () => fireEvent.press(screen.getAllByRole(role, {name})[0]));
+  act(async () => {
+    fireEvent.press(screen.getAllByRole(role, {name})[0]);
+  });
 
 const renderPaywall = async ({status = {}, renewal, onSubscribed} = {}) => {
   const services = createFakeServices();
@@ -98,4 +100,45 @@ it('names the last day of access after a cancellation', async () => {
   expect(services.notices.shownNotices[0].message).toBe(
     'Cancelled. You can send and share until 28 January 2099.',
   );
+});
+
+it('promises no past date when an overdue subscription is cancelled', async () => {
+  await renderPaywall({status: {status: 'grace', currentPeriodEnd: 1}});
+  await press('Cancel subscription');
+  expect(await screen.findByText(/^It will not renew/)).toBeOnTheScreen();
+});
+
+describe('a purchase that ends after the Paywall was closed', () => {
+  const closeDuringPurchase = async ({onSubscribed, shouldFail} = {}) => {
+    const services = await renderPaywall({onSubscribed});
+    const resumePurchase = services.billing.faults.suspendCalls('purchase');
+    await press('Start 14-day free trial');
+    screen.unmount();
+    if (shouldFail) {
+      services.billing.faults.failNextCall(
+        'purchase',
+        new ServerError('timeout', 'No response'),
+      );
+    }
+    await act(async () => resumePurchase());
+    return services.notices.shownNotices.map(({message}) => message);
+  };
+
+  it('is confirmed in a notice', async () => {
+    expect(await closeDuringPurchase()).toEqual([
+      'Your free trial is running.',
+    ]);
+  });
+
+  it('has its failure shown in a notice', async () => {
+    expect(await closeDuringPurchase({shouldFail: true})).toEqual([
+      'That took too long. Check your connection and try again.',
+    ]);
+  });
+
+  it('does not run the gated action', async () => {
+    const onSubscribed = jest.fn();
+    await closeDuringPurchase({onSubscribed});
+    expect(onSubscribed).not.toHaveBeenCalled();
+  });
 });

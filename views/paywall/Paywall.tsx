@@ -4,6 +4,7 @@ import {useIntl} from 'react-intl';
 import {LoadingState} from '../../components/LoadingState';
 import {Screen} from '../../components/Screen';
 import {hasSubscriptionAccess} from '../../domain/subscription';
+import type {BillingStatus} from '../../domain/subscription';
 import type {RouteParams} from '../../services/RouteParams';
 import {useAppDispatch, useAppSelector, useServices} from '../../store/hooks';
 import {selectBillingStatus} from '../../store/subscription';
@@ -12,7 +13,9 @@ import {
   refreshRenewal,
 } from '../../store/subscriptionThunks';
 import {FailureState} from '../shell/FailureState';
+import {useIsMounted} from '../shell/useIsMounted';
 import {useNavigation} from '../shell/useNavigation';
+import {useNotice} from '../shell/useNotice';
 import {useServerData} from '../shell/useServerData';
 import {messages} from './messages';
 import {PlanPicker} from './PlanPicker';
@@ -23,6 +26,8 @@ export const Paywall: FC<RouteParams['Paywall']> = ({onSubscribed}) => {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const {billing} = useServices();
+  const {showSuccess} = useNotice();
+  const isMounted = useIsMounted();
   const billingStatus = useAppSelector(selectBillingStatus);
   const [plans, reload] = useServerData(
     useCallback(async () => {
@@ -56,6 +61,15 @@ export const Paywall: FC<RouteParams['Paywall']> = ({onSubscribed}) => {
     }
   }, [hasAccess]);
 
+  // Only a Paywall that stays open confirms the purchase itself.
+  const confirmActivation = ({status}: BillingStatus): void => {
+    if (onSubscribed || !isMounted()) {
+      showSuccess(
+        formatMessage(messages.activated, {isTrial: status === 'trialing'}),
+      );
+    }
+  };
+
   if (hasAccess && !onSubscribed && billingStatus.currentPeriodEnd !== null) {
     return (
       <SubscriptionDetails
@@ -69,6 +83,7 @@ export const Paywall: FC<RouteParams['Paywall']> = ({onSubscribed}) => {
       <PlanPicker
         plans={plans.data}
         isTrialEligible={billingStatus.trialEligible}
+        onActivated={confirmActivation}
       />
     );
   }

@@ -2,19 +2,12 @@ import {addDays} from 'date-fns/addDays';
 import {useState} from 'react';
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {Hero} from '../../components/Hero';
 import {Screen} from '../../components/Screen';
-import {
-  getSavingPercent,
-  hasSubscriptionAccess,
-  TRIAL_DAYS,
-} from '../../domain/subscription';
+import {hasSubscriptionAccess, TRIAL_DAYS} from '../../domain/subscription';
 import type {BillingStatus, Plan} from '../../domain/subscription';
-import {spacing} from '../../helpers/metrics';
 import type {Message} from '../../i18n/createMessages';
 import {useAppDispatch} from '../../store/hooks';
 import {purchasePlan, restorePurchases} from '../../store/subscriptionThunks';
@@ -24,7 +17,9 @@ import {Benefits} from './Benefits';
 import {formatPeriodEnd} from './formatPeriodEnd';
 import {formatPrice} from './formatPrice';
 import {messages} from './messages';
-import {PlanOption} from './PlanOption';
+import {PaywallTitle} from './PaywallTitle';
+import {PlanList} from './PlanList';
+import {useIsShortWindow} from './useIsShortWindow';
 
 const REASON_MESSAGES = {
   paymentUnavailable: messages.paymentUnavailable,
@@ -35,11 +30,18 @@ interface PlanPickerProps {
   /** Longest first; the first is preselected. */
   plans: readonly Plan[];
   isTrialEligible: boolean;
+  /** Called after a purchase or restore, even if the picker has unmounted. */
+  onActivated: (billingStatus: BillingStatus) => void;
 }
 
-export const PlanPicker: FC<PlanPickerProps> = ({plans, isTrialEligible}) => {
+export const PlanPicker: FC<PlanPickerProps> = ({
+  plans,
+  isTrialEligible,
+  onActivated,
+}) => {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
+  const isShortWindow = useIsShortWindow();
   const [selectedPlan, setSelectedPlan] = useState(plans[0]);
   const [isRestoring, setIsRestoring] = useState(false);
   const {isBusy, failure, setFailure, runAction} =
@@ -50,7 +52,10 @@ export const PlanPicker: FC<PlanPickerProps> = ({plans, isTrialEligible}) => {
     noAccessMessage: Message,
   ): Promise<void> =>
     runAction(async () => {
-      if (!hasSubscriptionAccess(await dispatch(thunk), Date.now(), 'server')) {
+      const billingStatus = await dispatch(thunk);
+      if (hasSubscriptionAccess(billingStatus, Date.now(), 'server')) {
+        onActivated(billingStatus);
+      } else {
         setFailure({message: noAccessMessage});
       }
     });
@@ -61,6 +66,19 @@ export const PlanPicker: FC<PlanPickerProps> = ({plans, isTrialEligible}) => {
     setIsRestoring(false);
   };
 
+  const restoreButton = (
+    <Button
+      variant="text"
+      size="inline"
+      label={formatMessage(messages.restore)}
+      isBusy={isRestoring}
+      isDisabled={isBusy}
+      onPress={restore}
+    />
+  );
+  const trialEnd = addDays(Date.now(), TRIAL_DAYS).getTime();
+
+  // A short window shows the plans first, so that no price is chosen unseen.
   return (
     <Screen
       footer={
@@ -70,16 +88,13 @@ export const PlanPicker: FC<PlanPickerProps> = ({plans, isTrialEligible}) => {
           )}
           {selectedPlan && (
             <Button
-              label={
-                isTrialEligible
-                  ? formatMessage(messages.startTrial, {dayCount: TRIAL_DAYS})
-                  : formatMessage(messages.subscribe, {
-                      price: formatPrice(
-                        selectedPlan.price,
-                        selectedPlan.currency,
-                      ),
-                    })
-              }
+              label={formatMessage(
+                isTrialEligible ? messages.startTrial : messages.subscribe,
+                {
+                  dayCount: TRIAL_DAYS,
+                  price: formatPrice(selectedPlan.price, selectedPlan.currency),
+                },
+              )}
               isBusy={isBusy && !isRestoring}
               isDisabled={isRestoring}
               onPress={() =>
@@ -93,43 +108,25 @@ export const PlanPicker: FC<PlanPickerProps> = ({plans, isTrialEligible}) => {
           <AppText variant="caption" color="textSecondary" isCentered>
             {formatMessage(
               isTrialEligible ? messages.trialTerms : messages.paidTerms,
-              {
-                date: formatPeriodEnd(
-                  addDays(Date.now(), TRIAL_DAYS).getTime(),
-                ),
-              },
+              {date: formatPeriodEnd(trialEnd)},
             )}
           </AppText>
-          <Button
-            variant="text"
-            size="inline"
-            label={formatMessage(messages.restore)}
-            isBusy={isRestoring}
-            isDisabled={isBusy}
-            onPress={restore}
-          />
+          {!isShortWindow && restoreButton}
         </>
       }>
-      <Hero title={formatMessage(messages.title)} />
-      <Benefits />
-      <View
-        role="radiogroup"
-        aria-label={formatMessage(messages.plans)}
-        style={styles.plans}>
-        {plans.map((plan, index) => (
-          <PlanOption
-            key={plan.id}
-            plan={plan}
-            savingPercent={index === 0 ? getSavingPercent(plan, plans) : 0}
-            isSelected={plan.id === selectedPlan?.id}
-            onPress={() => setSelectedPlan(plan)}
-          />
-        ))}
-      </View>
+      <PaywallTitle title={formatMessage(messages.title)} />
+      {!isShortWindow && <Benefits />}
+      <PlanList
+        plans={plans}
+        selectedPlan={selectedPlan}
+        onSelect={setSelectedPlan}
+      />
+      {isShortWindow && (
+        <>
+          <Benefits />
+          {restoreButton}
+        </>
+      )}
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  plans: {gap: spacing.sm, paddingTop: spacing.sm},
-});

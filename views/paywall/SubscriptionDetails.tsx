@@ -4,7 +4,6 @@ import {useIntl} from 'react-intl';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {Hero} from '../../components/Hero';
 import {ListCard} from '../../components/ListCard';
 import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
@@ -20,6 +19,7 @@ import {useNotice} from '../shell/useNotice';
 import {Benefits} from './Benefits';
 import {formatPeriodEnd} from './formatPeriodEnd';
 import {messages} from './messages';
+import {PaywallTitle} from './PaywallTitle';
 
 interface SubscriptionDetailsProps {
   status: SubscriptionStatus;
@@ -40,7 +40,7 @@ export const SubscriptionDetails: FC<SubscriptionDetailsProps> = ({
 
   const isTrial = status === 'trialing';
   const isOverdue = status === 'grace';
-  const values = {isTrial, date: formatPeriodEnd(periodEnd)};
+  const values = {isTrial, isOverdue, date: formatPeriodEnd(periodEnd)};
   const plan = PLANS.find(({id}) => id === renewal?.planId);
   const currentLabel = isTrial ? messages.trialing : messages.active;
   const statusLabel = renewal?.isCancelled ? messages.cancelled : currentLabel;
@@ -70,12 +70,11 @@ export const SubscriptionDetails: FC<SubscriptionDetailsProps> = ({
           )}
         </>
       }>
-      <Hero
+      <PaywallTitle
         title={formatMessage(
           isTrial ? messages.trialingTitle : messages.activeTitle,
         )}
       />
-      <Benefits />
       {isOverdue && (
         <Banner tone="warning" message={formatMessage(messages.graceMessage)} />
       )}
@@ -99,6 +98,7 @@ export const SubscriptionDetails: FC<SubscriptionDetailsProps> = ({
           />
         </ListCard>
       </Section>
+      <Benefits />
       {isConfirming && (
         <ConfirmSheet
           title={formatMessage(messages.cancelTitle, values)}

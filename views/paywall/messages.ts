@@ -22,6 +22,8 @@ export const messages = createMessages('paywall', {
   nothingToRestore: 'No active subscription was found for this account.',
   paymentUnavailable:
     'Payment is not available in this version, and nothing was charged. You can still log takes and save reports to this phone.',
+  activated:
+    '{isTrial, select, true {Your free trial is running.} other {You’re subscribed.}}',
   notActivated:
     'The subscription has not started yet. Tap Restore purchase to check again.',
   trialUsed: 'This account has already had its free trial.',
@@ -43,7 +45,8 @@ export const messages = createMessages('paywall', {
   cancelTitle:
     '{isTrial, select, true {Cancel your trial?} other {Cancel your subscription?}}',
   cancelMessage:
-    'You can send and share until {date}. After that, logging, saving files and the shares that you already have keep working.',
+    '{isOverdue, select, true {It will not renew} other {You can send and share until {date}}}. After it ends, logging, saving files and the shares that you already have keep working.',
   keep: 'Keep it',
-  cancelledNotice: 'Cancelled. You can send and share until {date}.',
+  cancelledNotice:
+    'Cancelled.{isOverdue, select, true {} other { You can send and share until {date}.}}',
 });
