@@ -14,3 +14,15 @@ it.each([
 it('finds no code inside a longer number', () => {
   expect(findSignInCode('Call 07700900123')).toBeNull();
 });
+
+it.each([
+  ['111111', '111111042917', '042917'],
+  ['12', '04291712', '042917'],
+  ['04', '042917', '042917'],
+  ['111111', '1111112', '111111'],
+])(
+  'changes the code %s with the text %s to %s',
+  (previousCode, text, expected) => {
+    expect(normalizeSignInCode(text, previousCode)).toBe(expected);
+  },
+);

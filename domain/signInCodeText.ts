@@ -14,6 +14,11 @@ export const findSignInCode = (text: string): string | null => {
   return match ? `${match[1]}${match[2]}` : null;
 };
 
-/** The digits to show for the content of the code field, typed or pasted. */
-export const normalizeSignInCode = (text: string): string =>
-  findSignInCode(text) ?? text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+/**
+ * The digits to show when the code field changes from `previousCode` to `text`.
+ * Paste and autofill insert at the cursor, so an inserted code replaces the rest.
+ */
+export const normalizeSignInCode = (text: string, previousCode = ''): string =>
+  findSignInCode(text.replace(previousCode, '')) ??
+  findSignInCode(text) ??
+  text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);

@@ -33,3 +33,30 @@ test('code step', async ({app, capture}) => {
   await app.screen.getByRole('alert').waitFor();
   await capture('sign-in-code-expired');
 });
+
+test('sign in again', async ({app, capture}) => {
+  await app.signIn();
+  await app.useServices(({auth}) => auth.signOut());
+  await app.selectTab('Settings');
+  await app.screen.getByRole('button', {name: 'Sign in again'}).click();
+  await capture('sign-in-again');
+  await app.screen.getByRole('button', {name: 'Email me a code'}).click();
+  await app.screen.getByText('Check your email').waitFor();
+  await capture('sign-in-again-code');
+});
+
+test('locked storage', async ({app, capture}) => {
+  await app.signIn();
+  await app.page.addInitScript(() => {
+    const openDatabase = indexedDB.open.bind(indexedDB);
+    indexedDB.open = (name, version) => {
+      if (name === 'keychain') {
+        throw new Error('The keychain is locked');
+      }
+      return openDatabase(name, version);
+    };
+  });
+  await app.restart();
+  await app.screen.getByText('can’t open its storage').waitFor();
+  await capture('sign-in-storage-locked');
+});

@@ -27,7 +27,8 @@ const CODE_PLACEHOLDER = '·'.repeat(SIGN_IN_CODE_LENGTH);
 
 interface CodeStepProps {
   email: string;
-  onChangeEmail: () => void;
+  /** Absent when the address is fixed. */
+  onChangeEmail?: () => void;
   onSignedIn: () => void;
 }
 
@@ -62,7 +63,7 @@ export const CodeStep: FC<CodeStepProps> = ({
   };
 
   const changeCode = (text: string): void => {
-    const digits = normalizeSignInCode(text);
+    const digits = normalizeSignInCode(text, code);
     setCode(digits);
     setFailure(null);
     if (digits.length === SIGN_IN_CODE_LENGTH && digits !== code) {
@@ -75,7 +76,8 @@ export const CodeStep: FC<CodeStepProps> = ({
     if (pastedCode === null) {
       setFailure({message: messages.nothingToPaste});
     } else {
-      changeCode(pastedCode);
+      setCode(pastedCode);
+      submitCode(pastedCode);
     }
   };
 
@@ -138,12 +140,15 @@ export const CodeStep: FC<CodeStepProps> = ({
           isBusy={isBusy && !isSigningIn}
           onPress={resendCode}
         />
-        <Button
-          variant="text"
-          size="inline"
-          label={formatMessage(messages.changeEmail)}
-          onPress={onChangeEmail}
-        />
+        {onChangeEmail && (
+          <Button
+            variant="text"
+            size="inline"
+            label={formatMessage(messages.changeEmail)}
+            isDisabled={isSigningIn}
+            onPress={onChangeEmail}
+          />
+        )}
       </View>
     </SignInLayout>
   );

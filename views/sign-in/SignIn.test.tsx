@@ -98,3 +98,9 @@ it('closes itself after a signed-in user signs in again', async () => {
   await type('Six-digit code', '042917');
   expect(services.navigation.commands).toEqual([{type: 'close'}]);
 });
+
+it('offers no other address to a user who signs in again', async () => {
+  await renderSignIn(TEST_USER);
+  await press('Email me a code');
+  expect(screen.queryByText('Use another address')).toBeNull();
+});

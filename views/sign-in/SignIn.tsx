@@ -42,7 +42,7 @@ export const SignIn: FC = () => {
   return isCodeSent ? (
     <CodeStep
       email={email}
-      onChangeEmail={() => setIsCodeSent(false)}
+      onChangeEmail={isModal ? undefined : () => setIsCodeSent(false)}
       onSignedIn={() => isModal && navigation.close()}
     />
   ) : (
