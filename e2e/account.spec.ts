@@ -56,6 +56,29 @@ test('deleting the account leaves none of its keys on the device', async ({
   await expect.poll(findUserKeys).toEqual([]);
 });
 
+test('a deletion whose response was lost finishes on a second try', async ({
+  app,
+}) => {
+  await app.signIn();
+  await seedProject(app);
+  await app.waitForSync();
+  await app.page.route(
+    '**/deleteAccount',
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    {times: 1},
+  );
+  await openSettingsRow(app, 'Delete account');
+  await pressAndConfirm(app, 'Delete account');
+  await expect(app.notice).toContainText('could not be confirmed');
+
+  await pressAndConfirm(app, 'Delete account');
+
+  await app.expectRoute('SignIn');
+});
+
 test('an account that is made again has no projects and no second trial', async ({
   app,
 }) => {

@@ -15,6 +15,7 @@ import {selectProjects} from '../../store/rowSelectors';
 import {selectUser} from '../../store/session';
 import {selectIsOnline, selectPendingChangeCount} from '../../store/syncStatus';
 import {ConfirmedActionButton} from '../shell/ConfirmedActionButton';
+import {GuideLink} from '../shell/GuideLink';
 import {useNotice} from '../shell/useNotice';
 import {messages} from './messages';
 
@@ -26,6 +27,12 @@ const REMOVED_ITEMS = [
   'deviceDataGoes',
 ] as const;
 const RETAINED_ITEMS = ['takesStay', 'trialStays'] as const;
+
+/** The server may have deleted the account; a repeat finishes on this device. */
+const REASON_MESSAGES = {
+  unreachable: messages.deleteUnconfirmed,
+  timeout: messages.deleteUnconfirmed,
+};
 
 export const DeleteAccount: FC = () => {
   const {formatMessage} = useIntl();
@@ -59,6 +66,7 @@ export const DeleteAccount: FC = () => {
             label={formatMessage(messages.deleteAccount)}
             confirmTitle={formatMessage(messages.deleteTitle)}
             confirmMessage={formatMessage(messages.deleteMessage)}
+            reasonMessages={REASON_MESSAGES}
             action={confirmDeletion}
           />
         </>
@@ -88,6 +96,10 @@ export const DeleteAccount: FC = () => {
           />
         </Card>
       </Section>
+      <GuideLink
+        pageId="account"
+        label={formatMessage(messages.accountGuide)}
+      />
     </Screen>
   );
 };

@@ -37,5 +37,8 @@ export const messages = createMessages('settings', {
   deleteOffline: 'You’re offline. Deleting your account needs a connection.',
   deleteTitle: 'Delete your account for good?',
   deleteMessage: 'Your projects and backups can’t be recovered afterwards.',
+  deleteUnconfirmed:
+    'The deletion could not be confirmed. Check your connection and tap Delete account again.',
+  accountGuide: 'About your account',
   deleted: 'Your account was deleted.',
 });

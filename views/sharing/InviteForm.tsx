@@ -36,7 +36,10 @@ export const InviteForm: FC<InviteFormProps> = ({projectId}) => {
   const dispatch = useAppDispatch();
   const {showSuccess} = useNotice();
   const runGated = useSubscriptionGate();
-  const {isBusy, failure, runAction} = useInlineAction(reasonMessages);
+  const {isBusy, failure, runAction} = useInlineAction(
+    reasonMessages,
+    messages.inviteFailed,
+  );
   const formik = useFormik<InviteValues>({
     initialValues: {email: '', permission: 'read'},
     validationSchema: inviteSchema,
@@ -53,6 +56,8 @@ export const InviteForm: FC<InviteFormProps> = ({projectId}) => {
     },
   });
 
+  const isSending = isBusy || formik.isSubmitting;
+
   return (
     <Form formik={formik} messages={messages}>
       <Card>
@@ -67,6 +72,7 @@ export const InviteForm: FC<InviteFormProps> = ({projectId}) => {
           icon={Mail}
           isLabelHidden
           isSunken
+          readOnly={isSending}
           onSubmitEditing={formik.submitForm}
         />
         <SegmentedField
@@ -85,11 +91,13 @@ export const InviteForm: FC<InviteFormProps> = ({projectId}) => {
         )}
         <Button
           label={formatMessage(messages.invite)}
-          isBusy={isBusy || formik.isSubmitting}
+          isBusy={isSending}
           onPress={formik.submitForm}
         />
       </Card>
-      <UnsavedChangesGuard hasChanges={formik.values.email.trim() !== ''} />
+      <UnsavedChangesGuard
+        hasChanges={!isSending && formik.values.email.trim() !== ''}
+      />
     </Form>
   );
 };

@@ -14,6 +14,7 @@ export const messages = createMessages('sharing', {
     'They can log and edit takes, and add cameras, rolls, days and lenses.',
   invite: 'Invite',
   invited: 'Invite sent to {email}.',
+  inviteFailed: 'The invite may not have been sent. Check it in Sharing.',
   participants: 'Participants',
   noParticipants:
     'Only you can see this project. Invite another unit, production or post.',
@@ -47,6 +48,7 @@ export const messages = createMessages('sharing', {
   leaveTitle: 'Leave {projectName}?',
   leaveMessage:
     'It disappears from your devices, and you’ll need a new invite to come back. The takes that you logged stay in the project.',
+  left: 'You left {projectName}.',
   alreadyParticipant: 'That person is already in this project.',
   inviteeIsOwner:
     'That is your own address. Sign in with it on another phone to see the project there.',

@@ -9,7 +9,8 @@ export const account = createGuidePage('account', {
     {
       heading: 'Signing in',
       paragraphs: [
-        'There is no password. Rollsheet emails you a six-digit code, which works once, for 10 minutes. If it doesn’t arrive, look in your junk folder or tap <b>Send a new code</b>.',
+        'There is no password. Rollsheet emails you a six-digit code, which works once, for 10 minutes. If it doesn’t arrive, look in your junk folder or tap <b>Send a new code</b>, which you can do every 30 seconds.',
+        'If Settings shows <b>Sign in again</b>, tap it and enter a new code. You can keep logging in the meantime, and it all syncs afterwards.',
       ],
     },
     {
@@ -23,6 +24,7 @@ export const account = createGuidePage('account', {
       heading: 'Deleting your account',
       paragraphs: [
         '<b>Delete account</b> in Settings removes your projects, backups and memberships for good. Takes that you logged in other people’s projects stay there.',
+        'It needs a connection. If the app can’t confirm the deletion, tap <b>Delete account</b> again.',
       ],
     },
   ],

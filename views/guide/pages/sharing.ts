@@ -15,7 +15,7 @@ export const sharing = createGuidePage('sharing', {
       ],
       paragraphs: [
         'A reader browses takes and makes reports. A writer also logs and edits. Only the owner changes the project’s details, logo, distribution list and sharing.',
-        'Inviting and joining each need a connection and a subscription.',
+        'Inviting and joining each need a connection and a subscription. The project’s card says <b>Shared</b> once someone has joined.',
       ],
     },
     {
@@ -28,7 +28,7 @@ export const sharing = createGuidePage('sharing', {
       heading: 'Change or end it',
       paragraphs: [
         'Tap the permission beside a person to change it, resend their invite or remove them. <b>Stop sharing</b> removes everyone. The project then disappears from their devices, and the takes that they synced stay in it.',
-        'To leave someone else’s project, tap <b>Leave project</b> on its home screen.',
+        'To leave someone else’s project, tap <b>Leave project</b> on its home screen. Your latest takes sync first, so it needs a connection.',
       ],
     },
   ],
