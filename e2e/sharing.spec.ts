@@ -126,6 +126,21 @@ test('an invite for another address is kept across an account switch', async ({
   await app.expectRoute('ProjectHome');
 });
 
+test('an invite is kept while the user signs in again', async ({
+  app,
+  launchApp,
+}) => {
+  const {email, link} = await inviteNewAddress(app);
+  const invitee = await launchApp();
+  await invitee.signIn({email, billing: {status: 'active'}});
+  await invitee.useServices(({auth}) => auth.signOut());
+  await invitee.openLink(link);
+  await invitee.screen.getByRole('button', {name: 'Sign in again'}).click();
+  await invitee.screen.getByRole('button', {name: 'Email me a code'}).click();
+  await enterCode(invitee, await waitForSignInCode(email));
+  await invitee.expectRoute('ProjectHome');
+});
+
 test('an invite is sent after the Paywall that it opened', async ({app}) => {
   const projectId = await seedProject(app, {status: 'none'});
   await app.pushScreen('Sharing', {projectId});
@@ -167,6 +182,7 @@ test('a participant can leave', async ({app, launchApp}) => {
   const participant = await shareWithSecondPhone(app, launchApp, 'read');
   await participant.screen.getByRole('button', {name: /^Proj/}).first().click();
   await pressAndConfirm(participant, 'Leave project');
+  await expect(participant.notice).toHaveText('You left Proj.');
   await expect(
     participant.screen.getByText('Create your first project'),
   ).toBeVisible();

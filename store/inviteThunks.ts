@@ -51,13 +51,17 @@ export const restorePendingInvite =
     }
   };
 
-/** Joins the invite's project, downloads it and resolves to its id. */
+/** Joins the invite's project, calls `onJoined`, downloads it and resolves to its id. */
 export const acceptInvite =
-  (token: string): AppThunk<Promise<string>> =>
+  (
+    token: string,
+    onJoined: (projectId: string) => void,
+  ): AppThunk<Promise<string>> =>
   async (dispatch, _, {serverFunctions}) => {
     const {projectId} = await serverFunctions.callFunction('acceptInvite', {
       token,
     });
+    onJoined(projectId);
     await dispatch(pullProject(projectId));
     return projectId;
   };

@@ -42,6 +42,7 @@ test('invite', async ({app, capture}) => {
     'inviteInvalid',
     'inviteAddressMismatch',
     'subscriptionRequired',
+    'unauthenticated',
   ]) {
     await refuseCallable(app, 'acceptInvite', reason);
     const response = app.page.waitForResponse('**/acceptInvite');

@@ -1,20 +1,23 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {renderScreen} from '../../dev/testing/renderScreen';
+import {pressControl} from '../../dev/testing/screenActions';
 import {ServerError} from '../../domain/serverApi';
+import {receiveInviteLink} from '../../store/inviteThunks';
+import {downloadProgressed} from '../../store/sync';
 import {AcceptInvite} from './AcceptInvite';
 
 const TOKEN = 'a'.repeat(43);
 
 const submitLink = async (link, acceptInvite) => {
-  const {services} = await renderScreen(<AcceptInvite />);
-  services.serverFunctions.handlers.acceptInvite = acceptInvite;
+  const rendered = await renderScreen(<AcceptInvite />);
+  rendered.services.serverFunctions.handlers.acceptInvite = acceptInvite;
   await act(async () =>
     fireEvent.changeText(screen.getByLabelText('Invite link'), link),
   );
   await act(async () =>
     fireEvent.press(screen.getByRole('button', {name: 'Join project'})),
   );
-  return services;
+  return rendered;
 };
 
 it('refuses text that is no invite link', async () => {
@@ -38,10 +41,47 @@ it.each([
   ['inviteInvalid', 'This invite no longer works'],
   ['inviteAddressMismatch', 'This invite is for another address'],
   ['subscriptionRequired', 'Joining needs a subscription'],
+  ['unauthenticated', 'Sign in again to join'],
   ['unreachable', 'The invite could not be opened'],
 ])('explains the refusal %s', async (reason, expectedTitle) => {
   await submitLink(`rollsheet://invite/${TOKEN}`, () =>
     Promise.reject(new ServerError(reason, reason)),
   );
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+});
+
+it('shows how much of the joined project is downloaded', async () => {
+  const {store, services} = await renderScreen(<AcceptInvite />);
+  const {handlers, faults} = services.serverFunctions;
+  handlers.acceptInvite = () => ({projectId: 'shared'});
+  faults.suspendCalls('getServerTime');
+  const progress = {pulledCount: 1, totalCount: 4};
+
+  await act(async () => {
+    store.dispatch(receiveInviteLink(`rollsheet://invite/${TOKEN}`));
+    store.dispatch(downloadProgressed({projectId: 'shared', progress}));
+  });
+
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({now: 25});
+});
+
+it('sends one request for a link that arrives twice', async () => {
+  const link = `rollsheet://invite/${TOKEN}`;
+  const acceptInvite = jest.fn(() => new Promise(() => {}));
+  const {store} = await submitLink(link, acceptInvite);
+  await act(async () => store.dispatch(receiveInviteLink(link)));
+  expect(acceptInvite).toHaveBeenCalledTimes(1);
+});
+
+it('tries the invite again after the user has signed in again', async () => {
+  const acceptInvite = jest
+    .fn(() => new Promise(() => {}))
+    .mockRejectedValueOnce(new ServerError('unauthenticated', 'No ID token'));
+  const {emitScreenEvent} = await submitLink(
+    `rollsheet://invite/${TOKEN}`,
+    acceptInvite,
+  );
+  await pressControl('button', 'Sign in again');
+  await emitScreenEvent('appear');
+  expect(acceptInvite).toHaveBeenCalledTimes(2);
 });

@@ -13,6 +13,7 @@ import {SignOutButton} from '../settings/SignOutButton';
 import {FailureState} from '../shell/FailureState';
 import {useNavigation} from '../shell/useNavigation';
 import {messages} from './messages';
+import {SignInPrompt} from './SignInPrompt';
 
 interface InviteFailureProps {
   error: unknown;
@@ -41,6 +42,8 @@ export const InviteFailure: FC<InviteFailureProps> = ({error, onRetry}) => {
           />
         </EmptyState>
       );
+    case 'unauthenticated':
+      return <SignInPrompt onReturn={onRetry} />;
     case 'inviteAddressMismatch':
       return (
         <EmptyState

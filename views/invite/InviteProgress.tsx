@@ -1,10 +1,11 @@
-import {useCallback, useEffect, useEffectEvent} from 'react';
+import {useCallback, useEffect, useEffectEvent, useState} from 'react';
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
 import {LoadingState} from '../../components/LoadingState';
 import {Screen} from '../../components/Screen';
-import {useAppDispatch} from '../../store/hooks';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {acceptInvite} from '../../store/inviteThunks';
+import {selectDownloadProgress} from '../../store/syncStatus';
 import {useAction} from '../shell/useAction';
 import {useNavigation} from '../shell/useNavigation';
 import {useServerData} from '../shell/useServerData';
@@ -22,8 +23,17 @@ export const InviteProgress: FC<InviteProgressProps> = ({token}) => {
   const navigation = useNavigation();
   const showProject = useShowProject();
   const runAction = useAction();
+  const [joinedProjectId, setJoinedProjectId] = useState<string | null>(null);
+  const download = useAppSelector(state =>
+    joinedProjectId === null
+      ? undefined
+      : selectDownloadProgress(state, joinedProjectId),
+  );
   const [result, retry] = useServerData(
-    useCallback(() => dispatch(acceptInvite(token)), [dispatch, token]),
+    useCallback(
+      () => dispatch(acceptInvite(token, setJoinedProjectId)),
+      [dispatch, token],
+    ),
   );
 
   const finish = useEffectEvent(async (projectId: string) => {
@@ -41,7 +51,10 @@ export const InviteProgress: FC<InviteProgressProps> = ({token}) => {
       {result.status === 'failed' ? (
         <InviteFailure error={result.error} onRetry={retry} />
       ) : (
-        <LoadingState label={formatMessage(messages.accepting)} />
+        <LoadingState
+          label={formatMessage(messages.accepting)}
+          fraction={download && download.pulledCount / download.totalCount}
+        />
       )}
     </Screen>
   );

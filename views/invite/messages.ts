@@ -18,15 +18,19 @@ export const messages = createMessages('invite', {
   subscriptionRequiredTitle: 'Joining needs a subscription',
   subscriptionRequired:
     'Choose a plan and the project opens straight away. Your invite is kept in the meantime.',
+  signInTitle: 'Sign in again to join',
+  signInMessage:
+    'This phone needs a new sign-in code. Your invite is kept in the meantime.',
+  signIn: 'Sign in again',
   inviteExpiredTitle: 'This invite has expired',
   inviteExpired:
-    'An invite works for 7 days. Ask the project’s owner to resend it.',
+    'An invite works for 7 days. Look for a later email, or ask the project’s owner to resend it.',
   inviteUsedTitle: 'This invite was already used',
   inviteUsed:
     'An invite works once. If the project is not in your list, ask its owner for a new one.',
   inviteInvalidTitle: 'This invite no longer works',
   inviteInvalid:
-    'It was withdrawn, or replaced by a newer one. Look for a later email, or ask the project’s owner.',
+    'It was withdrawn, or the project was deleted. Look for a later email, or ask the project’s owner.',
   inviteAddressMismatchTitle: 'This invite is for another address',
   inviteAddressMismatch:
     'You’re signed in as {email}. Sign in with the address that got the invite, or ask the owner to invite this one.',
