@@ -80,6 +80,15 @@ describe('the Camera Report CSV', () => {
     });
   });
 
+  test.each(['10-12', '1/4', '12E3'])(
+    'keeps scene %s from becoming a date or a number',
+    async scene => {
+      expect(await renderTakeRecord({scene}, 'csv')).toMatchObject({
+        Scene: `'${scene}`,
+      });
+    },
+  );
+
   test('prints rows that were deleted after the take', async () => {
     const rows = buildFixtureRows([buildFullTake()], {
       days: [buildDay({deletedAt: 1})],

@@ -5,26 +5,40 @@ import type {ProgressListener, Table, TableColumn} from './table';
 export interface CsvDialect {
   hasByteOrderMark: boolean;
   hasFinalLineBreak: boolean;
+  /** A value that matches is written after an apostrophe. */
+  escapePattern: RegExp;
   /** A value with a comma, a quote or a line break is always quoted. */
   isQuoted: (value: string, column: TableColumn | undefined) => boolean;
 }
 
+/** Text that a spreadsheet would evaluate. A plain negative number is safe. */
+const FORMULA_PATTERN = /^(?!-\d+(?:\.\d+)?$)[=+\-@\t\r]/;
+/** Text that a spreadsheet would convert: `1/4` and `10-12` to dates, `12E3` to 12000. */
+const CONVERTED_TEXT_PATTERN = /^\d+[-/Ee]\d+$/;
+
 export const CSV_DIALECTS = {
-  csv: {hasByteOrderMark: true, hasFinalLineBreak: true, isQuoted: () => false},
+  csv: {
+    hasByteOrderMark: true,
+    hasFinalLineBreak: true,
+    escapePattern: new RegExp(
+      `${FORMULA_PATTERN.source}|${CONVERTED_TEXT_PATTERN.source}`,
+    ),
+    isQuoted: () => false,
+  },
   zoeLog: {
     hasByteOrderMark: false,
     hasFinalLineBreak: false,
+    escapePattern: FORMULA_PATTERN,
     isQuoted: value => value !== '',
   },
   ves: {
     hasByteOrderMark: false,
     hasFinalLineBreak: true,
+    escapePattern: FORMULA_PATTERN,
     isQuoted: (value, column) => value !== '' && column?.kind !== 'number',
   },
 } satisfies Record<string, CsvDialect>;
 
-/** Text that a spreadsheet would evaluate. A plain negative number is safe. */
-const FORMULA_PATTERN = /^(?!-\d+(?:\.\d+)?$)[=+\-@\t\r]/;
 const LINE_BREAK = '\r\n';
 const ROWS_PER_CHUNK = 25;
 
@@ -47,7 +61,7 @@ export const writeCsv = async (
       chunks.push(
         Papa.unparse(rows, {
           newline: LINE_BREAK,
-          escapeFormulae: FORMULA_PATTERN,
+          escapeFormulae: dialect.escapePattern,
           quotes: (value: string, index: number) =>
             dialect.isQuoted(value, columns[index]),
         }),
