@@ -1,6 +1,7 @@
 import {utf8fromString} from '@exodus/bytes/utf8.js';
 import {PDFName} from '@cantoo/pdf-lib';
 import type {PDFDocument, PDFRef} from '@cantoo/pdf-lib';
+import {zlibSync} from 'fflate';
 import type {PaperSize} from '../../domain/rows';
 import {PageCanvas} from './PageCanvas';
 import {MARGINS, PAGE_SIZES} from './theme';
@@ -12,6 +13,12 @@ interface FinishedPage {
   contentRef: PDFRef;
   drawFooter: FooterPainter;
 }
+
+/**
+ * Deflate doubles the time of a page and divides its size by five. That is only
+ * worthwhile past this many bytes of content, which a shoot day does not reach.
+ */
+const MAX_UNCOMPRESSED_BYTE_COUNT = 512 * 1024;
 
 /** The current page and the vertical position on it. */
 export class PageFlow {
@@ -27,6 +34,7 @@ export class PageFlow {
   private readonly document: PDFDocument;
   private readonly pageSize: {width: number; height: number};
   private readonly pages: FinishedPage[] = [];
+  private contentByteCount = 0;
 
   constructor(document: PDFDocument, paperSize: PaperSize) {
     this.document = document;
@@ -69,11 +77,14 @@ export class PageFlow {
     }
   }
 
-  /** Not compressed: deflate would double the time of a report. */
   private registerContent(canvas: PageCanvas): PDFRef {
     const {context} = this.document;
+    const bytes = utf8fromString(canvas.getContent());
+    this.contentByteCount += bytes.length;
     return context.register(
-      context.stream(utf8fromString(canvas.getContent())),
+      this.contentByteCount > MAX_UNCOMPRESSED_BYTE_COUNT
+        ? context.stream(zlibSync(bytes, {level: 1}), {Filter: 'FlateDecode'})
+        : context.stream(bytes),
     );
   }
 }

@@ -49,11 +49,12 @@ const createUnshapedFontkit = (
   create: () => ({
     postscriptName: font.postscriptName,
     unitsPerEm: font.unitsPerEm,
-    ascent: font.ascent,
-    descent: font.descent,
+    // The getters of `font` for these decode every glyph name of the font first.
+    ascent: font.hhea.ascent,
+    descent: font.hhea.descent,
     italicAngle: 0,
-    capHeight: font.capHeight,
-    xHeight: font.xHeight,
+    capHeight: font['OS/2'].capHeight,
+    xHeight: font['OS/2'].xHeight,
     bbox: font.bbox,
     // Read only when a whole font is embedded.
     characterSet: [],
