@@ -14,9 +14,9 @@ import {
   listClips,
 } from './clips';
 import type {Clip} from './clips';
+import {formatDayNumber} from './listSection';
 import type {ReportFile} from './planReport';
 import type {ReportSource} from './reportSource';
-import {countTakes} from './segments';
 import type {RollSegment} from './segments';
 import {createColumn, createTable, createTotal, joinParts} from './table';
 import type {Column, ReportSection, RowStyle, Table} from './table';
@@ -87,21 +87,27 @@ const getRowStyle = ({take}: Clip): RowStyle => ({
 
 const ROLL_STATUS_TEXTS = {open: 'Roll open', closed: 'Roll complete'};
 
+/** A day's report must not read as the whole roll when later clips exist. */
+const formatRollStatus = ({roll, nextDay}: RollSegment): string => {
+  if (nextDay) {
+    return `Roll continues on Day ${formatDayNumber(nextDay)}`;
+  }
+  return roll ? ROLL_STATUS_TEXTS[roll.status] : '';
+};
+
 const buildRollSection = (
   {source, selection}: ReportFile,
   segment: RollSegment,
 ): ReportSection => {
-  const {day, camera, roll} = segment;
+  const {day, camera, roll, previousDay, clipCount, takeCount, circledCount} =
+    segment;
   const clips = listClips(source, [segment]);
-  const {clipCount, takeCount, circledCount} = countTakes([segment]);
+  const circledOnlyText = selection.isCircledOnly ? 'Circled takes only' : null;
   const circledLabels = clips
     .filter(({take}) => take.circled)
     .map(({take}) => formatSlateAndTake(take));
   return {
-    title: joinParts(
-      'Camera Report',
-      selection.isCircledOnly ? 'Circled takes only' : null,
-    ),
+    title: joinParts('Camera Report', circledOnlyText),
     badges: [
       {label: 'Day', value: `${day?.dayNumber ?? '–'}`},
       {label: 'Camera', value: camera?.letter ?? '–'},
@@ -117,6 +123,10 @@ const buildRollSection = (
           : '',
       },
       {label: 'Media', value: roll?.media ?? ''},
+      {
+        label: 'Roll continued from',
+        value: previousDay ? `Day ${formatDayNumber(previousDay)}` : '',
+      },
       ...getCrew(source, segment).map(({role, name}) => ({
         label: role,
         value: name,
@@ -132,10 +142,11 @@ const buildRollSection = (
           circledCount > 0 ? `circled: ${circledLabels.join(', ')}` : 'circled',
       },
     ],
-    status: roll ? ROLL_STATUS_TEXTS[roll.status] : '',
+    status: formatRollStatus(segment),
     scope: joinParts(
-      day && `Day ${day.dayNumber}`,
+      day && `Day ${formatDayNumber(day)}`,
       roll && `Roll ${roll.code}`,
+      circledOnlyText,
     ),
   };
 };

@@ -125,6 +125,13 @@ test('an unprintable name is listed once', async () => {
   ]);
 });
 
+test('a Camera List is checked for the camera model of its heading', async () => {
+  const cameras = [buildCamera({model: 'Crash cam 💥'})];
+  expect(await check([{}], {type: 'cameraList'}, {cameras})).toMatchObject([
+    {kind: 'unprintable', text: 'Crash cam 💥'},
+  ]);
+});
+
 test.each([
   ['Café “soft” at 6′ → ∞', []],
   ['Привет 👍 שלום', ['Inter-Regular.ttf']],

@@ -1,7 +1,11 @@
 import {formatSlateLabel} from '../domain/slate';
 import {TAKE_FLAGS} from '../domain/rows';
 import type {CrewMember, Lens, Take} from '../domain/rows';
-import {TAKE_FLAG_CODES, formatFocalRange} from '../domain/takeLabels';
+import {
+  TAKE_FLAG_CODES,
+  formatClip,
+  formatFocalRange,
+} from '../domain/takeLabels';
 import type {ReportSource} from './reportSource';
 import type {RollSegment} from './segments';
 
@@ -55,6 +59,13 @@ export const formatLensSet = (lens: Lens): string =>
     ? lens.setName
     : `${lens.setName} ${formatFocalRange(lens)}`;
 
-/** `24A/2` */
-export const formatSlateAndTake = (take: Take): string =>
-  [formatSlateLabel(take), take.takeNumber].filter(Boolean).join('/');
+/** `24A/2`; `104/24A tk 2` when the slate has a slash; `C005` for a false clip. */
+export const formatSlateAndTake = (take: Take): string => {
+  if (take.takeNumber === null) {
+    return formatClip(take.clipNumber);
+  }
+  const slateLabel = formatSlateLabel(take);
+  return [slateLabel, take.takeNumber]
+    .filter(Boolean)
+    .join(slateLabel.includes('/') ? ' tk ' : '/');
+};

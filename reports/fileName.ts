@@ -3,9 +3,9 @@ import {isSameUnit} from '../domain/days';
 import {MAX_LENGTH} from '../domain/limits';
 import {MAIN_UNIT_NAME} from '../domain/rows';
 
-export interface ReportFileNameParts {
+export interface FileStemParts {
   projectName: string;
-  /** Follows the project name: `CameraList`, `LensList` or `AllCams`. */
+  /** Follows the project name: `CameraList` or `AllCams`, for example. */
   title?: string;
   cameraLetter?: string;
   rollCode?: string;
@@ -14,6 +14,9 @@ export interface ReportFileNameParts {
   /** The shoot date, `yyyy-MM-dd`. */
   date?: string;
   unitName?: string;
+}
+
+interface FileEnding {
   /** Appended in order, such as `Circled` and `ZoeLog`. */
   suffixes?: readonly string[];
   extension: string;
@@ -27,8 +30,8 @@ const sanitizePart = (text: string, fallback: string): string =>
     .slice(0, MAX_LENGTH.name)
     .replace(/^[._-]+|[._-]+$/g, '') || fallback;
 
-/** `Proj_A_A001_Day01_20270114.pdf`; the result holds only `[A-Za-z0-9._-]`. */
-export const buildReportFileName = ({
+/** `Proj_A_A001_Day01_20270114`; the result holds only `[A-Za-z0-9._-]`. */
+export const buildFileStem = ({
   projectName,
   title,
   cameraLetter,
@@ -36,10 +39,8 @@ export const buildReportFileName = ({
   dayNumber,
   date,
   unitName = MAIN_UNIT_NAME,
-  suffixes = [],
-  extension,
-}: ReportFileNameParts): string => {
-  const parts = [
+}: FileStemParts): string =>
+  [
     sanitizePart(projectName, 'Project'),
     title,
     cameraLetter === undefined ? null : sanitizePart(cameraLetter, 'Cam'),
@@ -49,10 +50,19 @@ export const buildReportFileName = ({
     isSameUnit(unitName, MAIN_UNIT_NAME)
       ? null
       : sanitizePart(unitName, 'Unit'),
-    ...suffixes,
-  ];
-  return `${parts.filter(Boolean).join('_')}.${extension}`;
-};
+  ]
+    .filter(Boolean)
+    .join('_');
+
+export const appendFileEnding = (
+  stem: string,
+  {suffixes = [], extension}: FileEnding,
+): string => `${[stem, ...suffixes].join('_')}.${extension}`;
+
+/** `Proj_A_A001_Day01_20270114.pdf` */
+export const buildReportFileName = (
+  parts: FileStemParts & FileEnding,
+): string => appendFileEnding(buildFileStem(parts), parts);
 
 /**
  * Returns a function that appends `-2`, `-3`, … to a file name that it has

@@ -1,5 +1,5 @@
-import groupBy from 'lodash/groupBy';
 import {groupLensesBySet} from '../domain/library';
+import type {Lens} from '../domain/rows';
 import {formatFocalLength} from '../domain/takeLabels';
 import {CLIP_COLUMNS, CSV_POSITION_COLUMNS} from './clipColumns';
 import {listClips} from './clips';
@@ -7,20 +7,38 @@ import type {Clip} from './clips';
 import {buildListSection, formatDayNumber} from './listSection';
 import type {ReportFile} from './planReport';
 import {createColumn, createTable, createTotal} from './table';
-import type {Column, ReportSection, Table} from './table';
+import type {Column, ProgressListener, ReportSection, Table} from './table';
 
-/** One array a lens, by set and focal length; the takes with no lens are last. */
-const groupClipsByLens = ({source, segments}: ReportFile): Clip[][] => {
-  const clipsByLens = groupBy(
-    listClips(source, segments),
-    ({lens}) => lens?.id ?? '',
+interface LensClips {
+  /** By set and focal length; the takes with no lens are last. */
+  clips: Clip[];
+  /** The lenses that have a clip. Sets that differ only in case share a name. */
+  setNameByLens: Map<Lens | null, string>;
+}
+
+const sortClipsByLens = async (
+  {source, segments}: ReportFile,
+  onProgress: ProgressListener,
+): Promise<LensClips> => {
+  const clipsByLens = new Map<Lens | null, Clip[]>();
+  for (const segment of segments) {
+    for (const clip of listClips(source, [segment])) {
+      const clips = clipsByLens.get(clip.lens) ?? [];
+      clips.push(clip);
+      clipsByLens.set(clip.lens, clips);
+    }
+    await onProgress(0);
+  }
+  const usedLenses = [...clipsByLens.keys()].filter(lens => lens !== null);
+  const setNameByLens = new Map<Lens | null, string>(
+    groupLensesBySet(usedLenses).flatMap(({name, lenses}) =>
+      lenses.map(lens => [lens, name]),
+    ),
   );
-  const lenses = groupLensesBySet(Object.values(source.tables.lenses)).flatMap(
-    set => set.lenses,
+  const clips = [...setNameByLens.keys(), null].flatMap(
+    lens => clipsByLens.get(lens) ?? [],
   );
-  return [...lenses.map(({id}) => id), '']
-    .map(lensId => clipsByLens[lensId])
-    .filter(clips => clips !== undefined);
+  return {clips, setNameByLens};
 };
 
 const LENS_COLUMNS: readonly Column<Clip>[] = [
@@ -48,18 +66,17 @@ const PDF_COLUMNS: readonly Column<Clip>[] = [
   ZOOM_COLUMN,
 ];
 
-export const buildLensListSections = (file: ReportFile): ReportSection[] => {
-  const clipsByLens = groupClipsByLens(file);
-  const lensCount = clipsByLens.filter(([clip]) => clip?.lens).length;
-  const table = createTable(
-    PDF_COLUMNS,
-    clipsByLens.flat(),
-    ({lens, take}) => ({
-      groupKey: lens?.id,
-      heading: lens?.setName ?? 'No lens',
-      isCircled: take.circled,
-    }),
-  );
+export const buildLensListSections = async (
+  file: ReportFile,
+  onProgress: ProgressListener,
+): Promise<ReportSection[]> => {
+  const {clips, setNameByLens} = await sortClipsByLens(file, onProgress);
+  const lensCount = setNameByLens.size;
+  const table = createTable(PDF_COLUMNS, clips, ({lens, take}) => ({
+    groupKey: lens?.id,
+    heading: setNameByLens.get(lens) ?? 'No lens',
+    isCircled: take.circled,
+  }));
   return [
     buildListSection(file, 'Lens List', table, [
       {value: `${lensCount}`, label: lensCount === 1 ? 'lens' : 'lenses'},
@@ -69,8 +86,13 @@ export const buildLensListSections = (file: ReportFile): ReportSection[] => {
   ];
 };
 
-export const buildLensListTable = (file: ReportFile): Table =>
-  createTable(
+export const buildLensListTable = async (
+  file: ReportFile,
+  onProgress: ProgressListener,
+): Promise<Table> => {
+  const {clips} = await sortClipsByLens(file, onProgress);
+  return createTable(
     [...LENS_COLUMNS, ...CSV_POSITION_COLUMNS, ZOOM_COLUMN],
-    groupClipsByLens(file).flat(),
+    clips,
   );
+};

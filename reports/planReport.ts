@@ -2,8 +2,13 @@ import groupBy from 'lodash/groupBy';
 import {getAvailableFormats} from '../domain/reportOptions';
 import type {ReportFormat, ReportSelection} from '../domain/reportOptions';
 import type {ShootDay, Take} from '../domain/rows';
-import {buildReportFileName, createFileNameDeduplicator} from './fileName';
-import type {ReportFileNameParts} from './fileName';
+import {
+  appendFileEnding,
+  buildFileStem,
+  buildReportFileName,
+  createFileNameDeduplicator,
+} from './fileName';
+import type {FileStemParts} from './fileName';
 import type {ReportSource} from './reportSource';
 import {countTakes, createTakeFilter, groupIntoSegments} from './segments';
 import type {RollSegment, TakeCounts} from './segments';
@@ -19,6 +24,8 @@ export interface ReportFile extends TakeCounts {
 
 export interface ReportPlan extends TakeCounts {
   files: ReportFile[];
+  /** The name of a ZIP archive that holds all of `files`. */
+  archiveName: string;
   /** The days that have a selected take, in shooting order. */
   days: ShootDay[];
 }
@@ -32,12 +39,16 @@ const FILE_TYPES = {
   ves: {...CSV_FILE, suffixes: ['VES']},
 } as const;
 
-const LIST_TITLES = {cameraList: 'CameraList', lensList: 'LensList'};
+const TYPE_TITLES = {
+  cameraReport: 'CameraReports',
+  cameraList: 'CameraList',
+  lensList: 'LensList',
+};
 
 /** The contents of one file, in whichever format. */
 interface FileScope {
   segments: RollSegment[];
-  nameParts: Omit<ReportFileNameParts, 'projectName' | 'extension'>;
+  nameParts: Omit<FileStemParts, 'projectName'>;
 }
 
 const getDayNameParts = (day: ShootDay | null): FileScope['nameParts'] => ({
@@ -55,28 +66,29 @@ const getRollScope = (segment: RollSegment): FileScope => ({
   },
 });
 
-const getFileScopes = (
-  {type, dayId, cameraId, rollId, isFilePerDay}: ReportSelection,
-  segments: RollSegment[],
+/** Names the whole selection: a list, or an archive of Camera Reports. */
+const getSelectionNameParts = (
+  {type, dayId, cameraId, rollId}: ReportSelection,
+  [firstSegment]: readonly RollSegment[],
   lastDay: ShootDay | undefined,
+): FileScope['nameParts'] => ({
+  title: TYPE_TITLES[type],
+  cameraLetter: cameraId === null ? undefined : firstSegment?.camera?.letter,
+  rollCode: rollId === null ? undefined : firstSegment?.roll?.code,
+  ...(dayId === null
+    ? {dayNumber: null, date: lastDay?.date}
+    : getDayNameParts(firstSegment?.day ?? null)),
+});
+
+const getFileScopes = (
+  {type, rollId, isFilePerDay}: ReportSelection,
+  segments: RollSegment[],
+  nameParts: FileScope['nameParts'],
 ): FileScope[] => {
-  const [firstSegment] = segments;
-  if (!firstSegment) {
-    return [];
-  }
-  const cameraLetter =
-    cameraId === null ? undefined : firstSegment.camera?.letter;
   if (type !== 'cameraReport') {
-    const nameParts = {
-      title: LIST_TITLES[type],
-      cameraLetter,
-      rollCode: rollId === null ? undefined : firstSegment.roll?.code,
-      ...(dayId === null
-        ? {dayNumber: null, date: lastDay?.date}
-        : getDayNameParts(firstSegment.day)),
-    };
-    return [{segments, nameParts}];
+    return segments.length === 0 ? [] : [{segments, nameParts}];
   }
+  const {cameraLetter} = nameParts;
   if (!isFilePerDay || rollId !== null) {
     return segments.map(getRollScope);
   }
@@ -93,7 +105,10 @@ const getFileScopes = (
   );
 };
 
-/** Lists the files that `selection` gives. `takes` holds live takes only. */
+/**
+ * Lists the files that `selection` gives. `takes` holds live takes only: the
+ * selected ones, and those of other days on the same rolls.
+ */
 export const planReport = (
   source: ReportSource,
   takes: readonly Take[],
@@ -102,37 +117,41 @@ export const planReport = (
 ): ReportPlan => {
   const segments = groupIntoSegments(
     source,
-    takes.filter(createTakeFilter(source, selection)),
+    takes,
+    createTakeFilter(source, selection),
   );
   const days = [...new Set(segments.flatMap(({day}) => day ?? []))];
-  const selectedFormats = getAvailableFormats(selection.type).filter(format =>
-    formats.includes(format),
-  );
+  const projectName = source.project.name;
+  const nameParts = getSelectionNameParts(selection, segments, days.at(-1));
+  const selectionSuffixes = selection.isCircledOnly ? ['Circled'] : [];
+  const fileTypes = getAvailableFormats(selection.type)
+    .filter(format => formats.includes(format))
+    .map(format => ({
+      ...FILE_TYPES[format],
+      format,
+      suffixes: [...selectionSuffixes, ...FILE_TYPES[format].suffixes],
+    }));
   const getUniqueName = createFileNameDeduplicator();
-  const files = getFileScopes(selection, segments, days.at(-1)).flatMap(
-    scope => {
-      const counts = countTakes(scope.segments);
-      return selectedFormats.map((format): ReportFile => {
-        const {extension, mimeType, suffixes} = FILE_TYPES[format];
-        const name = buildReportFileName({
-          ...scope.nameParts,
-          projectName: source.project.name,
-          suffixes: selection.isCircledOnly
-            ? ['Circled', ...suffixes]
-            : suffixes,
-          extension,
-        });
-        return {
-          ...counts,
-          name: getUniqueName(name),
-          mimeType,
-          format,
-          source,
-          selection,
-          segments: scope.segments,
-        };
-      });
-    },
-  );
-  return {...countTakes(segments), files, days};
+  const files = getFileScopes(selection, segments, nameParts).flatMap(scope => {
+    const {clipCount, takeCount, circledCount} = countTakes(scope.segments);
+    const stem = buildFileStem({projectName, ...scope.nameParts});
+    return fileTypes.map((fileType): ReportFile => ({
+      name: getUniqueName(appendFileEnding(stem, fileType)),
+      mimeType: fileType.mimeType,
+      format: fileType.format,
+      source,
+      selection,
+      segments: scope.segments,
+      clipCount,
+      takeCount,
+      circledCount,
+    }));
+  });
+  const archiveName = buildReportFileName({
+    projectName,
+    ...nameParts,
+    suffixes: selectionSuffixes,
+    extension: 'zip',
+  });
+  return {...countTakes(segments), files, archiveName, days};
 };

@@ -12,18 +12,26 @@ import {buildVesTable} from './ves';
 import {CSV_DIALECTS, writeCsv} from './writeCsv';
 import {buildZoeLogTable} from './zoeLog';
 
-export const buildPdfSections = (file: ReportFile): ReportSection[] => {
+const ignoreProgress: ProgressListener = async () => {};
+
+export const buildPdfSections = async (
+  file: ReportFile,
+  onProgress: ProgressListener = ignoreProgress,
+): Promise<ReportSection[]> => {
   switch (file.selection.type) {
     case 'cameraReport':
       return buildCameraReportSections(file);
     case 'cameraList':
       return buildCameraListSections(file);
     case 'lensList':
-      return buildLensListSections(file);
+      return buildLensListSections(file, onProgress);
   }
 };
 
-const buildCsvTable = (file: ReportFile): Table => {
+const buildCsvTable = async (
+  file: ReportFile,
+  onProgress: ProgressListener,
+): Promise<Table> => {
   if (file.format === 'zoeLog') {
     return buildZoeLogTable(file);
   }
@@ -36,21 +44,25 @@ const buildCsvTable = (file: ReportFile): Table => {
     case 'cameraList':
       return buildCameraListTable(file);
     case 'lensList':
-      return buildLensListTable(file);
+      return buildLensListTable(file, onProgress);
   }
 };
 
 /** Returns the bytes of one file of a `ReportPlan`. */
-export const renderReportFile = (
+export const renderReportFile = async (
   file: ReportFile,
   resources: PdfResources,
-  onProgress: ProgressListener = async () => {},
+  onProgress: ProgressListener = ignoreProgress,
 ): Promise<Uint8Array> =>
   file.format === 'pdf'
     ? writePdf(
         file.source.project,
-        buildPdfSections(file),
+        await buildPdfSections(file, onProgress),
         resources,
         onProgress,
       )
-    : writeCsv(buildCsvTable(file), CSV_DIALECTS[file.format], onProgress);
+    : writeCsv(
+        await buildCsvTable(file, onProgress),
+        CSV_DIALECTS[file.format],
+        onProgress,
+      );

@@ -1,26 +1,29 @@
-import sortBy from 'lodash/sortBy';
 import type {ReportSelection} from '../domain/reportOptions';
 import type {RowGroups} from '../domain/rowGroups';
 import type {BaseRow, Camera, Roll, ShootDay, Take} from '../domain/rows';
 import type {ReportSource} from './reportSource';
-
-/**
- * The takes of one roll on one day. A reference is `null` when its row has not
- * synced yet or could not be read; the takes print without it.
- */
-export interface RollSegment {
-  day: ShootDay | null;
-  camera: Camera | null;
-  roll: Roll | null;
-  /** In no particular order; `listClips` sorts them. */
-  takes: Take[];
-}
 
 export interface TakeCounts {
   clipCount: number;
   /** Clips that have a take number. */
   takeCount: number;
   circledCount: number;
+}
+
+/**
+ * The takes of one roll on one day. A reference is `null` when its row has not
+ * synced yet or could not be read; the takes print without it.
+ */
+export interface RollSegment extends TakeCounts {
+  day: ShootDay | null;
+  camera: Camera | null;
+  roll: Roll | null;
+  /** In no particular order; `listClips` sorts them. */
+  takes: Take[];
+  /** The nearest earlier day with clips on this roll. */
+  previousDay: ShootDay | null;
+  /** The nearest later day with clips on this roll. */
+  nextDay: ShootDay | null;
 }
 
 /** The id that represents the row group of `rowId`. */
@@ -63,59 +66,106 @@ export const createRowOrder = <Row extends BaseRow>(
   return row => indexByRow.get(row) ?? indexByRow.size;
 };
 
-/** Splits `takes` into runs with equal stored ids, at one look-up a take. */
-const groupByStoredIds = (takes: readonly Take[]): [Take, ...Take[]][] => {
-  const runs: [Take, ...Take[]][] = [];
-  const lastRunByRollId = new Map<string, [Take, ...Take[]]>();
-  for (const take of takes) {
-    const run = lastRunByRollId.get(take.rollId);
-    if (run?.[0].dayId === take.dayId && run[0].cameraId === take.cameraId) {
-      run.push(take);
-    } else {
-      const newRun: [Take] = [take];
-      runs.push(newRun);
-      lastRunByRollId.set(take.rollId, newRun);
-    }
-  }
-  return runs;
+/** Ordered by day, then camera, then roll. */
+const sortSegments = (
+  {days, cameras, rolls}: ReportSource,
+  segments: RollSegment[],
+): RollSegment[] => {
+  const getDayIndex = createRowOrder(days);
+  const getCameraIndex = createRowOrder(cameras);
+  const getRollIndex = createRowOrder(rolls);
+  return segments.sort(
+    (first, second) =>
+      getDayIndex(first.day) - getDayIndex(second.day) ||
+      getCameraIndex(first.camera) - getCameraIndex(second.camera) ||
+      getRollIndex(first.roll) - getRollIndex(second.roll),
+  );
 };
 
-/** Ordered by day, then camera, then roll. */
-export const groupIntoSegments = (
+/** Sets `previousDay` and `nextDay`; `segments` is in day order. */
+const linkRollDays = (segments: readonly RollSegment[]): void => {
+  const lastSegmentByRoll = new Map<Roll | null, RollSegment>();
+  for (const segment of segments) {
+    const previous = segment.roll && lastSegmentByRoll.get(segment.roll);
+    if (previous && segment.day && previous.day !== segment.day) {
+      previous.nextDay = segment.day;
+      segment.previousDay = previous.day;
+    }
+    lastSegmentByRoll.set(segment.roll, segment);
+  }
+};
+
+/** Returns a function that gives the segment of a take, created on first use. */
+const createSegmentLookup = (
   {days, cameras, rolls}: ReportSource,
-  takes: readonly Take[],
-): RollSegment[] => {
-  const segments = new Map<string, RollSegment>();
-  for (const run of groupByStoredIds(takes)) {
-    const [{dayId, cameraId, rollId}] = run;
+  segmentsByKey: Map<string, RollSegment>,
+): ((take: Take) => RollSegment) => {
+  const findSegment = ({dayId, cameraId, rollId}: Take): RollSegment => {
     const day = days.byRowId[dayId]?.row ?? null;
     const camera = cameras.byRowId[cameraId]?.row ?? null;
     const roll = rolls.byRowId[rollId]?.row ?? null;
     const key = `${day?.id} ${camera?.id} ${roll?.id ?? rollId}`;
-    const earlierTakes = segments.get(key)?.takes ?? [];
-    segments.set(key, {day, camera, roll, takes: earlierTakes.concat(run)});
-  }
-  const getDayIndex = createRowOrder(days);
-  const getCameraIndex = createRowOrder(cameras);
-  const getRollIndex = createRowOrder(rolls);
-  return sortBy(
-    [...segments.values()],
-    [
-      ({day}) => getDayIndex(day),
-      ({camera}) => getCameraIndex(camera),
-      ({roll}) => getRollIndex(roll),
-    ],
-  );
+    const segment = segmentsByKey.get(key) ?? {
+      day,
+      camera,
+      roll,
+      takes: [],
+      previousDay: null,
+      nextDay: null,
+      clipCount: 0,
+      takeCount: 0,
+      circledCount: 0,
+    };
+    segmentsByKey.set(key, segment);
+    return segment;
+  };
+
+  // A take is nearly always in the segment of its roll's previous take.
+  const lastByRollId = new Map<string, {take: Take; segment: RollSegment}>();
+  return take => {
+    const last = lastByRollId.get(take.rollId);
+    if (
+      last?.take.dayId === take.dayId &&
+      last.take.cameraId === take.cameraId
+    ) {
+      return last.segment;
+    }
+    const segment = findSegment(take);
+    lastByRollId.set(take.rollId, {take, segment});
+    return segment;
+  };
 };
 
-export const countTakes = (segments: readonly RollSegment[]): TakeCounts => {
-  const counts = {clipCount: 0, takeCount: 0, circledCount: 0};
-  for (const {takes} of segments) {
-    counts.clipCount += takes.length;
-    for (const take of takes) {
-      counts.takeCount += take.takeNumber === null ? 0 : 1;
-      counts.circledCount += take.circled ? 1 : 0;
+/**
+ * Groups and counts the takes that pass `isSelected`, in one pass and in report
+ * order. The other takes only tell on which further days a roll was used.
+ */
+export const groupIntoSegments = (
+  source: ReportSource,
+  takes: readonly Take[],
+  isSelected: (take: Take) => boolean = () => true,
+): RollSegment[] => {
+  const segmentsByKey = new Map<string, RollSegment>();
+  const getSegment = createSegmentLookup(source, segmentsByKey);
+  takes.forEach(take => {
+    const segment = getSegment(take);
+    if (isSelected(take)) {
+      segment.clipCount = segment.takes.push(take);
+      segment.takeCount += take.takeNumber === null ? 0 : 1;
+      segment.circledCount += take.circled ? 1 : 0;
     }
-  }
+  });
+  const segments = sortSegments(source, [...segmentsByKey.values()]);
+  linkRollDays(segments);
+  return segments.filter(({clipCount}) => clipCount > 0);
+};
+
+export const countTakes = (segments: readonly TakeCounts[]): TakeCounts => {
+  const counts = {clipCount: 0, takeCount: 0, circledCount: 0};
+  segments.forEach(({clipCount, takeCount, circledCount}) => {
+    counts.clipCount += clipCount;
+    counts.takeCount += takeCount;
+    counts.circledCount += circledCount;
+  });
   return counts;
 };

@@ -22,7 +22,10 @@ const TAKES_PER_CHUNK = 200;
 
 /** The user text, other than its note, that prints with `take`. */
 const listPrintedNames = (
-  {source: {project, tables, days, rolls}, selection: {type}}: SearchOptions,
+  {
+    source: {project, tables, days, cameras, rolls},
+    selection: {type},
+  }: SearchOptions,
   take: Take,
 ): (string | null | undefined)[] => {
   const roll = rolls.byRowId[take.rollId]?.row;
@@ -39,7 +42,10 @@ const listPrintedNames = (
     return [...names, lens?.setName, lens?.make, lens?.serial];
   }
   names.push(roll?.media, roll?.cameraModel, roll?.cameraSerial);
-  if (type === 'cameraReport') {
+  if (type === 'cameraList') {
+    const camera = cameras.byRowId[take.cameraId]?.row;
+    names.push(camera?.model, camera?.serial);
+  } else {
     names.push(
       lens?.setName,
       lens?.serial,

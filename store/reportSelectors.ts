@@ -1,5 +1,6 @@
 import {createSelectorCreator, lruMemoize} from '@reduxjs/toolkit';
 import {millisecondsInMinute} from 'date-fns/constants';
+import union from 'lodash/union';
 import {DEFAULT_REPORT_SELECTION} from '../domain/reportOptions';
 import type {ReportSelection} from '../domain/reportOptions';
 import type {Take} from '../domain/rows';
@@ -12,6 +13,7 @@ import {selectReportChoice} from './reportSelection';
 import {
   selectCameraGroups,
   selectDayGroups,
+  selectDayIdsByRoll,
   selectProject,
   selectProjectTables,
   selectRollGroups,
@@ -69,12 +71,29 @@ export const selectReportDayIds = createSelector(
       : (days.byRowId[dayId]?.ids ?? [dayId]),
 );
 
-/** The takes of the selected days; `null` until all of them are loaded. */
+/** The selected days, and the loaded days that share a roll with one of them. */
+const selectRelatedDayIds = createSelector(
+  [selectReportDayIds, selectRollGroups, selectDayIdsByRoll],
+  (dayIds, rolls, dayIdsByRoll): string[] => {
+    const selectedIds = new Set(dayIds);
+    const rollDayIds = rolls.all
+      .map(({ids}) => ids.flatMap(rollId => dayIdsByRoll[rollId] ?? []))
+      .filter(ids => ids.length > 1 && ids.some(id => selectedIds.has(id)));
+    return union(dayIds, rollDayIds.flat());
+  },
+);
+
+/** The takes of the related days; `null` until the selected days are loaded. */
 export const selectReportDayTakes = createSelector(
-  [selectReportDayIds, selectTakesByDay, selectTakeCountsByDay],
-  (dayIds, takesByDay, takeCounts): Take[] | null =>
+  [
+    selectReportDayIds,
+    selectRelatedDayIds,
+    selectTakesByDay,
+    selectTakeCountsByDay,
+  ],
+  (dayIds, relatedDayIds, takesByDay, takeCounts): Take[] | null =>
     dayIds.every(dayId => dayId in takesByDay || !takeCounts[dayId])
-      ? dayIds.flatMap(dayId => takesByDay[dayId] ?? [])
+      ? relatedDayIds.flatMap(dayId => takesByDay[dayId] ?? [])
       : null,
 );
 

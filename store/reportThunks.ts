@@ -5,6 +5,7 @@ import type {ReportSelection} from '../domain/reportOptions';
 import {createYielder} from '../helpers/yieldToEventLoop';
 import {findReportIssues} from '../reports/checks';
 import type {ReportIssue} from '../reports/checks';
+import {createZipArchive} from '../reports/createZipArchive';
 import {formatRange} from '../reports/listSection';
 import {createFontLibrary} from '../reports/pdf/fontLibrary';
 import type {ReportFile, ReportPlan} from '../reports/planReport';
@@ -27,6 +28,12 @@ export interface ReportJob {
   signal: AbortSignal;
   /** Receives the completed fraction, 0 to 1, in whole percent. */
   onProgress: (fraction: number) => void;
+}
+
+export interface WrittenFiles {
+  cachedFiles: CachedFile[];
+  /** The total size of `cachedFiles`. */
+  byteCount: number;
 }
 
 /** Yields to the event loop when due, and rejects once `signal` is aborted. */
@@ -69,13 +76,14 @@ const readReportLogo =
     }
   };
 
-/** Renders `reportFiles` into the cache. Rejects when `signal` is aborted. */
-export const writeReportFiles =
+/** Hands each rendered file to `consumeFile`, so that only one is in memory. */
+const renderReportFiles =
   (
     projectId: string,
     reportFiles: readonly ReportFile[],
     {signal, onProgress}: ReportJob,
-  ): AppThunk<Promise<CachedFile[]>> =>
+    consumeFile: (file: ReportFile, bytes: Uint8Array) => Promise<void>,
+  ): AppThunk<Promise<void>> =>
   async (dispatch, _getState, {files}) => {
     const checkpoint = createCheckpoint(signal);
     const resources = {
@@ -84,12 +92,11 @@ export const writeReportFiles =
       createdAt: Date.now(),
     };
     const totalClipCount = sumBy(reportFiles, file => file.clipCount);
-    const cachedFiles: CachedFile[] = [];
-    let writtenClipCount = 0;
+    let renderedClipCount = 0;
     let reportedPercent = 0;
     for (const file of reportFiles) {
       const bytes = await renderReportFile(file, resources, fraction => {
-        const clipCount = writtenClipCount + fraction * file.clipCount;
+        const clipCount = renderedClipCount + fraction * file.clipCount;
         const percent = Math.floor((100 * clipCount) / totalClipCount);
         if (percent > reportedPercent) {
           reportedPercent = percent;
@@ -98,13 +105,53 @@ export const writeReportFiles =
         return checkpoint();
       });
       await checkpoint();
-      cachedFiles.push(
-        await files.writeCacheFile(file.name, file.mimeType, bytes),
-      );
-      writtenClipCount += file.clipCount;
+      await consumeFile(file, bytes);
+      renderedClipCount += file.clipCount;
     }
     await checkpoint();
-    return cachedFiles;
+  };
+
+/** Renders `reportFiles` into the cache. Rejects when the job is aborted. */
+export const writeReportFiles =
+  (
+    projectId: string,
+    reportFiles: readonly ReportFile[],
+    job: ReportJob,
+  ): AppThunk<Promise<WrittenFiles>> =>
+  async (dispatch, _getState, {files}) => {
+    const written: WrittenFiles = {cachedFiles: [], byteCount: 0};
+    await dispatch(
+      renderReportFiles(projectId, reportFiles, job, async (file, bytes) => {
+        written.cachedFiles.push(
+          await files.writeCacheFile(file.name, file.mimeType, bytes),
+        );
+        written.byteCount += bytes.length;
+      }),
+    );
+    return written;
+  };
+
+/** As `writeReportFiles`, into one ZIP. Can reject with an `ArchiveSizeError`. */
+export const writeReportArchive =
+  (
+    projectId: string,
+    plan: ReportPlan,
+    job: ReportJob,
+  ): AppThunk<Promise<WrittenFiles>> =>
+  async (dispatch, _getState, {files}) => {
+    const archive = createZipArchive(createCheckpoint(job.signal));
+    await dispatch(
+      renderReportFiles(projectId, plan.files, job, ({name}, bytes) =>
+        archive.addFile(name, bytes),
+      ),
+    );
+    const bytes = archive.finish();
+    return {
+      cachedFiles: [
+        await files.writeCacheFile(plan.archiveName, 'application/zip', bytes),
+      ],
+      byteCount: bytes.length,
+    };
   };
 
 /** Over several days, `{day}` and `{date}` give the first and the last. */

@@ -49,6 +49,20 @@ test('reports and their sheets', async ({app, capture}) => {
   await capture('reports-no-mail-account');
 });
 
+test('a selection of many files', async ({app, capture}) => {
+  await app.signIn();
+  await app.seedSample();
+  await app.selectTab('Reports');
+  await pressButton(app, /^Day,/);
+  await app.sheet.getByRole('radio', {name: 'All days'}).click();
+  await app.screen.getByRole('checkbox', {name: 'CSV'}).click();
+  await pressButton(app, /^For post/);
+  await app.sheet.getByText('VES CSV').click();
+  await closeSheet(app);
+  await app.screen.getByText(/sent as one ZIP/).scrollIntoViewIfNeeded();
+  await capture('reports-many-files');
+});
+
 test('preview and progress', async ({app, capture}) => {
   await app.signIn();
   await app.seedSample();

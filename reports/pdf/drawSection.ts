@@ -58,7 +58,7 @@ const drawTotals = async (
   {flow, glyphSource, continueOnNextPage}: TableContext,
   {totals, status}: ReportSection,
 ): Promise<void> => {
-  const statusLines = layoutText(glyphSource, [
+  const statusLines = await loadAndLayoutText(glyphSource, [
     {text: status, style: TEXT_STYLES.bodyBold},
   ]);
   const statusWidth = getTextWidth(statusLines);

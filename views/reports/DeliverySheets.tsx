@@ -1,4 +1,5 @@
 import Download from 'lucide-react-native/icons/download';
+import FileArchive from 'lucide-react-native/icons/file-archive';
 import Share from 'lucide-react-native/icons/share';
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
@@ -7,11 +8,14 @@ import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {Divider} from '../../components/Divider';
 import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
+import {MAX_MAIL_BYTE_COUNT} from '../../domain/attachmentLimits';
 import {useAppSelector} from '../../store/hooks';
 import {selectProjectRole} from '../../store/rowSelectors';
 import {useNavigation} from '../shell/useNavigation';
 import {messages} from './messages';
 import type {ReportDelivery} from './useReportDelivery';
+
+const BYTES_PER_MEGABYTE = 1_000_000;
 
 interface DeliverySheetsProps {
   projectId: string;
@@ -22,7 +26,7 @@ interface DeliverySheetsProps {
 export const DeliverySheets: FC<DeliverySheetsProps> = ({
   projectId,
   fileCount,
-  delivery: {sheet, setSheet, saveFiles, shareFiles},
+  delivery: {sheet, setSheet, saveFiles, saveArchive, shareFiles},
 }) => {
   const {formatMessage} = useIntl();
   const navigation = useNavigation();
@@ -34,7 +38,7 @@ export const DeliverySheets: FC<DeliverySheetsProps> = ({
   if (sheet === null) {
     return null;
   }
-  if (sheet === 'shareOrSave') {
+  if (sheet.kind === 'shareOrSave') {
     return (
       <Sheet
         title={formatMessage(messages.shareTitle, {count: fileCount})}
@@ -47,6 +51,17 @@ export const DeliverySheets: FC<DeliverySheetsProps> = ({
             onPress={saveFiles}
           />
           <Divider />
+          {fileCount > 1 && (
+            <>
+              <ListRow
+                icon={FileArchive}
+                title={formatMessage(messages.saveArchive)}
+                subtitle={formatMessage(messages.saveToDeviceDetail)}
+                onPress={saveArchive}
+              />
+              <Divider />
+            </>
+          )}
           <ListRow
             icon={Share}
             title={formatMessage(messages.shareWithApp)}
@@ -57,7 +72,36 @@ export const DeliverySheets: FC<DeliverySheetsProps> = ({
       </Sheet>
     );
   }
-  if (sheet === 'noRecipients' && isOwner) {
+  if (sheet.kind === 'tooLargeForMail') {
+    return (
+      <ConfirmSheet
+        title={formatMessage(messages.tooLargeTitle)}
+        message={formatMessage(messages.tooLargeMessage, {
+          size: Math.ceil(sheet.byteCount / BYTES_PER_MEGABYTE),
+          maxSize: MAX_MAIL_BYTE_COUNT / BYTES_PER_MEGABYTE,
+        })}
+        confirmLabel={formatMessage(messages.shareWithApp)}
+        alternative={{
+          label: formatMessage(messages.mailAnyway),
+          onPress: sheet.onMail,
+        }}
+        onConfirm={sheet.onShare}
+        onClose={closeSheet}
+      />
+    );
+  }
+  if (sheet.kind === 'noMailAccount') {
+    return (
+      <ConfirmSheet
+        title={formatMessage(messages.noMailTitle)}
+        message={formatMessage(messages.noMailMessage)}
+        confirmLabel={formatMessage(messages.shareWithApp)}
+        onConfirm={sheet.onShare}
+        onClose={closeSheet}
+      />
+    );
+  }
+  if (isOwner) {
     return (
       <ConfirmSheet
         title={formatMessage(messages.noRecipientsTitle)}
@@ -71,17 +115,10 @@ export const DeliverySheets: FC<DeliverySheetsProps> = ({
       />
     );
   }
-  const [title, message] =
-    sheet === 'noRecipients'
-      ? [
-          messages.noRecipientsParticipantTitle,
-          messages.noRecipientsParticipantMessage,
-        ]
-      : [messages.noMailTitle, messages.noMailMessage];
   return (
     <ConfirmSheet
-      title={formatMessage(title)}
-      message={formatMessage(message)}
+      title={formatMessage(messages.noRecipientsParticipantTitle)}
+      message={formatMessage(messages.noRecipientsParticipantMessage)}
       confirmLabel={formatMessage(messages.shareWithApp)}
       onConfirm={shareFiles}
       onClose={closeSheet}

@@ -1,9 +1,11 @@
 import {useState} from 'react';
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
+import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {ListCard} from '../../components/ListCard';
 import {Section} from '../../components/Section';
+import {MAX_ATTACHMENT_COUNT} from '../../domain/attachmentLimits';
 import type {ReportPlan} from '../../reports/planReport';
 import {useNavigation} from '../shell/useNavigation';
 import {FileListMessage} from './FileListMessage';
@@ -21,7 +23,7 @@ interface FileListProps {
 
 export const FileList: FC<FileListProps> = ({
   projectId,
-  plan: {files, clipCount, takeCount},
+  plan: {files, archiveName, clipCount, takeCount},
   onClearFilters,
 }) => {
   const {formatMessage} = useIntl();
@@ -55,6 +57,14 @@ export const FileList: FC<FileListProps> = ({
         fileCount: files.length,
         takeCount,
       })}>
+      {files.length > MAX_ATTACHMENT_COUNT && (
+        <AppText variant="caption" color="textSecondary">
+          {formatMessage(messages.sentAsArchive, {
+            maxCount: MAX_ATTACHMENT_COUNT,
+            name: archiveName,
+          })}
+        </AppText>
+      )}
       <ListCard>
         {files.slice(0, visibleCount).map(file => (
           <FileRow

@@ -48,7 +48,7 @@ export const ReportActions: FC<ReportActionsProps> = ({projectId, plan}) => {
         icon={Share}
         label={formatMessage(messages.shareOrSave)}
         isDisabled={fileCount === 0 || delivery.isCheckingAccess}
-        onPress={() => delivery.setSheet('shareOrSave')}
+        onPress={() => delivery.setSheet({kind: 'shareOrSave'})}
         style={styles.secondaryButton}
       />
       <Button

@@ -16,7 +16,12 @@ import {createTestStore} from '../../dev/testing/createTestStore';
 import {renderScreen} from '../../dev/testing/renderScreen';
 import type {RowSet} from '../../dev/testing/rowSet';
 import {selectReportFormats} from '../../store/preferences';
-import {commitChanges, updateLogState} from '../../store/rowThunks';
+import {selectReportPlan} from '../../store/reportSelectors';
+import {
+  commitChanges,
+  loadProjectTakes,
+  updateLogState,
+} from '../../store/rowThunks';
 import {Reports} from './Reports';
 
 const DAY_1_PDF = 'Proj_A_A001_Day01_20260114.pdf';
@@ -84,6 +89,14 @@ describe('the selection', () => {
       ),
     );
     expect(screen.getByText(DAY_2_PDF)).toBeTruthy();
+  });
+
+  test('reports only the current day of a roll that continues', async () => {
+    const {store} = await renderScreen(<Reports />, buildOptions());
+    await act(() => store.dispatch(loadProjectTakes(PROJECT_ID)));
+    expect(selectReportPlan(store.getState(), PROJECT_ID)?.files).toMatchObject(
+      [{name: DAY_1_PDF, segments: [{clipCount: 1, nextDay: {id: 'day-2'}}]}],
+    );
   });
 
   test('says when it is empty, and makes no file', async () => {

@@ -39,6 +39,7 @@ export const messages = createMessages('reports', {
 
   fileSummary:
     '{fileCount, plural, one {# file} other {# files}} · {takeCount, plural, one {# take} other {# takes}}',
+  sentAsArchive: 'More than {maxCount} files are sent as one ZIP file, {name}.',
   fileCounts:
     '{takeCount, plural, one {# take} other {# takes}} · {circledCount, number} circled',
   preview: 'Preview',
@@ -65,6 +66,7 @@ export const messages = createMessages('reports', {
     '{count, plural, one {Share or save # file} other {Share or save # files}}',
   saveToDevice: 'Save to this device',
   saveToDeviceDetail: 'Always free',
+  saveArchive: 'Save as one ZIP file',
   shareWithApp: 'Send with another app',
   shareWithAppDetail: 'Part of the subscription',
   saved: '{count, plural, one {# file} other {# files}} saved',
@@ -82,6 +84,12 @@ export const messages = createMessages('reports', {
   noRecipientsParticipantMessage:
     'This project’s distribution list is empty, and only its owner can add to it. You can still send the files with another app.',
   addRecipients: 'Add recipients',
+  archiveTooLarge:
+    'That is too much for one ZIP file. Choose one file a day, one camera or fewer formats.',
+  tooLargeTitle: 'Too large for email',
+  tooLargeMessage:
+    'These reports come to {size} MB, and most mail servers bounce more than {maxSize} MB. Send them with another app, or choose fewer days.',
+  mailAnyway: 'Email them anyway',
   noMailTitle: 'No mail account',
   noMailMessage:
     'This device has no mail account set up. You can send the files with another app instead.',

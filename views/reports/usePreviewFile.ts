@@ -49,7 +49,7 @@ export const usePreviewFile = (
         },
       ),
     ).then(
-      ([file]) =>
+      ({cachedFiles: [file]}) =>
         setPreview(file ? {status: 'ready', file} : {status: 'missing'}),
       (error: unknown) => !signal.aborted && reportFailure(error),
     );

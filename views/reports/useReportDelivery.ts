@@ -1,18 +1,31 @@
-import {useEffect, useRef, useState} from 'react';
+import {useState} from 'react';
 import {useIntl} from 'react-intl';
+import {
+  MAX_ATTACHMENT_COUNT,
+  MAX_MAIL_BYTE_COUNT,
+} from '../../domain/attachmentLimits';
 import type {Message} from '../../i18n/createMessages';
 import type {ReportPlan} from '../../reports/planReport';
-import type {CachedFile} from '../../services/FileService';
 import {selectRecipientAddresses} from '../../store/distribution';
 import {useAppStore, useServices} from '../../store/hooks';
 import {selectReportPlan} from '../../store/reportSelectors';
-import {composeReportMail, writeReportFiles} from '../../store/reportThunks';
+import {composeReportMail} from '../../store/reportThunks';
+import type {WrittenFiles} from '../../store/reportThunks';
 import {useSubscriptionGate} from '../paywall/useSubscriptionGate';
 import {useAction} from '../shell/useAction';
 import {useNotice} from '../shell/useNotice';
 import {messages} from './messages';
+import {useReportJob} from './useReportJob';
 
-export type DeliverySheet = 'shareOrSave' | 'noRecipients' | 'noMailAccount';
+export type DeliverySheet =
+  | {kind: 'shareOrSave' | 'noRecipients'}
+  | {kind: 'noMailAccount'; onShare: () => void}
+  | {
+      kind: 'tooLargeForMail';
+      byteCount: number;
+      onShare: () => void;
+      onMail: () => void;
+    };
 
 export interface ReportDelivery {
   /** The completed fraction while files are being made, otherwise `null`. */
@@ -22,12 +35,19 @@ export interface ReportDelivery {
   setSheet: (sheet: DeliverySheet | null) => void;
   cancel: () => void;
   saveFiles: () => void;
+  saveArchive: () => void;
   shareFiles: () => void;
   sendToDistro: () => void;
 }
 
-const waitForFrame = (): Promise<void> =>
-  new Promise(resolve => requestAnimationFrame(() => resolve()));
+type FileConsumer = (written: WrittenFiles, plan: ReportPlan) => Promise<void>;
+
+/** The number of files above which each kind of delivery makes a ZIP archive. */
+const MAX_FILE_COUNTS = {
+  save: Infinity,
+  saveArchive: 0,
+  send: MAX_ATTACHMENT_COUNT,
+};
 
 /** Reads the selection when a job starts, which can be after the Paywall closes. */
 export const useReportDelivery = (projectId: string): ReportDelivery => {
@@ -37,54 +57,37 @@ export const useReportDelivery = (projectId: string): ReportDelivery => {
   const runAction = useAction();
   const {showSuccess, showError} = useNotice();
   const requireSubscription = useSubscriptionGate();
-  const [progress, setProgress] = useState<number | null>(null);
+  const {progress, writeFiles, cancel} = useReportJob(projectId);
   const [isCheckingAccess, setIsCheckingAccess] = useState(false);
   const [sheet, setSheet] = useState<DeliverySheet | null>(null);
-  const runningJob = useRef<AbortController>(null);
-  const cancel = (): void => runningJob.current?.abort();
-  useEffect(() => cancel, []);
-
-  const makeFiles = async (plan: ReportPlan): Promise<CachedFile[] | null> => {
-    const controller = new AbortController();
-    const {signal} = controller;
-    runningJob.current = controller;
-    setProgress(0);
-    try {
-      // iOS cannot present a system dialog while a sheet is being dismissed.
-      await waitForFrame();
-      return await dispatch(
-        writeReportFiles(projectId, plan.files, {
-          signal,
-          onProgress: setProgress,
-        }),
-      );
-    } catch (error) {
-      if (signal.aborted) {
-        return null;
-      }
-      throw error;
-    } finally {
-      runningJob.current = null;
-      setProgress(null);
-    }
-  };
 
   const deliverFiles = (
-    deliver: (cachedFiles: CachedFile[], plan: ReportPlan) => Promise<void>,
+    maxFileCount: number,
+    consumeFiles: FileConsumer,
     failureMessage: Message,
-  ): Promise<boolean> =>
+  ): void => {
+    setSheet(null);
     runAction(
       async () => {
         const plan = selectReportPlan(getState(), projectId);
-        if (plan && plan.files.length > 0 && !runningJob.current) {
-          const cachedFiles = await makeFiles(plan);
-          if (cachedFiles) {
-            await deliver(cachedFiles, plan);
+        if (plan && plan.files.length > 0) {
+          const written = await writeFiles(plan, {
+            isArchived: plan.files.length > maxFileCount,
+          });
+          if (written) {
+            await consumeFiles(written, plan);
           }
         }
       },
       {failureMessage},
     );
+  };
+
+  /** Returns a sheet's handler, which sends files that are already written. */
+  const createSheetHandler = (send: () => Promise<void>) => (): void => {
+    setSheet(null);
+    runAction(send, {failureMessage: messages.shareFailed});
+  };
 
   const runForSubscriber = async (action: () => void): Promise<void> => {
     setSheet(null);
@@ -93,7 +96,7 @@ export const useReportDelivery = (projectId: string): ReportDelivery => {
     setIsCheckingAccess(false);
   };
 
-  const saveToDevice = async (cachedFiles: CachedFile[]): Promise<void> => {
+  const saveToDevice: FileConsumer = async ({cachedFiles}) => {
     const count = await files.saveToDevice(cachedFiles);
     const totalCount = cachedFiles.length;
     if (count === totalCount) {
@@ -103,16 +106,32 @@ export const useReportDelivery = (projectId: string): ReportDelivery => {
     }
   };
 
-  const openComposer = async (
-    cachedFiles: CachedFile[],
-    plan: ReportPlan,
-  ): Promise<void> => {
+  const openShareSheet: FileConsumer = ({cachedFiles}) =>
+    share.openShareSheet(cachedFiles);
+
+  const openComposer: FileConsumer = async (written, plan) => {
     const result = await dispatch(
-      composeReportMail(projectId, plan, cachedFiles),
+      composeReportMail(projectId, plan, written.cachedFiles),
     );
     if (result === 'noMailAccount') {
-      setSheet('noMailAccount');
+      setSheet({
+        kind: 'noMailAccount',
+        onShare: createSheetHandler(() => openShareSheet(written, plan)),
+      });
     }
+  };
+
+  const mailFiles: FileConsumer = async (written, plan) => {
+    if (written.byteCount <= MAX_MAIL_BYTE_COUNT) {
+      await openComposer(written, plan);
+      return;
+    }
+    setSheet({
+      kind: 'tooLargeForMail',
+      byteCount: written.byteCount,
+      onShare: createSheetHandler(() => openShareSheet(written, plan)),
+      onMail: createSheetHandler(() => openComposer(written, plan)),
+    });
   };
 
   return {
@@ -121,22 +140,27 @@ export const useReportDelivery = (projectId: string): ReportDelivery => {
     sheet,
     setSheet,
     cancel,
-    saveFiles() {
-      setSheet(null);
-      deliverFiles(saveToDevice, messages.saveFailed);
-    },
+    saveFiles: () =>
+      deliverFiles(MAX_FILE_COUNTS.save, saveToDevice, messages.saveFailed),
+    saveArchive: () =>
+      deliverFiles(
+        MAX_FILE_COUNTS.saveArchive,
+        saveToDevice,
+        messages.saveFailed,
+      ),
     shareFiles: () =>
       runForSubscriber(() =>
         deliverFiles(
-          cachedFiles => share.openShareSheet(cachedFiles),
+          MAX_FILE_COUNTS.send,
+          openShareSheet,
           messages.shareFailed,
         ),
       ),
     sendToDistro: () =>
       runForSubscriber(() =>
         selectRecipientAddresses(getState(), projectId).length === 0
-          ? setSheet('noRecipients')
-          : deliverFiles(openComposer, messages.shareFailed),
+          ? setSheet({kind: 'noRecipients'})
+          : deliverFiles(MAX_FILE_COUNTS.send, mailFiles, messages.shareFailed),
       ),
   };
 };

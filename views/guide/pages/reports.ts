@@ -16,6 +16,7 @@ export const reports = createGuidePage('reports', {
       ],
       paragraphs: [
         'Files are made on the phone, with no signal needed. Previewing and saving are always free.',
+        '<b>Save as one ZIP file</b> keeps several files together. When you send more than 50 files, they go as one ZIP file.',
       ],
     },
     {
