@@ -1,4 +1,5 @@
 import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
+import {concatBytes} from '@noble/ciphers/utils.js';
 import Papa from 'papaparse';
 import type {ProgressListener, Table, TableColumn} from './table';
 
@@ -47,10 +48,14 @@ export const writeCsv = async (
   dialect: CsvDialect,
   onProgress: ProgressListener,
 ): Promise<Uint8Array> => {
+  const header = Papa.unparse([columns.map(({title}) => title)], {
+    quotes: (title: string) => dialect.isQuoted(title, undefined),
+  });
+  // Encoded chunk by chunk: a whole show at once would block the event loop.
   const chunks = [
-    Papa.unparse([columns.map(({title}) => title)], {
-      quotes: (title: string) => dialect.isQuoted(title, undefined),
-    }),
+    utf8fromStringLoose(
+      (dialect.hasByteOrderMark ? Papa.BYTE_ORDER_MARK : '') + header,
+    ),
   ];
   let rows: string[][] = [];
   let completedCount = 0;
@@ -58,21 +63,17 @@ export const writeCsv = async (
     rows.push(cells);
     completedCount++;
     if (rows.length === ROWS_PER_CHUNK || completedCount === rowCount) {
-      chunks.push(
-        Papa.unparse(rows, {
-          newline: LINE_BREAK,
-          escapeFormulae: dialect.escapePattern,
-          quotes: (value: string, index: number) =>
-            dialect.isQuoted(value, columns[index]),
-        }),
-      );
+      const text = Papa.unparse(rows, {
+        newline: LINE_BREAK,
+        escapeFormulae: dialect.escapePattern,
+        quotes: (value: string, index: number) =>
+          dialect.isQuoted(value, columns[index]),
+      });
+      chunks.push(utf8fromStringLoose(LINE_BREAK + text));
       rows = [];
       await onProgress(completedCount / rowCount);
     }
   }
-  return utf8fromStringLoose(
-    (dialect.hasByteOrderMark ? Papa.BYTE_ORDER_MARK : '') +
-      chunks.join(LINE_BREAK) +
-      (dialect.hasFinalLineBreak ? LINE_BREAK : ''),
-  );
+  const ending = dialect.hasFinalLineBreak ? LINE_BREAK : '';
+  return concatBytes(...chunks, utf8fromStringLoose(ending));
 };

@@ -49,12 +49,11 @@ const createUnshapedFontkit = (
   create: () => ({
     postscriptName: font.postscriptName,
     unitsPerEm: font.unitsPerEm,
-    // The getters of `font` for these decode every glyph name of the font first.
-    ascent: font.hhea.ascent,
-    descent: font.hhea.descent,
+    ascent: font.ascent,
+    descent: font.descent,
     italicAngle: 0,
-    capHeight: font['OS/2'].capHeight,
-    xHeight: font['OS/2'].xHeight,
+    capHeight: font.capHeight,
+    xHeight: font.xHeight,
     bbox: font.bbox,
     // Read only when a whole font is embedded.
     characterSet: [],
