@@ -57,6 +57,16 @@ describe('a closed roll that spans days', () => {
   });
 });
 
+test('a roll that two devices added prints the details that either entered', async () => {
+  const rolls = [
+    buildRoll({media: 'AXS 1 TB', updatedAt: 1}),
+    buildRoll({id: 'roll-2', cameraModel: 'VENICE 2', updatedAt: 2}),
+  ];
+  expect(await renderText({rolls, takes: [buildTake()]})).toContain(
+    'VENICE 2 AXS 1 TB',
+  );
+});
+
 test('the footer names a unit other than Main', async () => {
   const rows = {days: [buildDay({unitName: 'Splinter'})], takes: [buildTake()]};
   expect(await renderText(rows)).toContain('Day 1 (Splinter) · Roll A001');

@@ -1,5 +1,6 @@
 import type {ReportSelection} from '../domain/reportOptions';
 import type {RowGroups} from '../domain/rowGroups';
+import {isLiveRow} from '../domain/rows';
 import type {BaseRow, Camera, Roll, ShootDay, Take} from '../domain/rows';
 import type {ReportSource} from './reportSource';
 
@@ -56,14 +57,38 @@ export const createTakeFilter = (
     (type !== 'lensList' || take.takeNumber !== null);
 };
 
+/**
+ * When two devices each added a roll, often only one of them entered its
+ * details. A blank detail of the group's row is read from the other rows.
+ */
+export const getReportedRoll = (
+  rolls: RowGroups<Roll>,
+  rollId: string,
+): Roll | null => {
+  const group = rolls.byRowId[rollId];
+  if (!group || group.rows.length === 1) {
+    return group?.row ?? null;
+  }
+  const rows = [group.row, ...group.rows.filter(isLiveRow)];
+  const bodyRow = rows.find(row => row.cameraModel ?? row.cameraSerial);
+  return {
+    ...group.row,
+    cameraModel: bodyRow?.cameraModel ?? null,
+    cameraSerial: bodyRow?.cameraSerial ?? null,
+    media: rows.find(row => row.media)?.media ?? null,
+    crewMemberIds:
+      rows.find(row => row.crewMemberIds.length > 0)?.crewMemberIds ?? [],
+  };
+};
+
 /** Returns the display position of a row; a missing row sorts last. */
 export const createRowOrder = <Row extends BaseRow>(
   groups: RowGroups<Row>,
 ): ((row: Row | null) => number) => {
-  const indexByRow = new Map<Row | null, number>(
-    groups.all.map(({row}, index) => [row, index]),
+  const indexById = new Map<string | undefined, number>(
+    groups.all.map(({row}, index) => [row.id, index]),
   );
-  return row => indexByRow.get(row) ?? indexByRow.size;
+  return row => indexById.get(row?.id) ?? indexById.size;
 };
 
 /** Ordered by day, then camera, then roll. */
@@ -84,14 +109,14 @@ const sortSegments = (
 
 /** Sets `previousDay` and `nextDay`; `segments` is in day order. */
 const linkRollDays = (segments: readonly RollSegment[]): void => {
-  const lastSegmentByRoll = new Map<Roll | null, RollSegment>();
+  const lastSegmentByRollId = new Map<string | undefined, RollSegment>();
   for (const segment of segments) {
-    const previous = segment.roll && lastSegmentByRoll.get(segment.roll);
+    const previous = segment.roll && lastSegmentByRollId.get(segment.roll.id);
     if (previous && segment.day && previous.day !== segment.day) {
       previous.nextDay = segment.day;
       segment.previousDay = previous.day;
     }
-    lastSegmentByRoll.set(segment.roll, segment);
+    lastSegmentByRollId.set(segment.roll?.id, segment);
   }
 };
 
@@ -103,7 +128,7 @@ const createSegmentLookup = (
   const findSegment = ({dayId, cameraId, rollId}: Take): RollSegment => {
     const day = days.byRowId[dayId]?.row ?? null;
     const camera = cameras.byRowId[cameraId]?.row ?? null;
-    const roll = rolls.byRowId[rollId]?.row ?? null;
+    const roll = getReportedRoll(rolls, rollId);
     const key = `${day?.id} ${camera?.id} ${roll?.id ?? rollId}`;
     const segment = segmentsByKey.get(key) ?? {
       day,

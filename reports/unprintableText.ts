@@ -3,6 +3,7 @@ import type {Take} from '../domain/rows';
 import type {FontLibrary} from './pdf/fontLibrary';
 import {findUncommonCharacters} from './printableText';
 import type {ReportSource} from './reportSource';
+import {getReportedRoll} from './segments';
 
 export interface UnprintableText {
   take: Take;
@@ -28,7 +29,7 @@ const listPrintedNames = (
   }: SearchOptions,
   take: Take,
 ): (string | null | undefined)[] => {
-  const roll = rolls.byRowId[take.rollId]?.row;
+  const roll = getReportedRoll(rolls, take.rollId);
   const lens = tables.lenses[take.lensId ?? ''];
   const names = [
     project.name,
