@@ -156,3 +156,28 @@ describe('errors', () => {
     });
   });
 });
+
+describe('an order that describes each item in one cell', () => {
+  const parseItem = (item: string) =>
+    parseLensList(`Qty\tDescription\tSerial #\n1\t${item}\t0412`);
+
+  test.each([
+    ['Cooke S4/i 18mm T2', 'Cooke S4/i', 18, null],
+    ['9,5 mm Ultra Prime T2.1', 'Ultra Prime', 9.5, null],
+    ['Optimo 24-290mm T2.8', 'Optimo', 24, 290],
+    ['EF 100mm–400mm f/4.5-5.6', 'EF', 100, 400],
+  ])('reads %s', (item, make, focalMm, focalMaxMm) => {
+    expect(parseItem(item).lenses).toEqual([
+      {setName: make, make, focalMm, focalMaxMm, serial: '0412'},
+    ]);
+  });
+
+  test.each(['15mm rods', 'Cooke 18mm 25mm T2', 'Cooke 18, 25, 32mm T2'])(
+    'names %s as a bad row',
+    item => {
+      expect(parseItem(item).errors).toMatchObject([
+        {rowNumber: 2, reason: 'invalidFocalLength'},
+      ]);
+    },
+  );
+});

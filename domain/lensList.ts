@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import isEqual from 'lodash/isEqual';
 import maxBy from 'lodash/maxBy';
-import {parseFocalRange} from './focalLength';
+import {parseFocalRange, parseLensDescription} from './focalLength';
 import {getLensKey, normalizeName, normalizeSerial} from './library';
 import type {LensValues} from './library';
 import {findLensColumns} from './lensListColumns';
@@ -81,16 +81,23 @@ const parseLensRow = (
     return 'missingFocalLength';
   }
   const focalMaxText = getCell('focalMax').replace(/^(?:[-–—]|n\/a)$/i, '');
-  const range = parseFocalRange(
-    [getCell('focal'), focalMaxText].filter(Boolean).join('-'),
-  );
+  const description = parseLensDescription(getCell('focal'));
+  const range =
+    description?.range ??
+    parseFocalRange([getCell('focal'), focalMaxText].filter(Boolean).join('-'));
   if (range === null) {
     return 'invalidFocalLength';
   }
   const series = getCell(seriesColumn) || getCell('series') || getCell('model');
-  const make = normalizeName(`${getCell('make')} ${series}`);
+  const make =
+    normalizeName(`${getCell('make')} ${series}`) ||
+    normalizeName(description?.name ?? '');
   const setName =
-    getCell('set') || defaultSetName || getCell('series') || getCell('make');
+    getCell('set') ||
+    defaultSetName ||
+    getCell('series') ||
+    getCell('make') ||
+    (description ? make : '');
   const serial = normalizeSerial(getCell('serial'));
   if (setName === '') {
     return 'missingSetName';

@@ -21,6 +21,8 @@ const HEADING_PATTERNS: Record<LensColumnName, RegExp[]> = {
     /^(?:lens|min|minimum)?(?:focale?|focallengths?|fl|brennweite)(?:min)?(?:in)?(?:mm)?$/,
     /^(?:mm|length(?:mm)?|focalrange(?:mm)?)$/,
     /^lens(?:es)?(?:mm)?$/,
+    /^(?:item|equipment)?description$/,
+    /^(?:item|equipment)$/,
   ],
   focalMax: [
     /^(?:max(?:imum)?focal(?:length)?|focal(?:length)?max(?:imum)?)(?:mm)?$/,

@@ -135,12 +135,22 @@ test('Log after its day was deleted', async ({app, capture}) => {
 });
 
 test('Log on the morning after a shoot day', async ({app, capture}) => {
-  await LogDriver.open(
+  const log = await LogDriver.open(
     app,
     buildProjectRows({takes: [buildTake()]}),
     buildSceneLogState(),
   );
   await capture('log-new-day-offer');
+  await log.getButton('Start Day 2').click();
+  await capture('log-resumed-slate');
+  await log.getButton('Roll, A001').click();
+  await log.pressSheetButton('Close A001, start A002');
+  await capture('log-reload-undo');
+});
+
+test('Log on a day that was made in prep', async ({app, capture}) => {
+  await LogDriver.open(app, buildProjectRows(), buildSceneLogState());
+  await capture('log-postponed-day');
 });
 
 test('Log when storage fails', async ({app, capture}) => {

@@ -20,7 +20,7 @@ export const lensSets = createGuidePage('lensSets', {
     {
       heading: 'Paste the rental list',
       steps: [
-        'Copy the cells from the spreadsheet, with their headings: Set, Focal length, Make and Serial, in any order.',
+        'Copy the cells from the spreadsheet, with their headings: Set, Focal length, Make and Serial, in any order. An order with a Description column works too.',
         'In Library, tap <b>Add lenses</b>, choose <b>Paste a rental list</b> and tap <b>Paste from clipboard</b>.',
         'Check the preview, then add the lenses. A row that can’t be read is named, with the reason.',
       ],
