@@ -1,11 +1,10 @@
 import findLast from 'lodash/findLast';
 import {getLogPosition} from './logPosition';
 import type {LogContext, LogPosition} from './logPosition';
-import {INITIAL_CAMERA_LOG_STATE} from './logState';
 import {patchCameraState, setSlate} from './logTransitions';
-import {clearTakeFields} from './takeDraft';
+import {toTakeSettings} from './takeDraft';
 
-/** A reader slates nothing, so the position follows the camera's last take of the day. */
+/** A reader slates nothing, so the position is that of the camera's last take of the day. */
 export const getReaderPosition = (context: LogContext): LogPosition => {
   const position = getLogPosition(context);
   const camera = position.current?.camera;
@@ -20,9 +19,10 @@ export const getReaderPosition = (context: LogContext): LogPosition => {
     setSlate(context.logState, lastTake),
     camera,
     {
-      ...INITIAL_CAMERA_LOG_STATE,
       currentRollId: lastTake.rollId,
-      draft: clearTakeFields(lastTake),
+      draft: toTakeSettings(lastTake),
+      takeNumberOverride: lastTake.takeNumber,
+      clipNumberOverride: lastTake.clipNumber,
     },
   );
   return getLogPosition({...context, logState});

@@ -1,7 +1,8 @@
+import {continueFromTake} from '../domain/draftOffers';
 import {proposeNextSetup} from '../domain/logOffers';
 import {correctSlate, startSetup} from '../domain/logTransitions';
 import type {SlateCorrection} from '../domain/logTransitions';
-import type {Slate} from '../domain/rows';
+import type {Slate, Take} from '../domain/rows';
 import {commitLogChanges} from './logCommit';
 import type {AppThunk} from './types';
 
@@ -28,4 +29,12 @@ export const saveSlateCorrection = (
 ): AppThunk<Promise<void>> =>
   commitLogChanges(projectId, (logState, {position}) => ({
     logState: correctSlate(logState, position, correction),
+  }));
+
+export const continueLogging = (
+  projectId: string,
+  take: Take,
+): AppThunk<Promise<void>> =>
+  commitLogChanges(projectId, (logState, {context, position}) => ({
+    logState: continueFromTake(logState, context, position, take),
   }));

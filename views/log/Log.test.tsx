@@ -167,6 +167,18 @@ test('the roll sheet refuses a used code', async () => {
   expect(await screen.findByText(/has already been used/)).toBeOnTheScreen();
 });
 
+test('a setting is compared with the last take, not with a false clip', async () => {
+  await renderLog(
+    [
+      buildTake({iso: 800}),
+      buildTake({takeNumber: null, clipNumber: 2, flags: ['falseClip']}),
+    ],
+    buildSceneLogState({iso: 800}),
+  );
+
+  expect(await findButton(/^ISO/)).toHaveAccessibleName('ISO, 800');
+});
+
 describe('during the first pull', () => {
   const renderFirstPull = async () => {
     const {store} = await renderScreen(<Log />, {
@@ -219,6 +231,12 @@ describe('a reader', () => {
     await renderAsReader();
 
     expect(await findButton('Next Take')).toBeDisabled();
+  });
+
+  test('sees the number of the last take, not of the next', async () => {
+    await renderAsReader();
+
+    expect(await findButton('Take 1, clip C001')).toBeOnTheScreen();
   });
 
   test('sees the slate of the last take', async () => {

@@ -1,6 +1,8 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {
   buildDay,
+  buildLogState,
+  buildProject,
   buildProjectRows,
   buildTake,
   PROJECT_ID,
@@ -131,4 +133,30 @@ describe('a slate resumed from another day', () => {
       await findButton('Next Take, A take 3 · B take 3'),
     ).toBeOnTheScreen();
   });
+});
+
+test('a device that joins carries on from the last take', async () => {
+  await renderScreen(<Log />, {
+    rows: buildProjectRows({days, takes: [buildTake({setupSuffix: 'C'})]}),
+    logState: buildLogState(),
+  });
+
+  await pressButton('Carry on');
+
+  expect(await findButton('Next Take, 24C take 2')).toBeOnTheScreen();
+});
+
+test.each([
+  [true, 'This slate has no episode.'],
+  [false, 'This slate has no scene.'],
+])('a bare UK slate with episodic %s says "%s"', async (episodic, expected) => {
+  await renderScreen(<Log />, {
+    rows: buildProjectRows({
+      days,
+      projects: [buildProject({slatingStyle: 'UK', episodic})],
+    }),
+    logState: buildLogState(),
+  });
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
 });

@@ -13,13 +13,13 @@ import {setNextTakeNumber} from '../../store/logThunks';
 import {selectIsDownloading} from '../../store/syncStatus';
 import {formatDayName} from '../days/formatDayName';
 import {useAction} from '../shell/useAction';
+import {DraftPrompt} from './DraftPrompt';
 import {LoggedTakePrompt} from './LoggedTakePrompt';
 import {formatCameras, formatSlateTake} from './logLabels';
 import {messages} from './messages';
 import {NewDayPrompt} from './NewDayPrompt';
 import {PromptBar} from './PromptBar';
 import type {PromptAction} from './PromptBar';
-import {SharedMarksPrompt} from './SharedMarksPrompt';
 import {useNow} from './useNow';
 import type {Slating} from './useSlating';
 
@@ -27,13 +27,15 @@ interface LogPromptProps {
   snapshot: LogSnapshot;
   slating: Slating;
   onOpenNote: (takeId: string) => void;
+  onEditSlate: () => void;
 }
 
-/** The most urgent offer, if any: Undo, a new day, a take number, or shared marks. */
+/** The most urgent offer, if any: Undo, a new day, a take number, or help with the draft. */
 export const LogPrompt: FC<LogPromptProps> = ({
   snapshot,
   slating: {undoableStep, undoStep},
   onOpenNote,
+  onEditSlate,
 }) => {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
@@ -144,5 +146,5 @@ export const LogPrompt: FC<LogPromptProps> = ({
     );
   }
 
-  return <SharedMarksPrompt snapshot={snapshot} />;
+  return <DraftPrompt snapshot={snapshot} onEditSlate={onEditSlate} />;
 };

@@ -5,6 +5,7 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {Screen} from '../../components/Screen';
+import {findLastTake} from '../../domain/draftOffers';
 import type {CameraPosition} from '../../domain/logPosition';
 import {spacing} from '../../helpers/metrics';
 import {useAppDispatch} from '../../store/hooks';
@@ -71,6 +72,7 @@ export const LogWorkspace: FC<LogWorkspaceProps> = ({
               snapshot={snapshot}
               slating={slating}
               onOpenNote={openNote}
+              onEditSlate={() => setSheet({name: 'slate'})}
             />
           ) : (
             <Banner icon={Eye} message={formatMessage(messages.readOnly)} />
@@ -89,7 +91,7 @@ export const LogWorkspace: FC<LogWorkspaceProps> = ({
           cameraLetter={camera.row.letter}
           takeLabel={formatSlateTake(position.slate, current.takeNumber)}
           settings={current.state.draft}
-          previousSettings={cameraTakes.at(-1)}
+          previousSettings={canWrite ? findLastTake(cameraTakes) : undefined}
           isDisabled={!canWrite}
           onChange={patch =>
             runAction(() =>

@@ -89,6 +89,13 @@ export const messages = createMessages('log', {
   notNow: 'Not now',
   circle: 'Circle',
   marksOnOneCamera: '{marks} on {letter}',
+  handover: 'The last take was on {slate}.',
+  carryOn: 'Carry on',
+  sharedSettings: 'FPS, shutter, ISO, WB, LUT',
+  copySettings: 'Same as {letter}',
+  lacksEpisode: 'This slate has no episode.',
+  lacksScene: 'This slate has no scene.',
+  completeSlate: 'Enter it',
   copyMarks: 'Same for {cameras}',
 
   noTakes: 'Camera {letter} has no takes on this day yet.',

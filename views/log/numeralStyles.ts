@@ -43,10 +43,13 @@ export const getNumeralStyles = (
     sizes.touchTarget,
     getTextWidth(takeText) * Math.max(sharedSize, MIN_TAKE_FONT_SIZE),
   );
-  const fittingSize = Math.min(
-    sharedSize,
-    (availableWidth - takeWidth) / getTextWidth(slateText),
-  );
+  const fittingSize =
+    slateText === ''
+      ? sharedSize
+      : Math.min(
+          sharedSize,
+          (availableWidth - takeWidth) / getTextWidth(slateText),
+        );
   return {
     slateStyle: getStyle(fittingSize, MIN_SLATE_FONT_SIZE),
     takeStyle: getStyle(fittingSize, MIN_TAKE_FONT_SIZE),

@@ -19,6 +19,8 @@ import {messages} from './messages';
 import {SlatingFields} from './SlatingFields';
 import {useProjectForm} from './useProjectForm';
 
+const SLATING_PAGE_IDS = {US: 'usSlating', UK: 'ukSlating'} as const;
+
 export const ProjectEditor: FC<RouteParams['ProjectEditor']> = ({
   projectId,
 }) => {
@@ -45,6 +47,10 @@ export const ProjectEditor: FC<RouteParams['ProjectEditor']> = ({
   if (!isNew && !project) {
     return <MissingProject />;
   }
+  const {episodic, slatingStyle} = formik.values;
+  const slatingPageId = episodic ? 'episodic' : SLATING_PAGE_IDS[slatingStyle];
+  const guidePageId = isNew ? 'firstProject' : slatingPageId;
+
   return (
     <EditorScreen
       editor={editor}
@@ -87,10 +93,10 @@ export const ProjectEditor: FC<RouteParams['ProjectEditor']> = ({
           isDisabled={isReadOnly}
         />
       </FieldRow>
-      {isNew && (
+      {!isReadOnly && (
         <GuideLink
-          pageId="firstProject"
-          label={formatMessage(messages.guide)}
+          pageId={guidePageId}
+          label={formatMessage(messages[`${guidePageId}Guide`])}
         />
       )}
     </EditorScreen>

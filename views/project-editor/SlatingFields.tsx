@@ -9,14 +9,7 @@ import type {ProjectFields} from '../../domain/projects';
 import {SLATING_STYLES} from '../../domain/rows';
 import {useAppSelector} from '../../store/hooks';
 import {selectTakeLoadProgress} from '../../store/rowSelectors';
-import {GuideLink} from '../shell/GuideLink';
 import {messages} from './messages';
-
-const GUIDE_PAGE_IDS = {
-  US: 'usSlating',
-  UK: 'ukSlating',
-  episodic: 'episodic',
-} as const;
 
 interface SlatingFieldsProps {
   projectId: string;
@@ -37,7 +30,6 @@ export const SlatingFields: FC<SlatingFieldsProps> = ({
   const hasChanged =
     slatingStyle !== initialValues.slatingStyle ||
     episodic !== initialValues.episodic;
-  const guideTopic = episodic ? 'episodic' : slatingStyle;
 
   return (
     <>
@@ -62,12 +54,6 @@ export const SlatingFields: FC<SlatingFieldsProps> = ({
       </ListCard>
       {hasTakes && hasChanged && (
         <Banner message={formatMessage(messages.slatesKept)} />
-      )}
-      {!isReadOnly && (
-        <GuideLink
-          pageId={GUIDE_PAGE_IDS[guideTopic]}
-          label={formatMessage(messages[`${guideTopic}Guide`])}
-        />
       )}
     </>
   );

@@ -40,10 +40,10 @@ export const messages = createMessages('projectEditor', {
     'That image could not be read. Choose another JPEG or PNG, or carry on without it.',
   logoNotSaved:
     'The project was saved, but the change to its logo was not. Free up some storage and try again.',
-  USGuide: 'How US slating works',
-  UKGuide: 'How UK slating works',
+  usSlatingGuide: 'How US slating works',
+  ukSlatingGuide: 'How UK slating works',
   episodicGuide: 'How episodes work',
-  guide: 'Setting up a project',
+  firstProjectGuide: 'Setting up a project',
   nameRequired: 'Enter the project’s name.',
   nameTooLong: `Keep the name to ${MAX_LENGTH.name} characters.`,
   companyTooLong: `Keep the company to ${MAX_LENGTH.name} characters.`,

@@ -1,5 +1,6 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {useEffect, useRef} from 'react';
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
 import {ScrollView, StyleSheet} from 'react-native';
@@ -38,6 +39,14 @@ export const FlagChips: FC<FlagChipsProps> = ({
 }) => {
   const {formatMessage} = useIntl();
   const {haptics} = useServices();
+  const scrollRef = useRef<ScrollView>(null);
+  const isFalseClip = flags.includes('falseClip');
+  // The false clip chip is last, and reaching it scrolls Circle out of view.
+  useEffect(() => {
+    if (!isFalseClip) {
+      scrollRef.current?.scrollTo({x: 0});
+    }
+  }, [isFalseClip]);
 
   const toggleCircle = (): void => {
     haptics.playFeedback('selection');
@@ -61,7 +70,7 @@ export const FlagChips: FC<FlagChipsProps> = ({
         label={formatMessage(messages.circle)}
         icon={circled ? CircleCheck : Circle}
         isSelected={circled}
-        isDisabled={isDisabled || flags.includes('falseClip')}
+        isDisabled={isDisabled || isFalseClip}
         onPress={toggleCircle}
       />
       {FLAGS_BY_FREQUENCY.map(flag => (
@@ -84,6 +93,7 @@ export const FlagChips: FC<FlagChipsProps> = ({
     <ChipGroup>{chips}</ChipGroup>
   ) : (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       tabIndex={0}

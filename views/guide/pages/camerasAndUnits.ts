@@ -13,10 +13,17 @@ export const camerasAndUnits = createGuidePage('camerasAndUnits', {
         'Add each camera under <b>Cameras</b> on the project’s home screen.',
         'At the top of <b>Log</b>, switch to each camera by its letter and set its roll, lens and settings. Each camera keeps its own.',
         'Tap <b>Rolling</b>, beside the slate, and tick the cameras that are turning over.',
+        'On a camera that has no frame rate, shutter, ISO, white balance or LUT yet, <b>Same as A</b> copies them.',
         '<b>Next Take</b> now logs one take on each of them.',
       ],
       paragraphs: [
         'Take numbers are per camera. When a camera joins a slate late, one tap starts it on the other camera’s take. The number beside <b>Undo</b> circles the take on every camera. When you circle one in the list, one more tap circles it on the others.',
+      ],
+    },
+    {
+      heading: 'Taking over on another phone',
+      paragraphs: [
+        'A phone that has not logged in the project yet offers <b>Carry on</b>. It picks up the slate of the day’s last take, with each camera’s settings.',
       ],
     },
     {

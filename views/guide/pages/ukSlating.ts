@@ -16,7 +16,7 @@ export const ukSlating = createGuidePage('ukSlating', {
     {
       heading: 'A second phone or unit',
       paragraphs: [
-        'A phone that joins the project starts after the highest slate of its unit. Tap <b>New Scene</b> there to enter the scene. Give a second unit its own range, such as 1001 upwards, so that the two never meet.',
+        'A phone that joins the project starts after the highest slate of its unit. Tap <b>Carry on</b> there to join the slate of the day’s last take instead. Give a second unit its own range, such as 1001 upwards, so that the two never meet.',
       ],
     },
   ],
