@@ -9,7 +9,7 @@ export const account = createGuidePage('account', {
     {
       heading: 'Signing in',
       paragraphs: [
-        'There is no password. Rollsheet emails you a six-digit code, which works once, for 10 minutes. If it doesn’t arrive, look in your junk folder or tap <b>Send a new code</b>, which you can do every 30 seconds.',
+        'There is no password. Rollsheet emails you a six-digit code, which works once, for 10 minutes. If it doesn’t arrive, look in your junk folder or tap <b>Send a new code</b>.',
         'If Settings shows <b>Sign in again</b>, tap it and enter a new code. You can keep logging in the meantime, and it all syncs afterwards.',
       ],
     },
