@@ -1,4 +1,3 @@
-import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
 import type {RowGroups} from './rowGroups';
 import type {Camera, Slate, Take} from './rows';
@@ -46,18 +45,34 @@ const getHighestDaySlateNumber = memoizeByDay(takes =>
   Math.max(0, ...getSlateNumbers(takes)),
 );
 
-const getTakesBySlateKey = memoizeByDay(takes => groupBy(takes, getSlateKey));
+/** Coarser than `getSlateKey`, but builds no string, so indexing every take is cheap. */
+const getSceneKey = ({slateNumber, scene}: Slate): number | string | null =>
+  slateNumber ?? scene;
+
+const getSceneKeys = memoizeByDay(takes => new Set(takes.map(getSceneKey)));
+
+/** One render of Log looks up the same few slates many times. */
+const getSlateLookup = Object.assign(
+  memoize((takesByDay: TakesByDay) =>
+    memoize((slate: Slate) => {
+      const [sceneKey, slateKey] = [getSceneKey(slate), getSlateKey(slate)];
+      return Object.values(takesByDay)
+        .filter(takes => getSceneKeys(takes).has(sceneKey))
+        .flat()
+        .filter(
+          take =>
+            getSceneKey(take) === sceneKey && getSlateKey(take) === slateKey,
+        );
+    }, getSlateKey),
+  ),
+  {cache: new WeakMap()},
+);
 
 /** The takes of every camera on `slate`, on any day. */
 export const findSlateTakes = (
   takesByDay: TakesByDay,
   slate: Slate,
-): Take[] => {
-  const slateKey = getSlateKey(slate);
-  return Object.values(takesByDay).flatMap(
-    takes => getTakesBySlateKey(takes)[slateKey] ?? [],
-  );
-};
+): readonly Take[] => getSlateLookup(takesByDay)(slate);
 
 /** Another take with the camera, slate and number of `take`, on any day. */
 export const findDuplicateTake = (

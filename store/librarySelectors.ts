@@ -1,7 +1,12 @@
+import sumBy from 'lodash/sumBy';
 import type {LibraryTable} from '../domain/library';
 import type {Take} from '../domain/rows';
 import type {LibraryRowKey} from './libraryThunks';
-import {selectAllTakes, selectLiveRows, selectRollGroups} from './rowSelectors';
+import {
+  selectLiveRows,
+  selectRollGroups,
+  selectTakesByDay,
+} from './rowSelectors';
 import type {RootState} from './types';
 
 const TAKE_REFERENCE_TESTS = {
@@ -20,9 +25,11 @@ export const selectReferenceCount = (
     ? selectRollGroups(state, projectId).live.filter(({row}) =>
         row.crewMemberIds.includes(id),
       ).length
-    : selectAllTakes(state, projectId).filter(take =>
-        TAKE_REFERENCE_TESTS[table](take, id),
-      ).length;
+    : sumBy(
+        Object.values(selectTakesByDay(state, projectId)),
+        takes =>
+          takes.filter(take => TAKE_REFERENCE_TESTS[table](take, id)).length,
+      );
 
 export const selectLibraryCounts = (
   state: RootState,

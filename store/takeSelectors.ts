@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
 import type {Take} from '../domain/rows';
 import {
   findOtherCameraTakes,
@@ -6,10 +7,11 @@ import {
   getGroupIds,
 } from '../domain/takeEdits';
 import {findDuplicateTake} from '../domain/takeIndex';
+import {compareTakes} from './projectRows';
 import {
-  selectAllTakes,
   selectCameraGroups,
   selectDayGroups,
+  selectDayIdsByRoll,
   selectRollGroups,
   selectTakesByDay,
 } from './rowSelectors';
@@ -65,9 +67,12 @@ export const selectRollTakes = (
   rollId: string,
 ): Take[] => {
   const rollIds = getGroupIds(selectRollGroups(state, projectId), rollId);
-  return selectAllTakes(state, projectId).filter(take =>
-    rollIds.includes(take.rollId),
-  );
+  const takesByDay = selectTakesByDay(state, projectId);
+  const dayIdsByRoll = selectDayIdsByRoll(state, projectId);
+  return uniq(rollIds.flatMap(id => dayIdsByRoll[id] ?? []))
+    .flatMap(dayId => takesByDay[dayId] ?? [])
+    .filter(take => rollIds.includes(take.rollId))
+    .sort(compareTakes);
 };
 
 const RECENT_DAY_COUNT = 3;

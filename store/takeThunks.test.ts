@@ -24,6 +24,7 @@ import {
   insertMissedClip,
   restoreTake,
   setTakesCircled,
+  undoSetupEdit,
 } from './takeThunks';
 
 const setUp = async (rows: RowSet, logState?: LogState) => {
@@ -127,7 +128,9 @@ describe('editTake applied to the setup', () => {
 
   test('is undone by the edits that it returns', async () => {
     const {dispatch, getTake} = await setUp(rows);
-    await dispatch(editTakes(PROJECT_ID, await dispatch(applyIso)));
+    await dispatch(
+      undoSetupEdit(PROJECT_ID, 'edited', await dispatch(applyIso)),
+    );
     expect([getTake('edited')?.iso, getTake('sameSetup')?.iso]).toEqual([
       800, 800,
     ]);
@@ -142,6 +145,14 @@ describe('editTake applied to the setup', () => {
     const {dispatch, getDraft} = await setUp(rows, logState);
     await dispatch(applyIso);
     expect(getDraft()?.iso).toBe(expectedIso);
+  });
+
+  test('is undone in the draft too', async () => {
+    const {dispatch, getDraft} = await setUp(rows, buildDraftState(null, 800));
+    await dispatch(
+      undoSetupEdit(PROJECT_ID, 'edited', await dispatch(applyIso)),
+    );
+    expect(getDraft()?.iso).toBe(800);
   });
 
   test('is implied on the only take of a setup', async () => {

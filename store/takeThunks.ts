@@ -172,6 +172,27 @@ export const editTake = (
     };
   });
 
+/** Reverts an `editTake` that was applied to the setup, in Log's draft too. */
+export const undoSetupEdit = (
+  projectId: string,
+  takeId: string,
+  edits: TakeEdit[],
+): UndoableThunk =>
+  commitEdits(projectId, state => {
+    const take = selectTake(state, projectId, takeId);
+    const patch = edits.find(edit => edit.takeId === takeId)?.patch;
+    return {
+      edits,
+      logState:
+        take &&
+        correctDraft(
+          state,
+          take,
+          getChangedSettings({...take, ...patch}, take),
+        ),
+    };
+  });
+
 export interface ClipInsertion {
   clipNumber: number;
   renumberedCount: number;

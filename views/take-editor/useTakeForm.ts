@@ -13,7 +13,7 @@ import {
 import type {TakeFormValues} from '../../domain/takeForm';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectRollGroups} from '../../store/rowSelectors';
-import {editTake, editTakes} from '../../store/takeThunks';
+import {editTake, undoSetupEdit} from '../../store/takeThunks';
 import {useEditor} from '../project-parts/useEditor';
 import type {Editor} from '../project-parts/useEditor';
 import {useNotice} from '../shell/useNotice';
@@ -55,7 +55,7 @@ export const useTakeForm = (take: Take): TakeFormModel => {
           count: undoEdits.length,
           slate: formatSlateLabel(take),
         }),
-        () => dispatch(editTakes(take.projectId, undoEdits)),
+        () => dispatch(undoSetupEdit(take.projectId, take.id, undoEdits)),
       );
     }
   };
