@@ -148,6 +148,20 @@ test('Log on the morning after a shoot day', async ({app, capture}) => {
   await capture('log-reload-undo');
 });
 
+test('Log on a phone that joins during the day', async ({app, capture}) => {
+  const log = await LogDriver.open(
+    app,
+    buildTwoCameraRows({days, takes: [buildTake({fps: 24})]}),
+    buildLogState(),
+  );
+  await capture('log-handover');
+  await log.getButton('Carry on').click();
+  await log.toggleRollingCamera('B');
+  await log.getButton('Start B on take 2').click();
+  await log.selectCamera('B');
+  await capture('log-shared-settings');
+});
+
 test('Log on a day that was made in prep', async ({app, capture}) => {
   await LogDriver.open(app, buildProjectRows(), buildSceneLogState());
   await capture('log-postponed-day');

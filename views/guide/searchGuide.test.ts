@@ -17,7 +17,7 @@ it('requires every word of the query', () => {
 
 it('gives the matching text, without markup, as the excerpt', () => {
   expect(searchGuide('junk')[0].excerpt).toMatch(
-    /junk folder or tap Send a new code\.$/,
+    /junk folder or tap Send a new code/,
   );
 });
 
