@@ -42,3 +42,9 @@ it.each(['background', 'surface', 'accent'])(
     );
   },
 );
+
+it('overrides the reactNativeHost that react-native-navigation reads', () => {
+  expect(
+    readText('android/app/src/main/java/app/rollsheet/MainApplication.kt'),
+  ).toMatch(/override val reactNativeHost\b[^{]+NavigationReactNativeHost\(/);
+});
