@@ -73,7 +73,43 @@ it('reports the type, code and stack trace of an error', async () => {
   expect(exception.stacktrace.frames.length).toBeGreaterThan(0);
 });
 
+it('reports the reason of a server error', async () => {
+  const error = Object.assign(new Error(PRIVATE_TEXT), {reason: 'inviteUsed'});
+
+  const [exception] = (await reportThroughSdk(error)).exception.values;
+
+  expect(exception.value).toBe('inviteUsed');
+});
+
+it('reports a runtime message that names only code', async () => {
+  const message = "Cannot read property 'takeNumber' of undefined";
+
+  const event = await reportThroughSdk(new TypeError(message));
+
+  expect(event.exception.values[0].value).toBe(message);
+});
+
+it("does not give an error's code to its cause", async () => {
+  const error = Object.assign(new Error('a', {cause: new RangeError('b')}), {
+    code: 'ENOENT',
+  });
+
+  const {exception} = await reportThroughSdk(error);
+
+  expect(
+    Object.fromEntries(exception.values.map(({type, value}) => [type, value])),
+  ).toEqual({Error: 'ENOENT', RangeError: '[redacted]'});
+});
+
 it.each([
+  [
+    'a property name',
+    new TypeError(`Cannot read property '${PRIVATE_VALUES[0]}' of undefined`),
+  ],
+  [
+    'the end of a runtime message',
+    new RangeError(`Maximum call stack size exceeded ${PRIVATE_TEXT}`),
+  ],
   ['a message', new Error(PRIVATE_TEXT)],
   ['a cause', new Error('failed', {cause: new Error(PRIVATE_TEXT)})],
   ['a code', Object.assign(new Error('failed'), {code: '481516'})],

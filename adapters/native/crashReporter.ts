@@ -4,8 +4,20 @@ import get from 'lodash/get';
 import pick from 'lodash/pick';
 import type {CrashReporter} from '../../services/CrashReporter';
 
-/** Such as `permission-denied`, `auth/internal-error` or `ENOENT`. */
+/** Such as `permission-denied`, `ENOENT` or a `ServerError`'s reason. */
 const ERROR_CODE_PATTERN = /^[A-Za-z_/-]{1,40}$/;
+
+/** Messages of Hermes and React that name code only. The match is what is sent. */
+const RUNTIME_MESSAGE_PATTERNS = [
+  /^Cannot (?:read|set) property '[A-Za-z]{1,30}' of (?:undefined|null)$/,
+  /^Cannot convert (?:undefined|null) value to object$/,
+  /^Property '[A-Za-z]{1,30}' doesn't exist$/,
+  /^(?:undefined|null) is not a function$/,
+  /^Invalid time value$/,
+  /^Maximum (?:call stack size|update depth) exceeded/,
+  /^Rendered (?:more|fewer) hooks than/,
+  /^Text strings must be rendered within a <Text> component/,
+];
 
 const REPORTED_EVENT_FIELDS = [
   'event_id',
@@ -23,27 +35,35 @@ const REPORTED_EVENT_FIELDS = [
   'contexts.react_native_context',
 ];
 
+const findErrorCode = (error: unknown): string | undefined =>
+  [get(error, 'reason'), get(error, 'code')].find(
+    (code: unknown): code is string =>
+      typeof code === 'string' && ERROR_CODE_PATTERN.test(code),
+  );
+
+const findRuntimeMessage = (message = ''): string | undefined =>
+  RUNTIME_MESSAGE_PATTERNS.map(pattern => pattern.exec(message)?.[0]).find(
+    Boolean,
+  );
+
 /**
  * Keeps an allowlist of fields. An error's message can quote any stored text,
- * so its `code` replaces it; the type and the stack trace locate the fault.
+ * so only a known runtime message or the error's code is sent.
  */
-const redactEvent = (event: ErrorEvent, error: unknown): ErrorEvent => {
-  const code: unknown = get(error, 'code');
-  const value =
-    typeof code === 'string' && ERROR_CODE_PATTERN.test(code)
-      ? code
-      : '[redacted]';
-  return {
-    ...pick(event, REPORTED_EVENT_FIELDS),
-    type: undefined,
-    exception: {
-      values: event.exception?.values?.map(exception => ({
-        ...pick(exception, ['type', 'stacktrace', 'mechanism']),
-        value,
-      })),
-    },
-  };
-};
+const redactEvent = (event: ErrorEvent, error: unknown): ErrorEvent => ({
+  ...pick(event, REPORTED_EVENT_FIELDS),
+  type: undefined,
+  exception: {
+    // Sentry lists the causes first and `error` itself last.
+    values: event.exception?.values?.map((exception, index, {length}) => ({
+      ...pick(exception, ['type', 'stacktrace', 'mechanism']),
+      value:
+        findRuntimeMessage(exception.value) ??
+        (index === length - 1 ? findErrorCode(error) : undefined) ??
+        '[redacted]',
+    })),
+  },
+});
 
 /** With an empty `dsn`, Sentry is never started and errors go to the console. */
 export const createCrashReporter = (dsn: string): CrashReporter => {
