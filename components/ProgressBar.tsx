@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors} from '../helpers/colors';
@@ -13,7 +14,8 @@ export const ProgressBar: FC<ProgressBarProps> = ({
   fraction,
   accessibilityLabel,
 }) => {
-  const percent = Math.round(fraction * 100);
+  // `fraction` is NaN for 0 of 0, which is no valid width or accessibility value.
+  const percent = clamp(Math.round(fraction * 100) || 0, 0, 100);
   return (
     <View
       accessible
