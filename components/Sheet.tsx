@@ -5,6 +5,7 @@ import {
   Keyboard,
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   StyleSheet,
 } from 'react-native';
@@ -16,15 +17,22 @@ import {
   recordSheetDismissal,
   waitForSheetDismissal,
 } from '../helpers/sheetDismissal';
+import {AutoFocusDelayContext} from './AutoFocusDelayContext';
 import {messages} from './messages';
+import {SheetHostContext} from './SheetHostContext';
 import {SheetOverlayContext} from './SheetOverlayContext';
 import {SheetPanel} from './SheetPanel';
 import type {SheetProps} from './SheetPanel';
+import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 
-/** A bottom sheet, open while it is mounted. Render one at a time. */
-export const Sheet: FC<SheetProps> = props => {
+/** Android opens no keyboard for an input in a dialog that has no focus yet. */
+const DIALOG_FOCUS_MS = 150;
+
+const SheetModal: FC<SheetProps> = props => {
   const {formatMessage} = useIntl();
   const overlay = useContext(SheetOverlayContext);
+  const {onSheetToggle} = useContext(SheetHostContext);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [isPresented, setIsPresented] = useState(false);
   useEffect(() => {
     // A keyboard that is already open would cover the sheet.
@@ -36,6 +44,10 @@ export const Sheet: FC<SheetProps> = props => {
     }
     return recordSheetDismissal;
   }, []);
+  useEffect(() => {
+    onSheetToggle(true);
+    return () => onSheetToggle(false);
+  }, [onSheetToggle]);
 
   return (
     <Modal
@@ -53,11 +65,18 @@ export const Sheet: FC<SheetProps> = props => {
           onPress={props.onClose}
           style={StyleSheet.absoluteFill}
         />
-        <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+        <KeyboardAvoidingView
+          // Android's hide event would leave the system bars' height as padding.
+          enabled={Platform.OS === 'ios' || isKeyboardVisible}
+          behavior="padding"
+          style={styles.layer}>
           <SafeAreaView
             edges={['top']}
             style={[styles.layer, styles.panelArea]}>
-            <SheetPanel {...props} />
+            <AutoFocusDelayContext
+              value={Platform.OS === 'android' ? DIALOG_FOCUS_MS : 0}>
+              <SheetPanel {...props} hasBottomInset={!isKeyboardVisible} />
+            </AutoFocusDelayContext>
           </SafeAreaView>
         </KeyboardAvoidingView>
         {overlay}
@@ -65,6 +84,13 @@ export const Sheet: FC<SheetProps> = props => {
     </Modal>
   );
 };
+
+/**
+ * A bottom sheet, open while it is mounted. Render one at a time. It has a
+ * window of its own, so it is hidden while its screen is covered.
+ */
+export const Sheet: FC<SheetProps> = props =>
+  useContext(SheetHostContext).isVisible && <SheetModal {...props} />;
 
 const styles = StyleSheet.create({
   scrim: {backgroundColor: colors.scrim},

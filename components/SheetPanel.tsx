@@ -23,13 +23,19 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-export const SheetPanel: FC<SheetProps> = ({
+interface SheetPanelProps extends SheetProps {
+  /** False while the keyboard covers the home indicator or navigation bar. */
+  hasBottomInset: boolean;
+}
+
+export const SheetPanel: FC<SheetPanelProps> = ({
   title,
   onClose,
   leading,
   action,
   footer,
   isScrollable = true,
+  hasBottomInset,
   children,
 }) => {
   const {translateY, dragHandlers} = useSheetMotion(onClose);
@@ -37,7 +43,7 @@ export const SheetPanel: FC<SheetProps> = ({
     <Animated.View
       onAccessibilityEscape={onClose}
       style={[styles.panel, {transform: [{translateY}]}]}>
-      <View {...dragHandlers}>
+      <View testID="sheetDragArea" {...dragHandlers}>
         <View style={styles.handle} />
         <View style={styles.header}>
           {leading}
@@ -63,7 +69,7 @@ export const SheetPanel: FC<SheetProps> = ({
       {footer ? (
         <View style={[styles.content, styles.footer]}>{footer}</View>
       ) : null}
-      <SafeAreaView edges={['bottom']} />
+      {hasBottomInset && <SafeAreaView edges={['bottom']} />}
     </Animated.View>
   );
 };

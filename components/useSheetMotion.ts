@@ -27,6 +27,9 @@ export const useSheetMotion = (onClose: () => void): SheetMotion => {
   const panResponder = useMemo(
     () =>
       PanResponder.create({
+        // `Modal` claims every unclaimed touch, and a responder's descendants
+        // are never asked again when that touch moves.
+        onStartShouldSetPanResponder: () => true,
         onMoveShouldSetPanResponder: (_, {dy}) => dy > DRAG_THRESHOLD,
         onPanResponderMove: (_, {dy}) => translateY.setValue(Math.max(dy, 0)),
         onPanResponderTerminate: () => slideToRest(translateY),

@@ -231,3 +231,29 @@ describe('screen events', () => {
     },
   );
 });
+
+describe('a modal over a visible screen', () => {
+  const setUpVisibleScreen = () => {
+    const {emit, recordEvents, showModal} = setUp();
+    emit('ComponentDidAppear', {componentId: 'Log'});
+    return {showModal, events: recordEvents('Log')};
+  };
+
+  it('covers the screen before it is presented, so that a sheet closes', async () => {
+    const {showModal, events} = setUpVisibleScreen();
+
+    const presentation = showModal();
+
+    expect(events).toEqual(['appear', 'disappear']);
+    await presentation;
+  });
+
+  it('uncovers the screen when it cannot be presented', async () => {
+    const {showModal, events} = setUpVisibleScreen();
+    Navigation.showModal.mockRejectedValue(new Error('No activity'));
+
+    await expect(showModal()).rejects.toThrow('No activity');
+
+    expect(events).toEqual(['appear', 'disappear', 'appear']);
+  });
+});

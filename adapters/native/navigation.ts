@@ -24,6 +24,23 @@ interface OpenScreen {
   isCloseIntercepted: boolean;
 }
 
+const presentModal = (
+  id: string,
+  name: RouteName,
+  passProps: object,
+): Promise<string> => {
+  const options = {topBar: {leftButtons: [createCloseButton()]}};
+  return Navigation.showModal({
+    stack: {
+      id: MODAL_STACK_PREFIX + id,
+      children: [{component: {id, name, passProps, options}}],
+      options: {
+        modalPresentationStyle: OptionsModalPresentationStyle.fullScreen,
+      },
+    },
+  });
+};
+
 export const createNavigation = (): NavigationService => {
   const screenEvents = createScreenEvents();
   /** Pushed and modal screens by id; tab roots are never in it. */
@@ -129,22 +146,15 @@ export const createNavigation = (): NavigationService => {
     },
     showModal: (route, params) =>
       runExclusively(`showModal ${route}`, async () => {
+        // This hides a sheet that is still open, as when a link arrives.
+        const uncoverScreens = screenEvents.coverVisibleScreens();
         await waitForSheetDismissal();
-        const component = {
-          id: addScreen(route, null),
-          name: route,
-          passProps: params,
-          options: {topBar: {leftButtons: [createCloseButton()]}},
-        };
-        await Navigation.showModal({
-          stack: {
-            id: MODAL_STACK_PREFIX + component.id,
-            children: [{component}],
-            options: {
-              modalPresentationStyle: OptionsModalPresentationStyle.fullScreen,
-            },
-          },
-        });
+        try {
+          await presentModal(addScreen(route, null), route, params);
+        } catch (error) {
+          uncoverScreens();
+          throw error;
+        }
       }),
     async popToRoot(tab) {
       if (removeChildScreens(tab)) {

@@ -7,6 +7,8 @@ type ScreenListener = (event: ScreenEvent) => void;
 export interface ScreenEvents {
   emit(screenId: string, event: ScreenEvent): void;
   subscribe(screenId: string, listener: ScreenListener): Unsubscribe;
+  /** Emits `disappear` ahead of the native event. Returns the function that undoes it. */
+  coverVisibleScreens(): () => void;
 }
 
 export const createScreenEvents = (): ScreenEvents => {
@@ -21,17 +23,30 @@ export const createScreenEvents = (): ScreenEvents => {
     }
   };
 
-  Navigation.events().registerComponentDidAppearListener(({componentId}) => {
-    visibleScreenIds.add(componentId);
-    emit(componentId, 'appear');
-  });
-  Navigation.events().registerComponentDidDisappearListener(({componentId}) => {
-    visibleScreenIds.delete(componentId);
-    emit(componentId, 'disappear');
-  });
+  const markVisible = (screenId: string): void => {
+    visibleScreenIds.add(screenId);
+    emit(screenId, 'appear');
+  };
+  const markCovered = (screenId: string): void => {
+    visibleScreenIds.delete(screenId);
+    emit(screenId, 'disappear');
+  };
+
+  const events = Navigation.events();
+  events.registerComponentDidAppearListener(event =>
+    markVisible(event.componentId),
+  );
+  events.registerComponentDidDisappearListener(event =>
+    markCovered(event.componentId),
+  );
 
   return {
     emit,
+    coverVisibleScreens() {
+      const screenIds = [...visibleScreenIds];
+      screenIds.forEach(markCovered);
+      return () => screenIds.forEach(markVisible);
+    },
     subscribe(screenId, listener) {
       const subscription = {screenId, listener};
       subscriptions.add(subscription);

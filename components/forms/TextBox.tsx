@@ -1,15 +1,22 @@
-import {useState} from 'react';
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import type {FC, ReactNode, Ref} from 'react';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {Platform, StyleSheet, TextInput, View} from 'react-native';
 import type {TextInputProps} from 'react-native';
 import {colors} from '../../helpers/colors';
 import {radii, sizes, spacing} from '../../helpers/metrics';
 import {fonts, MAX_FONT_SCALE} from '../../helpers/typography';
+import {AutoFocusDelayContext} from '../AutoFocusDelayContext';
 import {Icon} from '../Icon';
 import type {IconGlyph} from '../Icon';
 
 export interface TextBoxProps extends TextInputProps {
-  ref?: Ref<TextInput>;
+  ref?: Ref<Pick<TextInput, 'focus'>>;
   icon?: IconGlyph;
   trailing?: ReactNode;
   /** For an input on a card or sheet. */
@@ -19,6 +26,8 @@ export interface TextBoxProps extends TextInputProps {
 
 /** A styled text input. `style` applies to the text, not to the box. */
 export const TextBox: FC<TextBoxProps> = ({
+  ref,
+  autoFocus,
   icon,
   trailing,
   isSunken,
@@ -29,6 +38,18 @@ export const TextBox: FC<TextBoxProps> = ({
   ...inputProps
 }) => {
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => ({focus: () => inputRef.current?.focus()}));
+
+  const focusDelayMs = useContext(AutoFocusDelayContext);
+  useEffect(() => {
+    if (!autoFocus || focusDelayMs === 0) {
+      return undefined;
+    }
+    const timer = setTimeout(() => inputRef.current?.focus(), focusDelayMs);
+    return () => clearTimeout(timer);
+  }, [autoFocus, focusDelayMs]);
+
   return (
     <View
       style={[
@@ -39,11 +60,14 @@ export const TextBox: FC<TextBoxProps> = ({
       ]}>
       {icon && <Icon glyph={icon} size={18} />}
       <TextInput
+        ref={inputRef}
+        autoFocus={autoFocus && focusDelayMs === 0}
         autoCorrect={false}
         keyboardAppearance="dark"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.accent}
+        // Android would paint it opaque behind the text; its theme tints instead.
+        selectionColor={Platform.OS === 'android' ? undefined : colors.accent}
         {...inputProps}
         onFocus={event => {
           setIsFocused(true);
