@@ -36,6 +36,7 @@ export interface NavigationService {
   close(screenId: string): Promise<void>;
   /** Pops the stack of `tab` to its root, without selecting the tab. */
   popToRoot(tab: TabName): Promise<void>;
+  /** Also dismisses every modal, which would cover the tab. */
   selectTab(tab: TabName): void;
   /** Merges `options` into the top bar of `screenId`. A tab's id is its name. */
   setTopBar(screenId: string, options: TopBarOptions): void;

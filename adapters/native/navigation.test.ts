@@ -4,6 +4,7 @@ import {createNavigation} from './navigation';
 jest.mock('react-native-navigation', () => ({
   OptionsModalPresentationStyle: {fullScreen: 'fullScreen'},
   Navigation: {
+    dismissAllModals: jest.fn(),
     dismissModal: jest.fn(),
     events: jest.fn(),
     mergeOptions: jest.fn(),
@@ -256,4 +257,13 @@ describe('a modal over a visible screen', () => {
 
     expect(events).toEqual(['appear', 'disappear', 'appear']);
   });
+});
+
+it('dismisses a modal that would cover the selected tab', async () => {
+  const {navigation, showModal} = setUp();
+  await showModal();
+
+  navigation.selectTab('Log');
+
+  expect(Navigation.dismissAllModals).toHaveBeenCalledTimes(1);
 });

@@ -53,11 +53,14 @@ export const createNavigation = (): NavigationService => {
     return screenId;
   };
 
+  const findChildIds = (parentId: string | null): string[] =>
+    [...openScreens.keys()].filter(
+      id => openScreens.get(id)?.parentId === parentId,
+    );
+
   /** Forgets the screens above `screenId`; returns whether there were any. */
   const removeChildScreens = (screenId: string): boolean => {
-    const childIds = [...openScreens.keys()].filter(
-      id => openScreens.get(id)?.parentId === screenId,
-    );
+    const childIds = findChildIds(screenId);
     childIds.forEach(removeScreen);
     return childIds.length > 0;
   };
@@ -161,10 +164,16 @@ export const createNavigation = (): NavigationService => {
         await Navigation.popToRoot(tab);
       }
     },
-    selectTab: tab =>
+    selectTab(tab) {
       Navigation.mergeOptions(tab, {
         bottomTabs: {currentTabIndex: TAB_NAMES.indexOf(tab)},
-      }),
+      });
+      const modalIds = findChildIds(null);
+      if (modalIds.length > 0) {
+        modalIds.forEach(removeScreen);
+        void Navigation.dismissAllModals();
+      }
+    },
     setTopBar(screenId, options) {
       const screen = openScreens.get(screenId);
       if (screen && options.isCloseIntercepted !== undefined) {

@@ -49,7 +49,8 @@ export const createPreviewNavigation = (): PreviewNavigation => {
     close: async screenId =>
       changeStack(screenId, stack => omitScreen(stack, screenId)),
     popToRoot: async tab => changeStack(tab, stack => stack.slice(0, 1)),
-    selectTab: tab => state.setValue({...state.getValue(), selectedTab: tab}),
+    selectTab: tab =>
+      state.setValue({...state.getValue(), selectedTab: tab, modalStacks: []}),
     setTopBar: (screenId, options) =>
       changeStack(screenId, stack =>
         stack.map(entry =>
