@@ -48,3 +48,9 @@ it('overrides the reactNativeHost that react-native-navigation reads', () => {
     readText('android/app/src/main/java/app/rollsheet/MainApplication.kt'),
   ).toMatch(/override val reactNativeHost\b[^{]+NavigationReactNativeHost\(/);
 });
+
+it('makes the release config an input of the Android bundle', () => {
+  expect(readText('android/app/build.gradle')).toMatch(
+    /createBundleReleaseJsAndAssets.+\s+inputs\.file\(.+config\/release\.json/,
+  );
+});
