@@ -3,6 +3,8 @@ import type {Lens, RowsById, Take} from './rows';
 import {formatSlateLabel} from './slate';
 import {formatClip, formatFocalLength, TAKE_FLAG_CODES} from './takeLabels';
 
+export type Predicate<Item> = (item: Item) => boolean;
+
 /** A longer list of lenses gets a search field. */
 export const MAX_UNSEARCHED_LENS_COUNT = 24;
 
@@ -17,26 +19,23 @@ const getSearchTerm = (words: string): string =>
   /^\d/.test(words) ? ` ${words}` : words;
 
 /**
- * Keeps the items that contain `query` as a phrase or, if none does, that
- * contain each of its words. So `set 2` does not find slate 24 on Set 1.
+ * The readings of `query`, of which the first with a match applies: as a phrase,
+ * then as separate words. So `set 2` does not find slate 24 on Set 1.
  */
-const searchLists = <Item>(
-  lists: Item[][],
+const createPredicates = <Item>(
   query: string,
   includesTerm: (item: Item, term: string) => boolean,
-): Item[][] => {
+): Predicate<Item>[] => {
   const phrase = normalizeSearchText(query).trim();
   if (phrase === '') {
-    return lists;
+    return [() => true];
   }
-  const filterLists = (isMatch: (item: Item) => boolean): Item[][] =>
-    lists.map(items => items.filter(isMatch));
   const phraseTerm = getSearchTerm(phrase);
-  const phraseMatches = filterLists(item => includesTerm(item, phraseTerm));
+  const includesPhrase = (item: Item) => includesTerm(item, phraseTerm);
   const terms = phrase.split(' ').map(getSearchTerm);
-  return terms.length === 1 || phraseMatches.some(items => items.length > 0)
-    ? phraseMatches
-    : filterLists(item => terms.every(term => includesTerm(item, term)));
+  return terms.length === 1
+    ? [includesPhrase]
+    : [includesPhrase, item => terms.every(term => includesTerm(item, term))];
 };
 
 /** Rows are immutable, so the text of each is built once. */
@@ -72,17 +71,18 @@ const getTakeText = cacheSearchText<Take>(take => [
 ]);
 
 export const searchLenses = (lenses: Lens[], query: string): Lens[] =>
-  searchLists([lenses], query, (lens, term) =>
+  createPredicates<Lens>(query, (lens, term) =>
     getLensText(lens).includes(term),
-  ).flat();
+  )
+    .map(isMatch => lenses.filter(isMatch))
+    .find(matches => matches.length > 0) ?? [];
 
-/** Filters each of `takeLists` by slate, clip, flags, notes and lens. */
-export const searchTakes = (
-  takeLists: Take[][],
+/** Tests of slate, clip, flags, notes and lens; the first with a match applies. */
+export const createTakePredicates = (
   query: string,
   lenses: RowsById<Lens>,
-): Take[][] =>
-  searchLists(takeLists, query, (take, term) => {
+): Predicate<Take>[] =>
+  createPredicates(query, (take, term) => {
     const lens = take.lensId === null ? undefined : lenses[take.lensId];
     return (
       (lens !== undefined && getLensText(lens).includes(term)) ||

@@ -7,13 +7,16 @@ import {
 } from '../dev/testing/builders';
 import {createTestStore} from '../dev/testing/createTestStore';
 import type {RowSet} from '../dev/testing/rowSet';
-import {selectTakeSections} from './takeSections';
+import {selectRollGroups} from './rowSelectors';
+import {getDaySections, selectTakeDays} from './takeSections';
 
 const listSectionTakeIds = async (rows: RowSet) => {
   const {store} = await createTestStore({rows: buildProjectRows(rows)});
-  return selectTakeSections(store.getState(), PROJECT_ID).map(({takes}) =>
-    takes.map(({id}) => id),
-  );
+  const state = store.getState();
+  const rolls = selectRollGroups(state, PROJECT_ID);
+  return selectTakeDays(state, PROJECT_ID)
+    .flatMap(takeDay => getDaySections(takeDay, rolls))
+    .map(({takes}) => takes.map(({id}) => id));
 };
 
 test('orders by newest day, then roll code, then clip', async () => {

@@ -3,11 +3,14 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import type {RowGroups} from '../domain/rowGroups';
 import type {Roll, ShootDay, Take} from '../domain/rows';
-import {
-  selectDayGroups,
-  selectRollGroups,
-  selectTakesByDay,
-} from './rowSelectors';
+import {selectDayGroups, selectTakesByDay} from './rowSelectors';
+
+/** The loaded takes of one shoot day. */
+export interface TakeDay {
+  /** `undefined` until the row has synced to this device. */
+  day: ShootDay | undefined;
+  takes: Take[];
+}
 
 /** The clips of one roll on one day, in clip order. */
 export interface TakeSection {
@@ -23,15 +26,40 @@ const getRollPositions = weakMapMemoize(
     new Map(rolls.all.map(({row}, index) => [row, index])),
 );
 
-/** An unchanged day keeps its arrays, so a new take regroups one day only. */
-const getDaySections = weakMapMemoize(
-  (
-    rolls: RowGroups<Roll>,
-    day: ShootDay | undefined,
-    ...takeLists: Take[][]
-  ): TakeSection[] => {
+/** An unchanged day keeps its object, on which the work for that day is cached. */
+const getTakeDay = weakMapMemoize(
+  (day: ShootDay | undefined, ...takeLists: Take[][]): TakeDay => ({
+    day,
+    takes: takeLists.flat(),
+  }),
+);
+
+/** The days that have loaded takes, newest first. */
+export const selectTakeDays = createSelector(
+  [selectTakesByDay, selectDayGroups],
+  (takesByDay, days): TakeDay[] => {
+    const mergeDays = (day: ShootDay | undefined, dayIds: string[]) =>
+      getTakeDay(
+        day,
+        ...dayIds
+          .map(id => takesByDay[id])
+          .filter(takes => takes !== undefined),
+      );
+    const unknownDayIds = Object.keys(takesByDay).filter(
+      dayId => !days.byRowId[dayId],
+    );
+    return [
+      ...days.all.map(({row, ids}) => mergeDays(row, ids)).reverse(),
+      ...unknownDayIds.map(dayId => mergeDays(undefined, [dayId])),
+    ].filter(({takes}) => takes.length > 0);
+  },
+);
+
+/** The sections of one day, by roll code. */
+export const getDaySections = weakMapMemoize(
+  ({day, takes: dayTakes}: TakeDay, rolls: RowGroups<Roll>): TakeSection[] => {
     const takesByRollId = groupBy(
-      takeLists.flat(),
+      dayTakes,
       ({rollId}) => rolls.byRowId[rollId]?.row.id ?? rollId,
     );
     const sections = Object.entries(takesByRollId).map(([rollId, takes]) => ({
@@ -44,27 +72,5 @@ const getDaySections = weakMapMemoize(
       sections,
       ({roll}) => roll && getRollPositions(rolls).get(roll),
     );
-  },
-);
-
-/** Every loaded take of a project: newest day first, then by roll code. */
-export const selectTakeSections = createSelector(
-  [selectTakesByDay, selectDayGroups, selectRollGroups],
-  (takesByDay, days, rolls): TakeSection[] => {
-    const getSections = (day: ShootDay | undefined, dayIds: string[]) =>
-      getDaySections(
-        rolls,
-        day,
-        ...dayIds
-          .map(id => takesByDay[id])
-          .filter(takes => takes !== undefined),
-      );
-    const unknownDayIds = Object.keys(takesByDay).filter(
-      dayId => !days.byRowId[dayId],
-    );
-    return [
-      ...[...days.all].reverse().flatMap(({row, ids}) => getSections(row, ids)),
-      ...unknownDayIds.flatMap(dayId => getSections(undefined, [dayId])),
-    ];
   },
 );

@@ -1,4 +1,3 @@
-import uniq from 'lodash/uniq';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -10,44 +9,39 @@ import {Chip} from '../../components/Chip';
 import {ChipGroup} from '../../components/ChipGroup';
 import {OptionSheet} from '../../components/OptionSheet';
 import {SearchInput} from '../../components/SearchInput';
-import {useAppStore} from '../../store/hooks';
-import type {TakeSection} from '../../store/takeSections';
+import {useAppSelector, useAppStore} from '../../store/hooks';
+import {selectDayGroups, selectRollGroups} from '../../store/rowSelectors';
+import type {TakeDay} from '../../store/takeSections';
 import {selectCameraLetter} from '../../store/takeSelectors';
 import {formatDayName} from '../days/formatDayName';
+import {listDayChoices, listRollChoices} from './filterChoices';
 import {getDayOption} from './getDayOption';
-import type {TakeFilter} from './listItems';
 import {messages} from './messages';
+import type {TakeFilter} from './takeSearch';
 
 interface TakeFiltersProps {
-  sections: TakeSection[];
+  projectId: string;
+  takeDays: TakeDay[];
   filter: TakeFilter;
   onChange: (patch: Partial<TakeFilter>) => void;
 }
 
 /** Each sheet offers only what has takes under the other sheet's choice. */
 export const TakeFilters: FC<TakeFiltersProps> = ({
-  sections,
+  projectId,
+  takeDays,
   filter: {query, dayId, rollId, isCircledOnly},
   onChange,
 }) => {
   const {formatMessage} = useIntl();
   const {getState} = useAppStore();
   const [openSheet, setOpenSheet] = useState<'day' | 'roll' | null>(null);
-  const days = uniq(
-    sections.flatMap(({day, roll}) =>
-      day && (rollId === null || roll?.id === rollId) ? [day] : [],
-    ),
-  );
-  const rolls = uniq(
-    sections.flatMap(({day, roll}) =>
-      roll && (dayId === null || day?.id === dayId) ? [roll] : [],
-    ),
-  );
-  const day = days.find(({id}) => id === dayId);
+  const days = useAppSelector(state => selectDayGroups(state, projectId));
+  const rolls = useAppSelector(state => selectRollGroups(state, projectId));
+  const day = dayId === null ? undefined : days.byRowId[dayId]?.row;
+  const roll = rollId === null ? undefined : rolls.byRowId[rollId]?.row;
   const dayLabel = day ? formatDayName(day) : formatMessage(messages.allDays);
-  const rollLabel =
-    rolls.find(({id}) => id === rollId)?.code ??
-    formatMessage(messages.allRolls);
+  const rollLabel = roll?.code ?? formatMessage(messages.allRolls);
 
   const applyChoice = (patch: Partial<TakeFilter>): void => {
     onChange(patch);
@@ -92,7 +86,7 @@ export const TakeFilters: FC<TakeFiltersProps> = ({
           title={formatMessage(messages.dayTitle)}
           options={[
             {value: null, label: formatMessage(messages.allDays)},
-            ...days.map(getDayOption),
+            ...listDayChoices(takeDays, rolls, rollId).map(getDayOption),
           ]}
           selected={dayId}
           onSelect={value => applyChoice({dayId: value})}
@@ -104,11 +98,11 @@ export const TakeFilters: FC<TakeFiltersProps> = ({
           title={formatMessage(messages.rollTitle)}
           options={[
             {value: null, label: formatMessage(messages.allRolls)},
-            ...rolls.map(roll => ({
-              value: roll.id,
-              label: roll.code,
+            ...listRollChoices(takeDays, rolls, dayId).map(choice => ({
+              value: choice.id,
+              label: choice.code,
               leading: (
-                <CameraBadge letter={selectCameraLetter(getState(), roll)} />
+                <CameraBadge letter={selectCameraLetter(getState(), choice)} />
               ),
             })),
           ]}

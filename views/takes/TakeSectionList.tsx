@@ -1,16 +1,23 @@
 import {FlashList} from '@shopify/flash-list';
 import type {FlashListRef} from '@shopify/flash-list';
-import {useEffect, useRef} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import type {FC, ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {CardSlice} from '../../components/CardSlice';
 import {findDuplicateTake} from '../../domain/takeIndex';
 import {spacing} from '../../helpers/metrics';
-import {selectCameraGroups, selectTakesByDay} from '../../store/rowSelectors';
+import {useAppSelector} from '../../store/hooks';
+import {
+  selectCameraGroups,
+  selectRollGroups,
+  selectTakesByDay,
+} from '../../store/rowSelectors';
 import {useVisibleSelector} from '../shell/useVisibleSelector';
 import {TakeRow} from '../take-list/TakeRow';
-import type {TakeFilter, TakeListItem} from './listItems';
+import {buildTakeList} from './listItems';
+import type {TakeListItem} from './listItems';
 import {SectionHeader} from './SectionHeader';
+import type {TakeMatches} from './takeSearch';
 
 const getItemKey = ({key}: TakeListItem): string => key;
 const getItemType = ({type}: TakeListItem): string => type;
@@ -18,26 +25,35 @@ const getItemType = ({type}: TakeListItem): string => type;
 /** Otherwise FlashList follows the first visible row when the filter changes. */
 const UNANCHORED = {disabled: true};
 
+/** FlashList lays out every item that it is given, so it is given a page at a time. */
+const PAGE_ITEM_COUNT = 200;
+
 interface TakeSectionListProps {
   projectId: string;
-  items: TakeListItem[];
-  headerIndexes: number[];
-  /** The list returns to its top when this changes. */
-  filter: TakeFilter;
+  matches: TakeMatches;
 }
 
+/** Returns to its top when the filter of `matches` changes. */
 export const TakeSectionList: FC<TakeSectionListProps> = ({
   projectId,
-  items,
-  headerIndexes,
-  filter,
+  matches,
 }) => {
+  const {filter} = matches;
+  const rolls = useAppSelector(state => selectRollGroups(state, projectId));
+  const cameras = useAppSelector(state => selectCameraGroups(state, projectId));
   const takesByDay = useVisibleSelector(state =>
     selectTakesByDay(state, projectId),
   );
-  const cameras = useVisibleSelector(state =>
-    selectCameraGroups(state, projectId),
+  const [paging, setPaging] = useState({filter, itemCount: PAGE_ITEM_COUNT});
+  const minItemCount =
+    paging.filter === filter ? paging.itemCount : PAGE_ITEM_COUNT;
+  const {items, headerIndexes} = useMemo(
+    () => buildTakeList(matches.days, minItemCount, rolls),
+    [matches.days, minItemCount, rolls],
   );
+  const showNextPage = (): void =>
+    setPaging({filter, itemCount: items.length + PAGE_ITEM_COUNT});
+
   const listRef = useRef<FlashListRef<TakeListItem>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
@@ -67,6 +83,8 @@ export const TakeSectionList: FC<TakeSectionListProps> = ({
       keyExtractor={getItemKey}
       getItemType={getItemType}
       renderItem={renderItem}
+      onEndReached={showNextPage}
+      onEndReachedThreshold={4}
       maintainVisibleContentPosition={UNANCHORED}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

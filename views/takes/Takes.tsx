@@ -1,6 +1,6 @@
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import SearchX from 'lucide-react-native/icons/search-x';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useState} from 'react';
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
 import {AppText} from '../../components/AppText';
@@ -12,19 +12,19 @@ import {useAppSelector} from '../../store/hooks';
 import {
   selectCanWrite,
   selectProject,
-  selectRowsById,
   selectTakeLoadProgress,
 } from '../../store/rowSelectors';
-import {selectTakeSections} from '../../store/takeSections';
+import {selectTakeDays} from '../../store/takeSections';
 import {MissingProject} from '../project-parts/MissingProject';
 import {useNavigation} from '../shell/useNavigation';
 import {useVisibleSelector} from '../shell/useVisibleSelector';
 import {TakeLoadProgress} from '../sync-status/TakeLoadProgress';
-import {buildTakeList, EMPTY_TAKE_FILTER} from './listItems';
 import {messages} from './messages';
 import {TakeFilters} from './TakeFilters';
+import {EMPTY_TAKE_FILTER} from './takeSearch';
 import {TakeSectionList} from './TakeSectionList';
 import {useAllTakesLoad} from './useAllTakesLoad';
+import {useTakeMatches} from './useTakeMatches';
 
 export const Takes: FC<RouteParams['Takes']> = ({projectId}) => {
   const {formatMessage} = useIntl();
@@ -32,28 +32,19 @@ export const Takes: FC<RouteParams['Takes']> = ({projectId}) => {
   useAllTakesLoad(projectId);
   const project = useAppSelector(state => selectProject(state, projectId));
   const canWrite = useAppSelector(state => selectCanWrite(state, projectId));
-  const lenses = useAppSelector(state =>
-    selectRowsById(state, projectId, 'lenses'),
-  );
-  const sections = useVisibleSelector(state =>
-    selectTakeSections(state, projectId),
+  const takeDays = useVisibleSelector(state =>
+    selectTakeDays(state, projectId),
   );
   const isLoaded = useVisibleSelector(
     state => selectTakeLoadProgress(state, projectId).isComplete,
   );
   const [filter, setFilter] = useState(EMPTY_TAKE_FILTER);
-  // Typing and background loading stay responsive while the list catches up.
-  const listFilter = useDeferredValue(filter);
-  const listSections = useDeferredValue(sections);
-  const {items, headerIndexes, clipCount, circledCount} = useMemo(
-    () => buildTakeList(listSections, listFilter, lenses),
-    [listSections, listFilter, lenses],
-  );
+  const {matches, isSearching} = useTakeMatches(projectId, takeDays, filter);
 
   if (!project) {
     return <MissingProject />;
   }
-  if (isLoaded && sections.length === 0) {
+  if (isLoaded && takeDays.length === 0) {
     return (
       <Screen header={<TakeLoadProgress projectId={projectId} />}>
         <EmptyState
@@ -74,25 +65,27 @@ export const Takes: FC<RouteParams['Takes']> = ({projectId}) => {
     );
   }
 
-  const hasNoMatches =
-    isLoaded && listSections === sections && items.length === 0;
+  const hasNoMatches = isLoaded && matches.clipCount === 0;
   return (
     <Screen
       isScrollable={hasNoMatches}
       header={
         <>
           <TakeFilters
-            sections={sections}
+            projectId={projectId}
+            takeDays={takeDays}
             filter={filter}
             onChange={patch => setFilter({...filter, ...patch})}
           />
           <TakeLoadProgress projectId={projectId} />
           {isLoaded && (
             <AppText role="status" variant="caption" color="textSecondary">
-              {formatMessage(messages.summary, {
-                count: clipCount,
-                circledCount,
-              })}
+              {isSearching
+                ? formatMessage(messages.searching)
+                : formatMessage(messages.summary, {
+                    count: matches.clipCount,
+                    circledCount: matches.circledCount,
+                  })}
             </AppText>
           )}
         </>
@@ -109,12 +102,7 @@ export const Takes: FC<RouteParams['Takes']> = ({projectId}) => {
           />
         </EmptyState>
       ) : (
-        <TakeSectionList
-          projectId={projectId}
-          items={items}
-          headerIndexes={headerIndexes}
-          filter={listFilter}
-        />
+        <TakeSectionList projectId={projectId} matches={matches} />
       )}
     </Screen>
   );

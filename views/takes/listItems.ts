@@ -1,22 +1,9 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import sumBy from 'lodash/sumBy';
-import type {Lens, RowsById, Take} from '../../domain/rows';
-import {searchTakes} from '../../domain/search';
+import type {RowGroups} from '../../domain/rowGroups';
+import type {Roll, Take} from '../../domain/rows';
+import {getDaySections} from '../../store/takeSections';
 import type {TakeSection} from '../../store/takeSections';
-
-export interface TakeFilter {
-  query: string;
-  dayId: string | null;
-  rollId: string | null;
-  isCircledOnly: boolean;
-}
-
-export const EMPTY_TAKE_FILTER: TakeFilter = {
-  query: '',
-  dayId: null,
-  rollId: null,
-  isCircledOnly: false,
-};
+import type {DayMatches} from './takeSearch';
 
 export type TakeListItem =
   | {type: 'header'; key: string; section: TakeSection; clipCount: number}
@@ -30,66 +17,50 @@ export type TakeListItem =
 
 export interface TakeList {
   items: TakeListItem[];
-  clipCount: number;
-  circledCount: number;
-}
-
-export interface SectionedTakeList extends TakeList {
   /** The position of each section header in `items`. */
   headerIndexes: number[];
 }
 
-const isCircled = ({circled}: Take): boolean => circled;
+const buildSectionItems = (
+  section: TakeSection,
+  takes: Take[],
+): TakeListItem[] => [
+  {type: 'header', key: section.key, section, clipCount: takes.length},
+  ...takes.map((take, index) => ({
+    type: 'take' as const,
+    key: take.id,
+    take,
+    isFirst: index === 0,
+    isLast: index === takes.length - 1,
+  })),
+];
 
-/** Cached by array, so an unfiltered section is built once while days load. */
-const buildSectionList = weakMapMemoize(
-  (takes: Take[], section: TakeSection): TakeList => ({
-    items: [
-      {type: 'header', key: section.key, section, clipCount: takes.length},
-      ...takes.map((take, index) => ({
-        type: 'take' as const,
-        key: take.id,
-        take,
-        isFirst: index === 0,
-        isLast: index === takes.length - 1,
-      })),
-    ],
-    clipCount: takes.length,
-    circledCount: takes.filter(isCircled).length,
-  }),
+const buildDayItems = weakMapMemoize(
+  ({takeDay, isMatch}: DayMatches, rolls: RowGroups<Roll>): TakeListItem[] =>
+    getDaySections(takeDay, rolls).flatMap(section => {
+      const takes = section.takes.filter(isMatch);
+      return takes.length > 0 ? buildSectionItems(section, takes) : [];
+    }),
 );
 
+/** Lists whole days, from the first, until there are `minItemCount` items. */
 export const buildTakeList = (
-  allSections: TakeSection[],
-  {query, dayId, rollId, isCircledOnly}: TakeFilter,
-  lenses: RowsById<Lens>,
-): SectionedTakeList => {
-  const sections = allSections.filter(
-    ({day, roll}) =>
-      (dayId === null || day?.id === dayId) &&
-      (rollId === null || roll?.id === rollId),
-  );
-  const matches = searchTakes(
-    sections.map(({takes}) =>
-      isCircledOnly ? takes.filter(isCircled) : takes,
-    ),
-    query,
-    lenses,
-  );
-  const sectionLists = sections.flatMap((section, index) => {
-    const takes = matches[index] ?? [];
-    return takes.length > 0 ? [buildSectionList(takes, section)] : [];
-  });
+  days: DayMatches[],
+  minItemCount: number,
+  rolls: RowGroups<Roll>,
+): TakeList => {
   const items: TakeListItem[] = [];
   const headerIndexes: number[] = [];
-  for (const list of sectionLists) {
-    headerIndexes.push(items.length);
-    items.push(...list.items);
+  for (const dayMatches of days) {
+    if (items.length >= minItemCount) {
+      break;
+    }
+    for (const item of buildDayItems(dayMatches, rolls)) {
+      if (item.type === 'header') {
+        headerIndexes.push(items.length);
+      }
+      items.push(item);
+    }
   }
-  return {
-    items,
-    headerIndexes,
-    clipCount: sumBy(sectionLists, 'clipCount'),
-    circledCount: sumBy(sectionLists, 'circledCount'),
-  };
+  return {items, headerIndexes};
 };

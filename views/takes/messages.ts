@@ -14,6 +14,7 @@ export const messages = createMessages('takes', {
   clipCount: '{count, plural, one {# clip} other {# clips}}',
   summary:
     '{count, plural, one {# clip} other {# clips}} · {circledCount, number} circled',
+  searching: 'Searching…',
   emptyTitle: 'No takes yet',
   emptyMessage: 'Every take that is logged shows here, by day and roll.',
   startLogging: 'Go to Log',
