@@ -22,6 +22,9 @@ interface OptionSheetProps<Value> extends Omit<
   onSelect: (value: Value) => void;
 }
 
+/** In heights of the list. The default of 21 mounts a hundred rows after opening. */
+const WINDOW_SIZE = 3;
+
 /** A virtualised list of choices in a sheet. */
 export const OptionSheet = <Value extends string | null>({
   options,
@@ -37,6 +40,7 @@ export const OptionSheet = <Value extends string | null>({
         data={options}
         extraData={selected}
         initialNumToRender={14}
+        windowSize={WINDOW_SIZE}
         keyExtractor={option => String(option.value)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
