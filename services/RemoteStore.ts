@@ -36,6 +36,8 @@ export interface RemoteStore {
   fetchVersion(tableRow: TableRow): Promise<RemoteDocument | null>;
   /** The first page of `query`, in `syncedAt` order. */
   fetchRows(query: RowQuery): Promise<RowPage>;
+  /** Every version of the takes of one roll. */
+  fetchRollTakes(projectId: string, rollId: string): Promise<RemoteDocument[]>;
   countRows(query: RowQuery): Promise<number>;
   /** Emits added and changed documents. `onError` ends the subscription. */
   subscribeToRows(

@@ -1,5 +1,10 @@
 import {createFakeCustomToken} from '../dev/fakes/fakeServer';
-import {buildProjectRows, PROJECT_ID, TEST_USER} from '../dev/testing/builders';
+import {
+  buildProject,
+  buildProjectRows,
+  PROJECT_ID,
+  TEST_USER,
+} from '../dev/testing/builders';
 import {createTestStore} from '../dev/testing/createTestStore';
 import {
   connectDevice,
@@ -7,14 +12,19 @@ import {
   PARTICIPANT,
 } from '../dev/testing/sync/syncScenario';
 import {deleteAccount, signInWithCode} from './accountThunks';
+import {readLogo} from './rowThunks';
 import {selectUser} from './session';
 import {completeSignIn, signOut} from './sessionThunks';
 import {syncNow} from './syncThunks';
 
 const OTHER_USER = {id: 'other-user', email: 'other@example.com'};
 
-const createStoreWithProject = () =>
-  createTestStore({rows: buildProjectRows()});
+const createStoreWithProject = async () => {
+  const logoFiles = [{...buildProject(), id: 'logo', jpegBase64: 'AQID'}];
+  const device = await createTestStore({rows: buildProjectRows({logoFiles})});
+  await device.store.dispatch(readLogo(PROJECT_ID, 'logo'));
+  return device;
+};
 
 const hasStoredData = ({storage}, user) =>
   [...storage.entries.keys()].some(key => key.includes(`/${user.id}/`));
@@ -54,6 +64,11 @@ describe('deleteAccount', () => {
       await store.dispatch(deleteAccount());
       return {store, services};
     };
+
+    it("removes the deleted account's logo files", async () => {
+      const {services} = await switchUserDuringDeletion();
+      expect(services.mediaStore.entries.size).toBe(0);
+    });
 
     it('leaves that user signed in', async () => {
       const {store} = await switchUserDuringDeletion();

@@ -1,5 +1,4 @@
 import {Account} from '../sync/Account';
-import {removeProjectLogos} from '../sync/logos';
 import {signedOut, startFailed} from './session';
 import {requireSession} from './sessionHolder';
 import {showProject, startSession} from './sessionStart';
@@ -86,17 +85,8 @@ export const signOut =
 export const eraseUserData =
   (): AppThunk<Promise<void>> => (dispatch, _getState, context) =>
     context.sessionHolder.runSerially(async () => {
-      const {rowStore} = requireSession(context.sessionHolder);
-      const {userStorage} = rowStore;
+      const {account} = requireSession(context.sessionHolder);
       await dispatch(endSession());
-      const {projectIds, purgedProjectIds} = rowStore.getCatalog();
-      for (const projectId of [...projectIds, ...purgedProjectIds]) {
-        await removeProjectLogos(
-          userStorage,
-          context.mediaStore,
-          projectId,
-        ).catch(error => context.crashReporter.reportError(error));
-      }
-      await Account.erase(context, userStorage.userId);
+      await Account.erase(context, account.getUser().id);
       await context.auth.signOut();
     });

@@ -1,14 +1,15 @@
 import type {AuthUser} from '../services/AuthService';
 import type {Services} from '../services/Services';
 import {createCipher, generateDataKey} from './cipher';
+import {removeKeysAndLogos} from './logos';
 import {createSerialQueue} from './serialQueue';
 import {getUserKeys, SESSION_KEY} from './storageKeys';
-import {decryptOrSkip, readText, removeKeysByPrefix} from './UserStorage';
+import {decryptOrSkip, readText} from './UserStorage';
 import type {UserStorage} from './UserStorage';
 
 type AccountServices = Pick<
   Services,
-  'storage' | 'secureStorage' | 'crashReporter'
+  'storage' | 'secureStorage' | 'mediaStore' | 'crashReporter'
 >;
 
 interface AccountRecord {
@@ -72,7 +73,7 @@ export class Account {
     let dataKey = await secureStorage.getItem(getDataKeyName(user.id));
     if (dataKey === null) {
       // A phone restored from a backup has ciphertext that no key can open.
-      await removeKeysByPrefix(storage, getUserKeys(user.id).prefix);
+      await removeKeysAndLogos(services, getUserKeys(user.id).prefix);
       dataKey = generateDataKey();
       await secureStorage.setItem(getDataKeyName(user.id), dataKey);
     }
@@ -92,10 +93,10 @@ export class Account {
     return storage.removeMany([SESSION_KEY]);
   }
 
-  /** Removes the key first, so an interruption leaves nothing readable. */
+  /** Removes the key first, so an interruption leaves no row readable. */
   static async erase(services: AccountServices, userId: string): Promise<void> {
     await services.secureStorage.removeItem(getDataKeyName(userId));
-    await removeKeysByPrefix(services.storage, getUserKeys(userId).prefix);
+    await removeKeysAndLogos(services, getUserKeys(userId).prefix);
   }
 
   getUser(): AuthUser {

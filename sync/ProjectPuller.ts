@@ -8,21 +8,33 @@ import {getBackoffMs} from './RetryingTask';
 import {subscribeToProject} from './subscribeToProject';
 import type {SyncContext} from './SyncContext';
 
+/**
+ * Listeners miss a row whose commit was slow when they started, and report no
+ * loss of the route. A pull of the open project at this interval finds both.
+ */
+const PULL_INTERVAL_MS = 5 * 60_000;
+
+interface PullTriggers {
+  requestPull: () => void;
+  /** Called `PULL_INTERVAL_MS` after the open project's last pull. */
+  onInterval: () => void;
+}
+
 /** Tracks which projects are due for a pull, and listens to the open one. */
 export class ProjectPuller {
   private readonly context: SyncContext;
-  private readonly requestPull: () => void;
+  private readonly triggers: PullTriggers;
   /** Every project that is not in this set is due. */
   private readonly pulledIds = new Set<string>();
   private readonly unreadableTables = new Map<string, TableName[]>();
   private openProjectId: string | null = null;
   private unsubscribe: Unsubscribe | null = null;
-  private resubscribeTimer: ReturnType<typeof setTimeout> | undefined;
+  private pullTimer: ReturnType<typeof setTimeout> | undefined;
   private listenerFailureCount = 0;
 
-  constructor(context: SyncContext, requestPull: () => void) {
+  constructor(context: SyncContext, triggers: PullTriggers) {
     this.context = context;
-    this.requestPull = requestPull;
+    this.triggers = triggers;
   }
 
   markAllDue(): void {
@@ -51,7 +63,7 @@ export class ProjectPuller {
   }
 
   stopListening(): void {
-    clearTimeout(this.resubscribeTimer);
+    clearTimeout(this.pullTimer);
     this.unsubscribe?.();
     this.unsubscribe = null;
   }
@@ -103,7 +115,7 @@ export class ProjectPuller {
   private startListening(projectId: string): void {
     this.stopListening();
     const unsubscribe = subscribeToProject(this.context, projectId, {
-      onProjectChange: this.requestPull,
+      onProjectChange: this.triggers.requestPull,
       onError: () => {
         if (this.unsubscribe === unsubscribe) {
           this.recoverFromListenerError(projectId);
@@ -111,6 +123,10 @@ export class ProjectPuller {
       },
     });
     this.unsubscribe = unsubscribe;
+    this.pullTimer = setTimeout(() => {
+      this.markDue(projectId);
+      this.triggers.onInterval();
+    }, PULL_INTERVAL_MS);
   }
 
   /** A denial proves nothing; the pull asks the server and reports any failure. */
@@ -118,8 +134,8 @@ export class ProjectPuller {
     this.stopListening();
     this.markDue(projectId);
     this.listenerFailureCount += 1;
-    this.resubscribeTimer = setTimeout(
-      this.requestPull,
+    this.pullTimer = setTimeout(
+      this.triggers.requestPull,
       getBackoffMs(this.listenerFailureCount),
     );
   }

@@ -3,12 +3,13 @@ import type {LogState} from '../domain/logState';
 import {isLiveRow} from '../domain/rows';
 import type {TableRow} from '../domain/rows';
 import {createYielder} from '../helpers/yieldToEventLoop';
+import {getIndexKey, readIndexes} from './indexes';
 import type {Manifest} from './manifest';
 import {getProjectKeys} from './storageKeys';
 import type {ProjectKeys, RowRef} from './storageKeys';
 import {ABSENT_ROW, getVisibleRow} from './storedRow';
 import type {StoredRow} from './storedRow';
-import {decryptOrSkip, parseJson} from './UserStorage';
+import {decryptOrSkip} from './UserStorage';
 import type {UserStorage} from './UserStorage';
 
 /** A change of the version that screens show; `null` is an absent row. */
@@ -110,25 +111,12 @@ export class ProjectTransaction {
     return trackedRow;
   }
 
-  /** A live take is indexed under its day and any other row under its table. */
-  private getIndexKey(tableRow: TableRow | null): string | null {
-    if (tableRow === null || tableRow.table === 'projects') {
-      return null;
-    }
-    if (tableRow.table !== 'takes') {
-      return this.keys.getTableIndexKey(tableRow.table);
-    }
-    return isLiveRow(tableRow.row)
-      ? this.keys.getDayIndexKey(tableRow.row.dayId)
-      : null;
-  }
-
   private async updateIndexes(changes: readonly RowChange[]): Promise<void> {
     const moves = changes
       .map(change => ({
         change,
-        sourceKey: this.getIndexKey(change.previous),
-        targetKey: this.getIndexKey(change.current),
+        sourceKey: getIndexKey(this.keys, change.previous),
+        targetKey: getIndexKey(this.keys, change.current),
       }))
       .filter(({sourceKey, targetKey}) => sourceKey !== targetKey);
     if (moves.length === 0) {
@@ -137,12 +125,14 @@ export class ProjectTransaction {
     const indexKeys = new Set(
       moves.flatMap(({sourceKey, targetKey}) => [sourceKey, targetKey]),
     );
-    const values = await this.userStorage.storage.getMany(
+    const storedIndexes = await readIndexes(
+      this.userStorage,
+      this.projectId,
       [...indexKeys].filter(key => key !== null),
     );
     const indexes = new Map<string | null, Set<string>>();
-    for (const [key, text] of Object.entries(values)) {
-      indexes.set(key, new Set(parseJson<string[]>(text, [])));
+    for (const [key, ids] of storedIndexes) {
+      indexes.set(key, new Set(ids));
     }
 
     const dayIds = new Set<string>();
@@ -156,7 +146,7 @@ export class ProjectTransaction {
       }
     }
 
-    for (const key of Object.keys(values)) {
+    for (const key of storedIndexes.keys()) {
       this.entries[key] = JSON.stringify([...(indexes.get(key) ?? [])]);
     }
     if (dayIds.size > 0) {

@@ -1,12 +1,13 @@
 import type {LogState} from '../domain/logState';
 import type {Unsubscribe} from '../services/Unsubscribe';
-import {EMPTY_CATALOG, EMPTY_MANIFEST} from './manifest';
+import {EMPTY_CATALOG, EMPTY_MANIFEST, isCatalog, isManifest} from './manifest';
 import type {Catalog, Manifest} from './manifest';
 import {ProjectTransaction} from './ProjectTransaction';
 import type {RowChange} from './ProjectTransaction';
+import {rebuildCatalog, rebuildManifest} from './rebuildMetadata';
 import {createSerialQueue} from './serialQueue';
 import {getProjectKeys, getUserKeys} from './storageKeys';
-import {parseJson, readText} from './UserStorage';
+import {parseOrSkip, readText} from './UserStorage';
 import type {UserStorage} from './UserStorage';
 
 /** Bounds how long a logged take waits behind a transaction of push or pull. */
@@ -39,34 +40,28 @@ export class ProjectNotFoundError extends Error {
 export class RowStore {
   readonly userStorage: UserStorage;
   private catalog: Catalog;
-  private readonly manifests: Map<string, Manifest>;
+  private readonly manifests = new Map<string, Manifest>();
   private readonly listeners = new Set<(event: RowStoreEvent) => void>();
   private readonly runSerially = createSerialQueue();
   private isClosed = false;
 
-  private constructor(
-    userStorage: UserStorage,
-    catalog: Catalog,
-    manifests: Map<string, Manifest>,
-  ) {
+  private constructor(userStorage: UserStorage, catalog: Catalog) {
     this.userStorage = userStorage;
     this.catalog = catalog;
-    this.manifests = manifests;
   }
 
+  /** Rebuilds a corrupt catalog or manifest from the rows. */
   static async open(userStorage: UserStorage): Promise<RowStore> {
     const {storage, userId} = userStorage;
-    const catalog = parseJson(
-      await readText(storage, getUserKeys(userId).catalog),
-      EMPTY_CATALOG,
-    );
-    const manifests = await Promise.all(
-      catalog.projectIds.map(async (id): Promise<[string, Manifest]> => {
-        const key = getProjectKeys(userId, id).manifest;
-        return [id, parseJson(await readText(storage, key), EMPTY_MANIFEST)];
-      }),
-    );
-    return new RowStore(userStorage, catalog, new Map(manifests));
+    const text = await readText(storage, getUserKeys(userId).catalog);
+    const catalog =
+      text === null
+        ? EMPTY_CATALOG
+        : (parseOrSkip(userStorage, text, isCatalog) ??
+          (await rebuildCatalog(userStorage)));
+    const rowStore = new RowStore(userStorage, catalog);
+    await Promise.all(catalog.projectIds.map(id => rowStore.loadManifest(id)));
+    return rowStore;
   }
 
   getCatalog(): Catalog {
@@ -146,6 +141,19 @@ export class RowStore {
       this.isClosed = true;
       this.listeners.clear();
     });
+  }
+
+  private async loadManifest(projectId: string): Promise<void> {
+    const {userStorage} = this;
+    const key = getProjectKeys(userStorage.userId, projectId).manifest;
+    const text = await readText(userStorage.storage, key);
+    const manifest = parseOrSkip(userStorage, text, isManifest);
+    this.manifests.set(projectId, manifest ?? EMPTY_MANIFEST);
+    if (!manifest) {
+      await this.transact(projectId, transaction =>
+        rebuildManifest(userStorage, transaction),
+      );
+    }
   }
 
   private runWhileOpen<Result>(task: () => Promise<Result>): Promise<Result> {

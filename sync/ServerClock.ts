@@ -43,7 +43,12 @@ export class ServerClock {
     );
     // A slow call is mostly a cold start, before the server reads its clock, so
     // the time of the reply is closer than the middle of the round trip.
-    await this.account.updateRecord({clockOffsetMs: serverTime - Date.now()});
+    await this.account
+      .updateRecord({clockOffsetMs: serverTime - Date.now()})
+      // The offset is in memory, so full storage need not prevent a push.
+      .catch(error =>
+        this.account.userStorage.crashReporter.reportError(error),
+      );
     this.isSynchronised = true;
     return serverTime;
   }

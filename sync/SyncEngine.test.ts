@@ -1,8 +1,11 @@
-import {buildTake} from '../dev/testing/builders';
+import {buildProject, buildTake, PROJECT_ID} from '../dev/testing/builders';
 import {
   connectDevice,
   createSharedServer,
 } from '../dev/testing/sync/syncScenario';
+import {ServerError} from '../domain/serverApi';
+import {commitChanges} from '../store/rowThunks';
+import {openProject} from '../store/sessionThunks';
 import {selectOverallSyncStatus} from '../store/syncStatus';
 import {syncNow} from '../store/syncThunks';
 
@@ -88,8 +91,49 @@ test('reports a storage failure as failed, not as offline', async () => {
   expect(getStatus(device).phase).toBe('failed');
 });
 
-test('makes no requests while it is idle', async () => {
+test('sends a saved take while storage is full', async () => {
+  const {server, device} = await createScenario();
+  device.setOnline(false);
+  await device.writeTakes(buildTake());
+  device.services.storage.faults.failCalls('setMany');
+
+  device.setOnline(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(server.getTakes()).toHaveLength(1);
+});
+
+test('pushes a project while the push of another keeps failing', async () => {
+  const {server, device} = await createScenario();
+  const {remoteStore} = device.services;
+  const {writeRows} = remoteStore;
+  remoteStore.writeRows = rows =>
+    rows[0].row.projectId === PROJECT_ID
+      ? Promise.reject(new ServerError('timeout', 'Too slow'))
+      : writeRows(rows);
+  await device.writeTakes(buildTake());
+  const row = buildProject({id: 'project-2'});
+
+  await device.store.dispatch(
+    commitChanges(row.id, () => ({rows: [{table: 'projects', row}]})),
+  );
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(server.findProject(row.id)).toBeDefined();
+});
+
+test('reports offline within 5 minutes when an idle device loses its route', async () => {
   const {device} = await createScenario();
+  device.link.setReachable(false);
+
+  await jest.advanceTimersByTimeAsync(300_000);
+
+  expect(getStatus(device).phase).toBe('offline');
+});
+
+test('makes no requests while it is idle with no open project', async () => {
+  const {device} = await createScenario();
+  await device.store.dispatch(openProject(null));
   await jest.advanceTimersByTimeAsync(0);
   const {requestCount} = device.link;
 

@@ -32,7 +32,14 @@ export class SyncEngine {
     this.context = context;
     this.pushTask = new RetryingTask(() => this.pushProjects(), onError);
     this.pullTask = new RetryingTask(() => this.pullProjects(), onError);
-    this.puller = new ProjectPuller(context, () => this.pullTask.requestRun());
+    this.puller = new ProjectPuller(context, {
+      requestPull: () => this.pullTask.requestRun(),
+      onInterval: () => {
+        // A change of role between two requests can get a valid row refused.
+        this.isRefusalRetryDue = true;
+        this.pullTask.requestRun();
+      },
+    });
   }
 
   start({auth, connectivity}: Triggers): void {
@@ -142,12 +149,15 @@ export class SyncEngine {
         await rowStore.transact(projectId, requeueRefusedRows);
       }
     }
+    // A project that keeps failing must not hold back the takes of the others.
+    const errors: unknown[] = [];
     for (const projectId of rowStore.getCatalog().projectIds) {
       if (getQueueLength(rowStore.getManifest(projectId)) > 0) {
-        await this.pushQueue(projectId);
-        this.markOnline();
-        this.pullTask.retryNow();
+        await this.pushQueue(projectId).catch(error => errors.push(error));
       }
+    }
+    if (errors.length > 0) {
+      throw errors[0];
     }
   }
 
@@ -156,6 +166,8 @@ export class SyncEngine {
       if (await pushProject(this.context, projectId)) {
         this.pullTask.requestRun();
       }
+      this.markOnline();
+      this.pullTask.retryNow();
     } catch (error) {
       // A pull may purge the project while its batch is in flight.
       if (!(error instanceof ProjectNotFoundError)) {

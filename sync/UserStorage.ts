@@ -1,3 +1,4 @@
+import attempt from 'lodash/attempt';
 import type {CrashReporter} from '../services/CrashReporter';
 import type {KeyValueStorage} from '../services/KeyValueStorage';
 import type {Cipher} from './cipher';
@@ -17,9 +18,25 @@ export const readText = async (
   key: string,
 ): Promise<string | null> => (await storage.getMany([key]))[key] ?? null;
 
-/** Parses an unencrypted value that this module's callers wrote as JSON. */
-export const parseJson = <Value>(text: StoredText, fallback: Value): Value =>
-  text ? JSON.parse(text) : fallback;
+export const isStringList = (value: unknown): value is string[] =>
+  Array.isArray(value) && value.every(item => typeof item === 'string');
+
+/** Parses unencrypted JSON. Reports a corrupt value and returns `null` for it. */
+export const parseOrSkip = <Value>(
+  {crashReporter}: UserStorage,
+  text: StoredText,
+  isValid: (value: unknown) => value is Value,
+): Value | null => {
+  // `attempt` returns the syntax error, which no guard accepts.
+  const value: unknown = attempt(JSON.parse, text ?? '');
+  if (isValid(value)) {
+    return value;
+  }
+  crashReporter.reportError(
+    new Error(`A stored value failed the check ${isValid.name}`),
+  );
+  return null;
+};
 
 /** Returns `null` for a missing value, and for a corrupt one after reporting it. */
 export const decryptOrSkip = <Value>(
@@ -37,10 +54,11 @@ export const decryptOrSkip = <Value>(
   }
 };
 
-export const removeKeysByPrefix = async (
-  storage: KeyValueStorage,
+/** What follows `prefix` in each of `keys` that starts with it. */
+export const listKeySuffixes = (
+  keys: readonly string[],
   prefix: string,
-): Promise<void> => {
-  const keys = await storage.getAllKeys();
-  await storage.removeMany(keys.filter(key => key.startsWith(prefix)));
-};
+): string[] =>
+  keys
+    .filter(key => key.startsWith(prefix))
+    .map(key => key.slice(prefix.length));

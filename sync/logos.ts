@@ -1,7 +1,9 @@
 import {fromBase64} from '@exodus/bytes/base64.js';
 import {isLiveRow} from '../domain/rows';
 import type {MediaStore} from '../services/MediaStore';
-import {readRows, readTableIndexes} from './readRows';
+import type {Services} from '../services/Services';
+import {readRows} from './readRows';
+import {parseLogoKey} from './storageKeys';
 import type {UserStorage} from './UserStorage';
 
 /** Makes `MediaStore` match the stored `logoFiles` row; returns its bytes. */
@@ -27,11 +29,22 @@ export const copyLogoToMediaStore = async (
   return bytes;
 };
 
-export const removeProjectLogos = async (
-  userStorage: UserStorage,
-  mediaStore: MediaStore,
-  projectId: string,
+/** Removes the keys under `prefix` and the logo files that their rows name. */
+export const removeKeysAndLogos = async (
+  {
+    storage,
+    mediaStore,
+    crashReporter,
+  }: Pick<Services, 'storage' | 'mediaStore' | 'crashReporter'>,
+  prefix: string,
 ): Promise<void> => {
-  const refs = await readTableIndexes(userStorage, projectId, ['logoFiles']);
-  await Promise.all(refs.map(({id}) => mediaStore.remove(id)));
+  const keys = (await storage.getAllKeys()).filter(key =>
+    key.startsWith(prefix),
+  );
+  for (const logoKey of keys.flatMap(key => parseLogoKey(key) ?? [])) {
+    await mediaStore
+      .remove(logoKey)
+      .catch(error => crashReporter.reportError(error));
+  }
+  await storage.removeMany(keys);
 };

@@ -1,5 +1,9 @@
+import conformsTo from 'lodash/conformsTo';
+import isBoolean from 'lodash/isBoolean';
+import isPlainObject from 'lodash/isPlainObject';
 import type {ChildTableName} from '../domain/rows';
 import type {RowRef} from './storageKeys';
+import {isStringList} from './UserStorage';
 
 /** One project's bookkeeping. It holds only ids, counts and times. */
 export interface Manifest {
@@ -31,6 +35,17 @@ export const EMPTY_MANIFEST: Manifest = {
   lastSyncedAt: null,
 };
 
+export const isManifest = (value: unknown): value is Manifest =>
+  conformsTo(value, {
+    takeCountsByDay: isPlainObject,
+    queueHead: Number.isInteger,
+    queueTail: Number.isInteger,
+    refusedRows: Array.isArray,
+    cursors: isPlainObject,
+    isOnServer: isBoolean,
+    isDownloading: isBoolean,
+  });
+
 export const getQueueLength = (manifest: Manifest): number =>
   manifest.queueTail - manifest.queueHead;
 
@@ -47,3 +62,10 @@ export const EMPTY_CATALOG: Catalog = {
   purgedProjectIds: [],
   unsyncedRecordIds: [],
 };
+
+export const isCatalog = (value: unknown): value is Catalog =>
+  conformsTo(value, {
+    projectIds: isStringList,
+    purgedProjectIds: isStringList,
+    unsyncedRecordIds: isStringList,
+  });

@@ -3,10 +3,12 @@ import uniqBy from 'lodash/uniqBy';
 import type {RowWrite} from '../domain/rows';
 import type {ProjectTransaction} from './ProjectTransaction';
 import type {RowStore} from './RowStore';
-import {getProjectKeys, isSameRow} from './storageKeys';
+import {scanRows} from './scanRows';
+import type {ScannedRow} from './scanRows';
+import {getProjectKeys, isRowRef, isSameRow} from './storageKeys';
 import type {RowRef} from './storageKeys';
 import {applyLocalWrite, getRowRef} from './storedRow';
-import {parseJson} from './UserStorage';
+import {parseOrSkip} from './UserStorage';
 import type {UserStorage} from './UserStorage';
 
 /*
@@ -46,29 +48,57 @@ export const removeQueueKeys = (
   return storage.removeMany(range(previousHead, queueHead, 1).map(getQueueKey));
 };
 
-/** Reads the rows of the first `maxCount` entries, oldest first. */
+/** Reads the rows of the first `maxCount` entries; `null` if one is corrupt. */
 export const readQueue = async (
-  {storage}: UserStorage,
+  userStorage: UserStorage,
   {keys, manifest}: ProjectTransaction,
   maxCount: number,
-): Promise<RowRef[]> => {
+): Promise<RowRef[] | null> => {
   const end = Math.min(manifest.queueTail, manifest.queueHead + maxCount);
   const queueKeys = range(manifest.queueHead, end).map(keys.getQueueKey);
-  const values = await storage.getMany(queueKeys);
-  const refs = queueKeys.flatMap(
-    key => parseJson<RowRef | null>(values[key], null) ?? [],
+  const values = await userStorage.storage.getMany(queueKeys);
+  const refs = queueKeys.map(key =>
+    parseOrSkip(userStorage, values[key], isRowRef),
   );
-  return uniqBy(refs, keys.getRowKey);
+  return refs.every(ref => ref !== null) ? uniqBy(refs, keys.getRowKey) : null;
+};
+
+/** Replaces the queue and `refusedRows` with the pending ones among `rows`. */
+export const rebuildQueue = (
+  transaction: ProjectTransaction,
+  rows: readonly ScannedRow[],
+): RowRef[] => {
+  const refs = rows.filter(({stored}) => stored.pending).map(({ref}) => ref);
+  const {queueHead} = transaction.manifest;
+  transaction.updateManifest({queueTail: queueHead, refusedRows: []});
+  refs.forEach(ref => enqueueRow(transaction, ref));
+  return refs;
+};
+
+export const readOrRebuildQueue = async (
+  userStorage: UserStorage,
+  transaction: ProjectTransaction,
+  maxCount: number,
+): Promise<RowRef[]> => {
+  const refs = await readQueue(userStorage, transaction, maxCount);
+  if (refs) {
+    return refs;
+  }
+  const rows = await scanRows(userStorage, transaction.projectId);
+  return rebuildQueue(transaction, rows).slice(0, maxCount);
 };
 
 /** Every queued or refused row. */
 export const readPendingRefs = async (
   userStorage: UserStorage,
   transaction: ProjectTransaction,
-): Promise<RowRef[]> => [
-  ...transaction.manifest.refusedRows,
-  ...(await readQueue(userStorage, transaction, Infinity)),
-];
+): Promise<RowRef[]> => {
+  const refs = await readOrRebuildQueue(userStorage, transaction, Infinity);
+  return uniqBy(
+    [...transaction.manifest.refusedRows, ...refs],
+    transaction.keys.getRowKey,
+  );
+};
 
 export const setRowRefused = (
   transaction: ProjectTransaction,

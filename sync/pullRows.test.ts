@@ -14,6 +14,7 @@ import {
   createSharedServer,
   PARTICIPANT,
 } from '../dev/testing/sync/syncScenario';
+import {selectCurrentPosition} from '../store/logSelectors';
 import {selectLogState} from '../store/logStates';
 import {
   selectLiveRows,
@@ -61,6 +62,25 @@ describe('the first pull', () => {
     expect(await device.readTakes()).toHaveLength(12);
   });
 
+  test('never proposes a clip number that the roll already has', async () => {
+    const server = createSharedServer();
+    times(12, index =>
+      putTake(server, buildTake({clipNumber: index + 1}), index),
+    );
+    const device = new SimulatedDevice(server, TEST_USER);
+    const clipNumbers = new Set();
+    device.store.subscribe(() =>
+      clipNumbers.add(
+        selectCurrentPosition(device.store.getState(), PROJECT_ID).clipNumber,
+      ),
+    );
+
+    await device.signIn();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect([...clipNumbers]).toEqual([null, 13]);
+  });
+
   test('resumes from its cursor after a kill', async () => {
     const server = createSharedServer();
     times(12, index => putTake(server, buildTake(), index * 10 * MINUTE_MS));
@@ -91,6 +111,16 @@ describe('a later pull', () => {
 
     putTake(server, buildTake(), Date.now() - 4 * MINUTE_MS);
     await device.store.dispatch(syncNow());
+
+    expect(await device.readTakes()).toHaveLength(1);
+  });
+
+  test('brings a row that the listeners missed to an idle device', async () => {
+    const server = createSharedServer();
+    const device = await connectDevice(server);
+
+    putTake(server, buildTake(), Date.now() - MINUTE_MS);
+    await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
 
     expect(await device.readTakes()).toHaveLength(1);
   });

@@ -2,6 +2,7 @@ import {CHILD_TABLES} from '../domain/rows';
 import type {ChildTableName, TableName} from '../domain/rows';
 import {parseRow} from '../domain/rowSchemas';
 import type {RemoteDocument, RowPage} from '../services/RemoteStore';
+import {fetchCurrentTakes} from './fetchCurrentTakes';
 import {copyLogoToMediaStore} from './logos';
 import {mergeServerRows} from './mergeRows';
 import type {SyncContext} from './SyncContext';
@@ -83,12 +84,20 @@ const pullTable = async (
   await storePage(page);
 };
 
-/** Pulls every table; takes come last, after the rows that they refer to. */
+/**
+ * Pulls every table, takes last. A first pull starts with the takes of the
+ * current rolls, so Log never counts clips on a roll whose takes are missing.
+ */
 export const pullProjectRows = async (
   context: SyncContext,
   projectId: string,
   serverTime: number,
 ): Promise<void> => {
+  const {rowStore, remoteStore} = context;
+  if (rowStore.getManifest(projectId).isDownloading) {
+    const documents = await fetchCurrentTakes(remoteStore, projectId);
+    await mergeDocuments(context, projectId, 'takes', documents);
+  }
   const pulls = SMALL_TABLES.map(table =>
     pullTable(context, projectId, table, serverTime),
   );
@@ -96,7 +105,7 @@ export const pullProjectRows = async (
   await Promise.allSettled(pulls);
   await Promise.all(pulls);
   await pullTable(context, projectId, 'takes', serverTime);
-  await context.rowStore.transact(projectId, transaction =>
+  await rowStore.transact(projectId, transaction =>
     transaction.updateManifest({
       isDownloading: false,
       lastSyncedAt: Date.now(),

@@ -1,12 +1,11 @@
 import without from 'lodash/without';
-import {removeProjectLogos} from './logos';
+import {removeKeysAndLogos} from './logos';
 import type {Catalog} from './manifest';
 import {dequeueRows, readPendingRefs, removeQueueKeys} from './pendingQueue';
 import {getProjectKeys} from './storageKeys';
 import type {DataRemoval, SyncContext} from './SyncContext';
 import {keepUnsyncedTakes} from './unsyncedTakes';
 import type {KeptTakes} from './unsyncedTakes';
-import {removeKeysByPrefix} from './UserStorage';
 
 const addRecordIds = (catalog: Catalog, {recordIds}: KeptTakes): Catalog => ({
   ...catalog,
@@ -49,12 +48,11 @@ export const finishPurges = async ({
   mediaStore,
 }: SyncContext): Promise<void> => {
   const {userStorage} = rowStore;
-  const {storage, userId, crashReporter} = userStorage;
   for (const projectId of rowStore.getCatalog().purgedProjectIds) {
-    await removeProjectLogos(userStorage, mediaStore, projectId).catch(error =>
-      crashReporter.reportError(error),
+    await removeKeysAndLogos(
+      {...userStorage, mediaStore},
+      getProjectKeys(userStorage.userId, projectId).prefix,
     );
-    await removeKeysByPrefix(storage, getProjectKeys(userId, projectId).prefix);
     await rowStore.updateCatalog(catalog => ({
       ...catalog,
       purgedProjectIds: without(catalog.purgedProjectIds, projectId),

@@ -83,9 +83,9 @@ const pushSingleRow = async (
     ? await remoteStore.fetchVersion(sent)
     : null;
   const serverRow = document && parseRow(sent.table, document);
-  return serverRow && serverRow.row.updatedAt > sent.row.updatedAt
-    ? {type: 'superseded', sent, serverRow}
-    : {type: 'refused', sent};
+  const isSuperseded =
+    serverRow !== null && serverRow.row.updatedAt > sent.row.updatedAt;
+  return {type: isSuperseded ? 'superseded' : 'refused', sent, serverRow};
 };
 
 /**

@@ -5,6 +5,7 @@ import {getQueueLength} from './manifest';
 import {
   dequeueRows,
   enqueueRow,
+  readOrRebuildQueue,
   readQueue,
   removeQueueKeys,
   setRowRefused,
@@ -15,6 +16,7 @@ import type {RowRef} from './storageKeys';
 import {
   applyAcknowledgement,
   applyPulledRow,
+  applyRefusal,
   getRowRef,
   restampIfAhead,
 } from './storedRow';
@@ -28,10 +30,13 @@ export interface PushBatch {
   queuedRefs: RowRef[];
 }
 
-export type PushOutcome =
-  | {type: 'written' | 'refused'; sent: TableRow}
-  /** Another device of this user has written a newer version. */
-  | {type: 'superseded'; sent: TableRow; serverRow: TableRow};
+export interface PushOutcome {
+  /** `superseded`: another device of this user has written a newer version. */
+  type: 'written' | 'superseded' | 'refused';
+  sent: TableRow;
+  /** This user's version on the server, read after a denial. */
+  serverRow?: TableRow | null;
+}
 
 /**
  * Reads the head of the queue. A project that the server lacks goes alone and
@@ -48,7 +53,7 @@ export const readBatch = async (
     ? Math.min(getQueueLength(manifest), maxCount)
     : 0;
   const queuedRefs = await rowStore.transact(projectId, transaction =>
-    readQueue(rowStore.userStorage, transaction, entryCount),
+    readOrRebuildQueue(rowStore.userStorage, transaction, entryCount),
   );
   const allRefs: RowRef[] = isOnServer
     ? queuedRefs
@@ -77,16 +82,16 @@ const applyOutcome = (
 ): void => {
   const ref = getRowRef(outcome.sent);
   let stored = transaction.getRow(ref);
-  if (outcome.type === 'superseded') {
+  if (outcome.serverRow) {
     stored = applyPulledRow(stored, outcome.serverRow);
   }
-  if (outcome.type !== 'refused') {
-    stored = applyAcknowledgement(stored, outcome.sent);
-  }
+  stored =
+    outcome.type === 'refused'
+      ? applyRefusal(stored, outcome.sent)
+      : applyAcknowledgement(stored, outcome.sent);
   transaction.setRow(ref, stored);
 
-  const isUnchanged =
-    stored.pending?.row.updatedAt === outcome.sent.row.updatedAt;
+  const isUnchanged = isEqual(stored.pending, outcome.sent);
   setRowRefused(transaction, ref, isUnchanged);
   if (stored.pending && !isUnchanged) {
     enqueueRow(transaction, ref);

@@ -1,12 +1,13 @@
 import {CHILD_TABLES, isLiveRow} from '../domain/rows';
-import type {ChildTableName, Project, TableRow, Take} from '../domain/rows';
+import type {Project, TableRow, Take} from '../domain/rows';
 import {createYielder} from '../helpers/yieldToEventLoop';
+import {readIndexes} from './indexes';
 import type {RowStore} from './RowStore';
 import {getProjectKeys} from './storageKeys';
 import type {RowRef} from './storageKeys';
 import {getVisibleRow} from './storedRow';
 import type {StoredRow} from './storedRow';
-import {decryptOrSkip, parseJson, readText} from './UserStorage';
+import {decryptOrSkip, readText} from './UserStorage';
 import type {UserStorage} from './UserStorage';
 
 export interface ReadResult {
@@ -54,30 +55,25 @@ export const readProject = async (
   return rows[0]?.table === 'projects' ? rows[0].row : null;
 };
 
-export const readTableIndexes = async (
-  {storage, userId}: UserStorage,
-  projectId: string,
-  tables: readonly ChildTableName[],
-): Promise<RowRef[]> => {
-  const {getTableIndexKey} = getProjectKeys(userId, projectId);
-  const values = await storage.getMany(tables.map(getTableIndexKey));
-  return tables.flatMap(table =>
-    parseJson<string[]>(values[getTableIndexKey(table)], []).map(id => ({
-      table,
-      id,
-    })),
-  );
-};
-
 /** Reads the project row and every table but takes and logos. */
 export const readProjectRows = async (
   userStorage: UserStorage,
   projectId: string,
-): Promise<ReadResult> =>
-  readRows(userStorage, projectId, [
+): Promise<ReadResult> => {
+  const {getTableIndexKey} = getProjectKeys(userStorage.userId, projectId);
+  const indexes = await readIndexes(
+    userStorage,
+    projectId,
+    EAGER_TABLES.map(getTableIndexKey),
+  );
+  const refs = EAGER_TABLES.flatMap(table =>
+    (indexes.get(getTableIndexKey(table)) ?? []).map(id => ({table, id})),
+  );
+  return readRows(userStorage, projectId, [
     {table: 'projects', id: projectId},
-    ...(await readTableIndexes(userStorage, projectId, EAGER_TABLES)),
+    ...refs,
   ]);
+};
 
 export const readLogState = async (
   userStorage: UserStorage,
@@ -109,14 +105,12 @@ export const readDayTakes = async (
   });
   try {
     const keys = getProjectKeys(userStorage.userId, projectId);
-    const index = await readText(
-      userStorage.storage,
-      keys.getDayIndexKey(dayId),
-    );
+    const indexKey = keys.getDayIndexKey(dayId);
+    const indexes = await readIndexes(userStorage, projectId, [indexKey]);
     const {rows, unreadableRows} = await readRows(
       userStorage,
       projectId,
-      parseJson<string[]>(index, []).map(id => ({table: 'takes', id})),
+      (indexes.get(indexKey) ?? []).map(id => ({table: 'takes', id})),
     );
     const takes = [
       ...rows.filter(({row}) => !changedRows.has(row.id)),

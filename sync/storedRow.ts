@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
+import {isLiveRow} from '../domain/rows';
 import type {RowVersion, RowWrite, TableRow} from '../domain/rows';
 import {MEMBERSHIP_FIELDS} from '../domain/rowSchemas';
 import type {RowRef} from './storageKeys';
@@ -32,7 +33,7 @@ const isNewerVersion = (row: RowVersion, other: RowVersion): boolean =>
 
 const setVersion = <Write extends {row: object}>(
   write: Write,
-  version: RowVersion,
+  version: RowVersion & {deletedAt?: number | null},
 ): Write & {row: RowVersion} => ({...write, row: {...write.row, ...version}});
 
 const copyMembership = (target: TableRow, source: TableRow | null): TableRow =>
@@ -106,3 +107,24 @@ export const applyAcknowledgement = (
       : copyMembership(sent, server),
   pending: pending?.row.updatedAt === sent.row.updatedAt ? null : pending,
 });
+
+/**
+ * A refused deletion still has the invalid value of the row that it deletes.
+ * It is replaced by a tombstone of the server's version, or is complete when
+ * the server has no live version. Any other refused row stays pending.
+ */
+export const applyRefusal = (stored: StoredRow, sent: TableRow): StoredRow => {
+  const {server, pending} = stored;
+  if (isLiveRow(sent.row) || !isEqual(pending, sent)) {
+    return stored;
+  }
+  if (server && isLiveRow(server.row)) {
+    const {ownerId, updatedAt, deletedAt} = sent.row;
+    return {
+      server,
+      pending: setVersion(server, {ownerId, updatedAt, deletedAt}),
+    };
+  }
+  // The local tombstone is kept, for Undo and for the takes that refer to it.
+  return {server: server ?? sent, pending: null};
+};

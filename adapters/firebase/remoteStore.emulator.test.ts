@@ -163,3 +163,12 @@ describe('subscriptions', () => {
     expect(error.code).toBe('permission-denied');
   });
 });
+
+test('fetchRollTakes returns the takes of that roll only', async () => {
+  const take = buildTakeRow({rollId: 'roll-2'});
+  await owner.remoteStore.writeRows([buildTakeRow(), take]);
+
+  expect(await owner.remoteStore.fetchRollTakes(projectId, 'roll-2')).toEqual([
+    take.row,
+  ]);
+});

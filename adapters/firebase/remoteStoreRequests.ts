@@ -34,7 +34,12 @@ import type {
 
 type RemoteRequests = Pick<
   RemoteStore,
-  'writeRows' | 'fetchProjects' | 'fetchVersion' | 'fetchRows' | 'countRows'
+  | 'writeRows'
+  | 'fetchProjects'
+  | 'fetchVersion'
+  | 'fetchRows'
+  | 'fetchRollTakes'
+  | 'countRows'
 >;
 
 /** The SDK decodes a page without yielding, so a page is kept small. */
@@ -149,6 +154,14 @@ export const createRemoteRequests = (
   },
 
   fetchRows: rowQuery => fetchPage(getFirestore(), rowQuery),
+
+  async fetchRollTakes(projectId, rollId) {
+    const takes = collection(getFirestore(), 'projects', projectId, 'takes');
+    const {docs} = await awaitReply(
+      getDocs(query(takes, where('rollId', '==', rollId))),
+    );
+    return docs.map(toRemoteDocument);
+  },
 
   async countRows(rowQuery) {
     const snapshot = await awaitReply(

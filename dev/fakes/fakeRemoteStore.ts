@@ -22,6 +22,7 @@ export const createFakeRemoteStore = (): FakeRemoteStore => {
     fetchProjects: rejectAsOffline,
     fetchVersion: rejectAsOffline,
     fetchRows: rejectAsOffline,
+    fetchRollTakes: rejectAsOffline,
     countRows: rejectAsOffline,
     subscribeToRows: () => noop,
     subscribeToProject: () => noop,

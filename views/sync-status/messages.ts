@@ -35,7 +35,7 @@ export const messages = createMessages('syncStatus', {
   downloading:
     'Getting takes from the cloud. Lists and reports are complete once this ends.',
   refused:
-    'The server did not accept a value. The change stays on this phone and in your reports. Edit it, or update Rollsheet, and it is sent again.',
+    'The server did not accept a value. The change stays on this phone and in your reports. Correct it or update Rollsheet to send it again, or delete it.',
   signedOut:
     'Your sign-in has ended. Everything is saved on this phone and syncs once you sign in again.',
   failed:

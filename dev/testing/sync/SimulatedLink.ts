@@ -22,6 +22,8 @@ export class SimulatedLink {
   getLatencyMs: () => number = () => 0;
   /** The next write is applied, but its reply never arrives. */
   isNextAcknowledgementLost = false;
+  /** The time between stamping `syncedAt` and committing a write. */
+  getCommitLatencyMs: () => number = () => this.getLatencyMs();
   requestCount = 0;
   reconnectCount = 0;
   /** The queries of all row pages that were requested first. */
@@ -62,7 +64,7 @@ export class SimulatedLink {
       writeRows: rows =>
         this.sendRequest(async () => {
           const syncedAt = Date.now();
-          await waitFor(this.getLatencyMs());
+          await waitFor(this.getCommitLatencyMs());
           server.writeRows(userId, rows, syncedAt);
           if (this.isNextAcknowledgementLost) {
             this.isNextAcknowledgementLost = false;
@@ -82,6 +84,15 @@ export class SimulatedLink {
         this.rowQueries.push(query);
         return this.fetchPage(query, new Set());
       },
+      fetchRollTakes: (projectId, rollId) =>
+        this.sendRequest(() =>
+          server
+            .queryRows(userId, {projectId, table: 'takes', minSyncedAt: 0})
+            .filter(
+              ({table, row}) => table === 'takes' && row.rollId === rollId,
+            )
+            .map(toFields),
+        ),
       countRows: query =>
         this.sendRequest(() => server.queryRows(userId, query).length),
       subscribeToRows: (query, onDocuments, onError) =>
