@@ -21,7 +21,10 @@ import {createSubscriber} from './testUsers';
 import type {TestUser} from './testUsers';
 
 /** Stores rows as a push would, without the cost of evaluating the rules. */
-export const seedRows = async (rows: RowSet): Promise<void> => {
+export const seedRows = async (
+  rows: RowSet,
+  syncedAt: FieldValue | Date = FieldValue.serverTimestamp(),
+): Promise<void> => {
   for (const tableRows of chunk(listRows(rows), 500)) {
     const batch = getFirestore().batch();
     for (const {table, row} of tableRows) {
@@ -31,7 +34,7 @@ export const seedRows = async (rows: RowSet): Promise<void> => {
           : `projects/${row.projectId}/${table}/${row.id}_${row.ownerId}`;
       batch.set(getFirestore().doc(path), {
         ...omit(row, MEMBERSHIP_FIELDS),
-        syncedAt: FieldValue.serverTimestamp(),
+        syncedAt,
       });
     }
     await batch.commit();
