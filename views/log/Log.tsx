@@ -11,6 +11,7 @@ import {
 } from '../../store/logSelectors';
 import {selectCanWrite} from '../../store/rowSelectors';
 import {selectOpenProjectId} from '../../store/session';
+import {selectIsDownloading} from '../../store/syncStatus';
 import {GuideLink} from '../shell/GuideLink';
 import {useVisibleSelector} from '../shell/useVisibleSelector';
 import {DayLoadingState} from './DayLoadingState';
@@ -33,6 +34,10 @@ export const Log: FC<RouteParams['Log']> = () => {
   );
   const canWrite = useVisibleSelector(
     state => projectId !== null && selectCanWrite(state, projectId),
+  );
+  // The rows that set-up would create may not have been pulled yet.
+  const isDownloading = useVisibleSelector(
+    state => projectId !== null && selectIsDownloading(state, projectId),
   );
   const current = snapshot?.position.current;
 
@@ -61,7 +66,7 @@ export const Log: FC<RouteParams['Log']> = () => {
       {snapshot && !isLoaded && (
         <DayLoadingState projectId={snapshot.context.project.id} />
       )}
-      {snapshot && isLoaded && (
+      {snapshot && isLoaded && !isDownloading && (
         <ProjectSetupState context={snapshot.context} canWrite={canWrite} />
       )}
     </Screen>

@@ -20,6 +20,7 @@ import {createRollCodeSchema} from '../../domain/rollCode';
 import {reloadCamera, switchRoll} from '../../store/logPositionThunks';
 import type {StartedRoll} from '../../store/logPositionThunks';
 import {useNavigation} from '../shell/useNavigation';
+import {DownloadProgress} from './DownloadProgress';
 import {messages} from './messages';
 import {SlateField} from './SlateField';
 import {useSheetAction} from './useSheetAction';
@@ -92,6 +93,7 @@ export const RollSheet: FC<RollSheetProps> = ({
           onPress={formik.submitForm}
         />
       }>
+      <DownloadProgress projectId={project.id} />
       {!isReload && (
         <AppText color="textSecondary">
           {roll
