@@ -11,6 +11,15 @@
   }
 }
 
+/*
+ * react-native-safe-area-context reads the insets from the padding of an element
+ * styled with `env(safe-area-inset-*)`, which a desktop browser resolves to 0.
+ */
+body > [style*='safe-area-inset'] {
+  padding: var(--statusBarHeight) 0 var(--homeBarHeight) !important;
+  transition: none !important;
+}
+
 body {
   overflow: hidden;
 }
