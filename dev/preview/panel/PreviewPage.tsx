@@ -41,6 +41,12 @@ export const PreviewPage: FC = () => {
     return () => window.removeEventListener('appstart', onAppStart);
   }, []);
 
+  const restartApp = (): void => {
+    // The controls belong to the page that is being unloaded.
+    setAppRun(null);
+    frameRef.current?.contentWindow?.location.reload();
+  };
+
   return (
     <main className="preview">
       <iframe
@@ -61,12 +67,7 @@ export const PreviewPage: FC = () => {
               onSelect={setSizeName}
             />
             <div className="row">
-              <button
-                onClick={() =>
-                  frameRef.current?.contentWindow?.location.reload()
-                }>
-                Restart the app
-              </button>
+              <button onClick={restartApp}>Restart the app</button>
               <a href={getOtherPhoneUrl()} target="_blank" rel="noreferrer">
                 Open a second phone
               </a>
