@@ -1,4 +1,8 @@
-import {createTestStore} from '../dev/testing/createTestStore';
+import {millisecondsInDay} from 'date-fns/constants';
+import {
+  createTestStore,
+  flushPersistedState,
+} from '../dev/testing/createTestStore';
 import {signOut} from './sessionThunks';
 import {selectBillingStatus, selectRenewal} from './subscription';
 import {
@@ -8,8 +12,6 @@ import {
   refreshRenewal,
   refreshSubscription,
 } from './subscriptionThunks';
-
-const DAY_MS = 86_400_000;
 
 const createStoreWithCachedStatus = async status => {
   const testStore = await createTestStore();
@@ -34,7 +36,7 @@ it.each([
   async (dayCount, expected) => {
     const {store, services} = await createStoreWithCachedStatus({
       status: 'active',
-      currentPeriodEnd: Date.now() - dayCount * DAY_MS,
+      currentPeriodEnd: Date.now() - dayCount * millisecondsInDay,
     });
     services.connectivity.setConnected(false);
     expect(await store.dispatch(checkSubscriptionAccess())).toBe(expected);
@@ -50,8 +52,10 @@ it('uses the cached status when the server is unreachable', async () => {
 });
 
 it('keeps the cached status across a restart', async () => {
-  const {services} = await createStoreWithCachedStatus({status: 'active'});
-  await new Promise(resolve => setTimeout(resolve, 20));
+  const {services, store: previousStore} = await createStoreWithCachedStatus({
+    status: 'active',
+  });
+  await flushPersistedState(previousStore);
   const {store} = await createTestStore({services, user: null});
   expect(selectBillingStatus(store.getState()).status).toBe('active');
 });

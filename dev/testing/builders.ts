@@ -9,7 +9,6 @@ import {
   INITIAL_LOG_STATE,
 } from '../../domain/logState';
 import type {LogState} from '../../domain/logState';
-import type {Participant} from '../../domain/roles';
 import {MAIN_UNIT_NAME} from '../../domain/rows';
 import type {
   BaseRow,
@@ -33,7 +32,7 @@ export const PROJECT_ID = 'project-1';
 export const CAMERA_ID = 'camera-1';
 export const ROLL_ID = 'roll-1';
 export const DAY_ID = 'day-1';
-export const TEST_TIMESTAMP = Date.UTC(2026, 0, 14, 12);
+const TEST_TIMESTAMP = Date.UTC(2026, 0, 14, 12);
 
 const buildBaseRow = (id: string): BaseRow => ({
   id,
@@ -159,19 +158,6 @@ export const buildTemplate = (
   ...buildBaseRow(overrides.projectId ?? PROJECT_ID),
   subject: '{project} camera reports, day {day}',
   message: 'The reports for {date} are attached.',
-  ...overrides,
-});
-
-export const buildParticipant = (
-  overrides: Partial<Participant> = {},
-): Participant => ({
-  id: uniqueId('participant-auto-'),
-  projectId: PROJECT_ID,
-  userId: 'user-2',
-  email: 'unit2@example.com',
-  permission: 'write',
-  status: 'active',
-  inviteExpiresAt: null,
   ...overrides,
 });
 

@@ -37,8 +37,8 @@ export interface TestStore {
   services: FakeServices;
 }
 
-/** Runs redux-persist's timer-driven write now, before a test injects a storage fault. */
-const flushPersistedState = (store: AppStore): Promise<unknown> =>
+/** Runs redux-persist's timer-driven write now, before a storage fault or a restart. */
+export const flushPersistedState = (store: AppStore): Promise<unknown> =>
   new Promise(resolve => store.dispatch({type: FLUSH, result: resolve}));
 
 /** The real store and row store on fakes, with the open project fully loaded. */

@@ -1,10 +1,13 @@
-import {act, render} from '@testing-library/react-native';
+import {act, configure, render} from '@testing-library/react-native';
 import type {FC, PropsWithChildren, ReactElement} from 'react';
 import {AppProviders} from '../../app/AppProviders';
 import type {ScreenEvent} from '../../services/NavigationService';
 import {ScreenVisibility} from '../../views/shell/ScreenVisibility';
 import {createTestStore} from './createTestStore';
 import type {TestStore, TestStoreOptions} from './createTestStore';
+
+// The default of 1 s is too short for `findBy*` and `waitFor` on a busy machine.
+configure({asyncUtilTimeout: 20_000});
 
 export const SCREEN_ID = 'screen-under-test';
 

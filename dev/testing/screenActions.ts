@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import type {Role} from 'react-native';
 import {yieldToEventLoop} from '../../helpers/yieldToEventLoop';
 
@@ -24,6 +24,15 @@ export const pressControl = async (
 
 export const pressButton = (name: string | RegExp): Promise<void> =>
   pressControl('button', name);
+
+/** Presses a button of the sheet titled `title`, whatever the screen under it has. */
+export const pressSheetButton = async (
+  title: string,
+  name: string | RegExp,
+): Promise<void> => {
+  const sheet = within(await screen.findByLabelText(title));
+  await fireAndSettle(() => fireEvent.press(sheet.getByRole('button', {name})));
+};
 
 /** Waits for the text input labelled `label` and replaces its text. */
 export const enterText = async (label: string, text: string): Promise<void> => {

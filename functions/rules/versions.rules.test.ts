@@ -1,3 +1,4 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import {randomUUID} from 'node:crypto';
 import {
   buildRowDocument,
@@ -8,8 +9,6 @@ import {
 } from './testing/rulesEnvironment';
 
 setUpRulesEnvironment();
-
-const MINUTE_MS = 60_000;
 
 let projectId;
 beforeEach(async () => {
@@ -37,12 +36,12 @@ describe.each(['projects', 'takes'])('a version in %s', table => {
   });
 
   it('is accepted 4 minutes ahead of the server’s clock', async () => {
-    const updatedAt = Date.now() + 4 * MINUTE_MS;
+    const updatedAt = Date.now() + 4 * millisecondsInMinute;
     expect(await canWriteVersion({updatedAt})).toBe(true);
   });
 
   it('is refused 6 minutes ahead of the server’s clock', async () => {
-    const updatedAt = Date.now() + 6 * MINUTE_MS;
+    const updatedAt = Date.now() + 6 * millisecondsInMinute;
     expect(await canWriteVersion({updatedAt})).toBe(false);
   });
 

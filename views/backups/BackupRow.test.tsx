@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {createFakeServices} from '../../dev/fakes/createFakeServices';
 import {
   buildProject,
@@ -7,23 +7,16 @@ import {
   TEST_USER,
 } from '../../dev/testing/builders';
 import {renderScreen} from '../../dev/testing/renderScreen';
-import {pressControl} from '../../dev/testing/screenActions';
+import {pressButton} from '../../dev/testing/screenActions';
 import {SimulatedLink} from '../../dev/testing/sync/SimulatedLink';
 import {createSharedServer} from '../../dev/testing/sync/syncScenario';
+import {yieldToEventLoop} from '../../helpers/yieldToEventLoop';
 import {selectOpenProjectId} from '../../store/session';
 import {BackupRow} from './BackupRow';
 
 const BACKUP = {id: 'backup', projectName: 'Proj', takeCount: 2, createdAt: 0};
 
-/** Does not wait for the restore, as `pressControl` would. */
-const confirmRestore = async () => {
-  const button = await screen.findByRole('button', {
-    name: 'Restore as a new project',
-  });
-  await act(async () => {
-    fireEvent.press(button);
-  });
-};
+const confirmRestore = () => pressButton('Restore as a new project');
 
 /** Confirms a restore that the server answers when `finishRestore` is called. */
 const startRestore = async () => {
@@ -43,7 +36,7 @@ const startRestore = async () => {
     services,
     rows: buildProjectRows(),
   });
-  await pressControl('button', /Restore/);
+  await pressButton(/Restore/);
   await confirmRestore();
   return {
     services,
@@ -52,11 +45,17 @@ const startRestore = async () => {
       calls
         .filter(({name}) => name === 'restoreBackup')
         .map(({request}) => request.newProjectId),
-    finishRestore: () =>
-      act(async () => {
-        resumeCall();
-        await new Promise(resolve => setTimeout(resolve, 50));
-      }),
+    async finishRestore() {
+      await act(async () => resumeCall());
+      // Every outcome ends in a notice, or in a message in the open sheet.
+      await waitFor(() =>
+        expect(
+          services.notices.shownNotices[0] ??
+            screen.getByText(/can’t be reached/),
+        ).toBeDefined(),
+      );
+      await act(yieldToEventLoop);
+    },
   };
 };
 
@@ -64,12 +63,12 @@ it('opens the copy for a user who waited for it', async () => {
   const {finishRestore, getOpenProjectId, getRequestedIds} =
     await startRestore();
   await finishRestore();
-  expect(getOpenProjectId()).toBe(getRequestedIds()[0]);
+  await waitFor(() => expect(getOpenProjectId()).toBe(getRequestedIds()[0]));
 });
 
 it('keeps the open project of a user who went on working', async () => {
   const {finishRestore, getOpenProjectId} = await startRestore();
-  await pressControl('button', 'Continue in the background');
+  await pressButton('Continue in the background');
   await finishRestore();
   expect(getOpenProjectId()).toBe(PROJECT_ID);
 });
@@ -86,7 +85,7 @@ it('offers the copy in a notice after the screen was closed', async () => {
 it('shows a failure in a notice after the sheet was closed', async () => {
   const {services, finishRestore} = await startRestore();
   services.serverFunctions.faults.failNextCall('restoreBackup');
-  await pressControl('button', 'Continue in the background');
+  await pressButton('Continue in the background');
   await finishRestore();
   expect(services.notices.shownNotices[0].message).toMatch(
     /^The restore did not finish/,

@@ -1,6 +1,6 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {renderScreen} from '../../dev/testing/renderScreen';
-import {pressControl} from '../../dev/testing/screenActions';
+import {enterText, pressButton} from '../../dev/testing/screenActions';
 import {ServerError} from '../../domain/serverApi';
 import {receiveInviteLink} from '../../store/inviteThunks';
 import {downloadProgressed} from '../../store/sync';
@@ -11,12 +11,8 @@ const TOKEN = 'a'.repeat(43);
 const submitLink = async (link, acceptInvite) => {
   const rendered = await renderScreen(<AcceptInvite />);
   rendered.services.serverFunctions.handlers.acceptInvite = acceptInvite;
-  await act(async () =>
-    fireEvent.changeText(screen.getByLabelText('Invite link'), link),
-  );
-  await act(async () =>
-    fireEvent.press(screen.getByRole('button', {name: 'Join project'})),
-  );
+  await enterText('Invite link', link);
+  await pressButton('Join project');
   return rendered;
 };
 
@@ -81,7 +77,7 @@ it('tries the invite again after the user has signed in again', async () => {
     `rollsheet://invite/${TOKEN}`,
     acceptInvite,
   );
-  await pressControl('button', 'Sign in again');
+  await pressButton('Sign in again');
   await emitScreenEvent('appear');
   expect(acceptInvite).toHaveBeenCalledTimes(2);
 });

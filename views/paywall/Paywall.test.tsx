@@ -1,14 +1,15 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {createFakeServices} from '../../dev/fakes/createFakeServices';
 import {renderScreen} from '../../dev/testing/renderScreen';
+import {
+  pressButton,
+  pressControl,
+  pressSheetButton,
+} from '../../dev/testing/screenActions';
 import {ServerError} from '../../domain/serverApi';
 import {Paywall} from './Paywall';
 
 const PERIOD_END = new Date(2099, 0, 28, 12).getTime();
-const press = (name, role = 'button') =>
-  act(async () => {
-    fireEvent.press(screen.getAllByRole(role, {name})[0]);
-  });
 
 const renderPaywall = async ({status = {}, renewal, onSubscribed} = {}) => {
   const services = createFakeServices();
@@ -25,15 +26,15 @@ const renderPaywall = async ({status = {}, renewal, onSubscribed} = {}) => {
 
 it('purchases the chosen plan', async () => {
   const services = await renderPaywall();
-  await press(/6 months/, 'radio');
-  await press('Start 14-day free trial');
+  await pressControl('radio', /6 months/);
+  await pressButton('Start 14-day free trial');
   expect(services.billing.purchasedPlanIds).toEqual(['semiannual']);
 });
 
 it('carries on with the gated action after a purchase', async () => {
   const onSubscribed = jest.fn();
   await renderPaywall({onSubscribed});
-  await press('Start 14-day free trial');
+  await pressButton('Start 14-day free trial');
   expect(onSubscribed).toHaveBeenCalledTimes(1);
 });
 
@@ -41,7 +42,7 @@ it('does not carry on after a failed purchase', async () => {
   const onSubscribed = jest.fn();
   const services = await renderPaywall({onSubscribed});
   services.billing.faults.failNextCall('purchase');
-  await press('Start 14-day free trial');
+  await pressButton('Start 14-day free trial');
   expect(onSubscribed).not.toHaveBeenCalled();
 });
 
@@ -50,7 +51,7 @@ it('says that nothing was charged when payment is unavailable', async () => {
   jest
     .spyOn(services.billing, 'purchase')
     .mockRejectedValue(new ServerError('paymentUnavailable', 'No vendor'));
-  await press('Subscribe for $39.99');
+  await pressButton('Subscribe for $39.99');
   expect(
     screen.getByText(
       /Payment is not available in this version, and nothing was charged/,
@@ -60,7 +61,7 @@ it('says that nothing was charged when payment is unavailable', async () => {
 
 it('says when there is nothing to restore', async () => {
   await renderPaywall();
-  await press('Restore purchase');
+  await pressButton('Restore purchase');
   expect(
     screen.getByText(/No active subscription was found/),
   ).toBeOnTheScreen();
@@ -70,7 +71,7 @@ it('loads the plans on a retry', async () => {
   const services = createFakeServices();
   services.billing.faults.failNextCall('getPlans');
   await renderScreen(<Paywall />, {services});
-  await press('Try again');
+  await pressButton('Try again');
   expect(screen.getAllByRole('radio')).toHaveLength(3);
 });
 
@@ -94,9 +95,8 @@ it('names the last day of access after a cancellation', async () => {
   });
   services.serverFunctions.handlers.cancelSubscription = () =>
     services.billing.getStatus();
-  await press('Cancel trial');
-  await screen.findByText('Cancel your trial?');
-  await press('Cancel trial');
+  await pressButton('Cancel trial');
+  await pressSheetButton('Cancel your trial?', 'Cancel trial');
   expect(services.notices.shownNotices[0].message).toBe(
     'Cancelled. You can send and share until 28 January 2099.',
   );
@@ -104,7 +104,7 @@ it('names the last day of access after a cancellation', async () => {
 
 it('promises no past date when an overdue subscription is cancelled', async () => {
   await renderPaywall({status: {status: 'grace', currentPeriodEnd: 1}});
-  await press('Cancel subscription');
+  await pressButton('Cancel subscription');
   expect(await screen.findByText(/^It will not renew/)).toBeOnTheScreen();
 });
 
@@ -112,7 +112,7 @@ describe('a purchase that ends after the Paywall was closed', () => {
   const closeDuringPurchase = async ({onSubscribed, shouldFail} = {}) => {
     const services = await renderPaywall({onSubscribed});
     const resumePurchase = services.billing.faults.suspendCalls('purchase');
-    await press('Start 14-day free trial');
+    await pressButton('Start 14-day free trial');
     screen.unmount();
     if (shouldFail) {
       services.billing.faults.failNextCall(

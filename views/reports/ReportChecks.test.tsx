@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {createFakeServices} from '../../dev/fakes/createFakeServices';
 import {
   buildProject,
@@ -8,6 +8,7 @@ import {
 } from '../../dev/testing/builders';
 import {createTestStore} from '../../dev/testing/createTestStore';
 import {renderScreen} from '../../dev/testing/renderScreen';
+import {pressButton} from '../../dev/testing/screenActions';
 import type {RowSet} from '../../dev/testing/rowSet';
 import {ReportChecks} from './ReportChecks';
 
@@ -21,7 +22,7 @@ test('an issue leads to the take', async () => {
     <ReportChecks projectId={PROJECT_ID} />,
     buildOptions({takes: [buildTake({id: 'take-1'})]}),
   );
-  fireEvent.press(await screen.findByRole('button', {name: /^24 take 1/}));
+  await pressButton(/^24 take 1/);
   expect(services.navigation.commands).toMatchObject([
     {route: 'TakeEditor', params: {takeId: 'take-1'}},
   ]);

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {createFakeServices} from '../../dev/fakes/createFakeServices';
 import {
   buildProjectRows,
@@ -7,10 +7,9 @@ import {
 } from '../../dev/testing/builders';
 import {readPdfTexts} from '../../dev/testing/readReports';
 import {renderScreen} from '../../dev/testing/renderScreen';
+import {pressButton} from '../../dev/testing/screenActions';
 import type {RowSet} from '../../dev/testing/rowSet';
 import {ReportPreview} from './ReportPreview';
-
-const WAIT_OPTIONS = {timeout: 20000};
 
 const buildOptions = (rows: RowSet = {}) => ({
   services: createFakeServices(),
@@ -26,7 +25,7 @@ const preview = (
 
 test('hands the PDF to the viewer', async () => {
   const {services} = await renderScreen(preview, buildOptions());
-  const {file} = (await screen.findByTestId('pdfView', {}, WAIT_OPTIONS)).props;
+  const {file} = (await screen.findByTestId('pdfView')).props;
   expect(readPdfTexts(services.files.readCacheFile(file))[0]).toContain(
     '24 1 C001',
   );
@@ -36,8 +35,8 @@ test('can be retried after a failure', async () => {
   const options = buildOptions();
   options.services.files.faults.failNextCall('readFont');
   await renderScreen(preview, options);
-  fireEvent.press(await screen.findByText('Try again'));
-  expect(await screen.findByTestId('pdfView', {}, WAIT_OPTIONS)).toBeTruthy();
+  await pressButton('Try again');
+  expect(await screen.findByTestId('pdfView')).toBeTruthy();
 });
 
 test('says when its takes are gone', async () => {

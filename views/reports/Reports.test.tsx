@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {createFakeServices} from '../../dev/fakes/createFakeServices';
 import {
   buildDay,
@@ -12,8 +12,12 @@ import {
   PROJECT_ID,
   TEST_USER,
 } from '../../dev/testing/builders';
-import {createTestStore} from '../../dev/testing/createTestStore';
+import {
+  createTestStore,
+  flushPersistedState,
+} from '../../dev/testing/createTestStore';
 import {renderScreen} from '../../dev/testing/renderScreen';
+import {pressButton, pressControl} from '../../dev/testing/screenActions';
 import type {RowSet} from '../../dev/testing/rowSet';
 import {selectReportFormats} from '../../store/preferences';
 import {selectReportPlan} from '../../store/reportSelectors';
@@ -31,7 +35,6 @@ const READER_PROJECT = buildProject({
   isShared: true,
   memberIds: [TEST_USER.id],
 });
-const WAIT_OPTIONS = {timeout: 20000};
 
 const buildOptions = (rows: RowSet = {}) => ({
   logState: buildLogState(),
@@ -57,17 +60,9 @@ const renderForSubscriber = (rows?: RowSet) => {
   return renderScreen(<Reports />, options);
 };
 
-const press = async (
-  role: 'button' | 'radio' | 'checkbox',
-  name: string | RegExp,
-) => {
-  const control = await screen.findByRole(role, {name}, WAIT_OPTIONS);
-  await act(async () => fireEvent.press(control));
-};
-
 const saveFiles = async () => {
-  await press('button', 'Share/Save');
-  await press('button', /^Save to this device/);
+  await pressButton('Share/Save');
+  await pressButton(/^Save to this device/);
 };
 
 describe('the selection', () => {
@@ -79,7 +74,7 @@ describe('the selection', () => {
 
   test('follows the log to a new day', async () => {
     const {store} = await renderScreen(<Reports />, buildOptions());
-    await press('radio', 'Lens List');
+    await pressControl('radio', 'Lens List');
     await act(() =>
       store.dispatch(
         updateLogState(PROJECT_ID, logState => ({
@@ -110,12 +105,14 @@ describe('the selection', () => {
   });
 
   test('keeps its formats across a restart', async () => {
-    const {services} = await renderScreen(<Reports />, buildOptions());
-    await press('checkbox', 'CSV');
-    await waitFor(async () => {
-      const {store} = await createTestStore({services, user: null});
-      expect(selectReportFormats(store.getState())).toEqual(['pdf', 'csv']);
-    }, WAIT_OPTIONS);
+    const {services, store: previousStore} = await renderScreen(
+      <Reports />,
+      buildOptions(),
+    );
+    await pressControl('checkbox', 'CSV');
+    await flushPersistedState(previousStore);
+    const {store} = await createTestStore({services, user: null});
+    expect(selectReportFormats(store.getState())).toEqual(['pdf', 'csv']);
   });
 
   test('is not recomputed while the tab is hidden', async () => {
@@ -144,12 +141,10 @@ describe('saving', () => {
       buildOptions({projects: [READER_PROJECT]}),
     );
     await saveFiles();
-    await waitFor(
-      () =>
-        expect(services.files.savedFiles).toMatchObject([
-          {name: DAY_1_PDF, mimeType: 'application/pdf'},
-        ]),
-      WAIT_OPTIONS,
+    await waitFor(() =>
+      expect(services.files.savedFiles).toMatchObject([
+        {name: DAY_1_PDF, mimeType: 'application/pdf'},
+      ]),
     );
   });
 
@@ -160,25 +155,20 @@ describe('saving', () => {
     );
     services.mediaStore.faults.failCalls('get');
     await saveFiles();
-    await waitFor(
-      () => expect(services.files.savedFiles).toHaveLength(1),
-      WAIT_OPTIONS,
-    );
+    await waitFor(() => expect(services.files.savedFiles).toHaveLength(1));
   });
 
   test('explains a failed write', async () => {
     const {services} = await renderScreen(<Reports />, buildOptions());
     services.files.faults.failCalls('writeCacheFile');
     await saveFiles();
-    await waitFor(
-      () =>
-        expect(services.notices.shownNotices).toMatchObject([
-          {
-            tone: 'error',
-            message: expect.stringContaining('couldn’t be saved'),
-          },
-        ]),
-      WAIT_OPTIONS,
+    await waitFor(() =>
+      expect(services.notices.shownNotices).toMatchObject([
+        {
+          tone: 'error',
+          message: expect.stringContaining('couldn’t be saved'),
+        },
+      ]),
     );
   });
 
@@ -186,9 +176,9 @@ describe('saving', () => {
     const {services} = await renderScreen(<Reports />, buildOptions());
     const resumeCalls = services.files.faults.suspendCalls('readFont');
     await saveFiles();
-    await press('button', 'Cancel');
+    await pressButton('Cancel');
     resumeCalls();
-    await screen.findByRole('button', {name: 'Share/Save'}, WAIT_OPTIONS);
+    await screen.findByRole('button', {name: 'Share/Save'});
     expect(services.files.cache.size).toBe(0);
     expect(services.notices.shownNotices).toEqual([]);
   });
@@ -202,26 +192,24 @@ describe('sending', () => {
         buildTemplate({subject: '{project}, {day}', message: '{date}'}),
       ],
     });
-    await press('button', /^Day,/);
-    await press('radio', 'All days');
-    await press('button', 'Send to distro');
-    await waitFor(
-      () =>
-        expect(services.share.mailDrafts).toMatchObject([
-          {
-            subject: '$& {day}, 1–2',
-            message: '14 Jan 2026 – 15 Jan 2026',
-            attachments: [{}, {}],
-          },
-        ]),
-      WAIT_OPTIONS,
+    await pressButton(/^Day,/);
+    await pressControl('radio', 'All days');
+    await pressButton('Send to distro');
+    await waitFor(() =>
+      expect(services.share.mailDrafts).toMatchObject([
+        {
+          subject: '$& {day}, 1–2',
+          message: '14 Jan 2026 – 15 Jan 2026',
+          attachments: [{}, {}],
+        },
+      ]),
     );
   });
 
   test('leads the owner to an empty distribution list', async () => {
     const {services} = await renderForSubscriber({recipients: []});
-    await press('button', 'Send to distro');
-    await press('button', 'Add recipients');
+    await pressButton('Send to distro');
+    await pressButton('Add recipients');
     expect(services.navigation.commands).toMatchObject([
       {route: 'Distribution'},
     ]);
@@ -232,30 +220,25 @@ describe('sending', () => {
       recipients: [],
       projects: [READER_PROJECT],
     });
-    await press('button', 'Send to distro');
-    await press('button', 'Send with another app');
-    await waitFor(
-      () => expect(services.share.sharedFiles).toHaveLength(1),
-      WAIT_OPTIONS,
-    );
+    await pressButton('Send to distro');
+    await pressButton('Send with another app');
+    await waitFor(() => expect(services.share.sharedFiles).toHaveLength(1));
   });
 
   test('offers the share sheet when there is no mail account', async () => {
     const {services} = await renderForSubscriber();
     services.share.hasMailAccount = false;
-    await press('button', 'Send to distro');
-    await press('button', 'Send with another app');
-    await waitFor(
-      () =>
-        expect(services.share.sharedFiles).toMatchObject([[{name: DAY_1_PDF}]]),
-      WAIT_OPTIONS,
+    await pressButton('Send to distro');
+    await pressButton('Send with another app');
+    await waitFor(() =>
+      expect(services.share.sharedFiles).toMatchObject([[{name: DAY_1_PDF}]]),
     );
   });
 
   test('through another app needs a subscription', async () => {
     const {services} = await renderScreen(<Reports />, buildOptions());
-    await press('button', 'Share/Save');
-    await press('button', /^Send with another app/);
+    await pressButton('Share/Save');
+    await pressButton(/^Send with another app/);
     expect(services.navigation.commands).toMatchObject([{route: 'Paywall'}]);
     expect(services.share.sharedFiles).toEqual([]);
   });
@@ -263,10 +246,7 @@ describe('sending', () => {
   test('is not blocked by a check', async () => {
     const {services} = await renderForSubscriber({takes: [buildTake()]});
     await screen.findByText('1 take has no lens');
-    await press('button', 'Send to distro');
-    await waitFor(
-      () => expect(services.share.mailDrafts).toHaveLength(1),
-      WAIT_OPTIONS,
-    );
+    await pressButton('Send to distro');
+    await waitFor(() => expect(services.share.mailDrafts).toHaveLength(1));
   });
 });

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {unzipSync} from 'fflate';
 import {createFakeServices} from '../../dev/fakes/createFakeServices';
 import {
@@ -9,6 +9,7 @@ import {
   buildTake,
 } from '../../dev/testing/builders';
 import {renderScreen} from '../../dev/testing/renderScreen';
+import {pressButton} from '../../dev/testing/screenActions';
 import {reportFormatsChanged} from '../../store/preferences';
 import {Reports} from './Reports';
 
@@ -39,20 +40,10 @@ const renderRolls = async (rollCount: number, notes = '') => {
   return services;
 };
 
-const pressButton = async (name: string | RegExp) => {
-  const button = await screen.findByRole('button', {name}, {timeout: 20000});
-  await act(async () => fireEvent.press(button));
-};
-
-const waitForAssertion = (assertion: () => void) =>
-  waitFor(assertion, {timeout: 20000});
-
 test('files up to the count limit are attached one by one', async () => {
   const {share} = await renderRolls(3);
   await pressButton('Send to distro');
-  await waitForAssertion(() =>
-    expect(share.mailDrafts[0].attachments).toHaveLength(3),
-  );
+  await waitFor(() => expect(share.mailDrafts[0].attachments).toHaveLength(3));
 });
 
 test('the file list announces the archive', async () => {
@@ -63,7 +54,7 @@ test('the file list announces the archive', async () => {
 test('files over the count limit are attached as one archive', async () => {
   const {share} = await renderRolls(4);
   await pressButton('Send to distro');
-  await waitForAssertion(() =>
+  await waitFor(() =>
     expect(share.mailDrafts).toMatchObject([
       {attachments: [{name: ARCHIVE_NAME, mimeType: 'application/zip'}]},
     ]),
@@ -74,7 +65,7 @@ test('a saved archive holds every file', async () => {
   const {files} = await renderRolls(2);
   await pressButton('Share/Save');
   await pressButton(/^Save as one ZIP file/);
-  await waitForAssertion(() => expect(files.savedFiles).toHaveLength(1));
+  await waitFor(() => expect(files.savedFiles).toHaveLength(1));
   const entries = unzipSync(files.readCacheFile(files.savedFiles[0]));
   expect(Object.keys(entries)).toEqual([
     'Proj_A_A001_Day01_20260114.csv',

@@ -1,5 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
 import {renderScreen} from '../../dev/testing/renderScreen';
+import {pressButton} from '../../dev/testing/screenActions';
 import {UnsavedChangesGuard} from './UnsavedChangesGuard';
 
 it.each([
@@ -12,7 +12,7 @@ it.each([
       <UnsavedChangesGuard hasChanges />,
     );
     await emitScreenEvent('closeRequest');
-    fireEvent.press(await screen.findByRole('button', {name}));
+    await pressButton(name);
     expect(services.navigation.commands).toEqual(expectedCommands);
   },
 );

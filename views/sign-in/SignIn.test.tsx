@@ -1,15 +1,11 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {createFakeCustomToken} from '../../dev/fakes/fakeServer';
 import {TEST_USER} from '../../dev/testing/builders';
 import {renderScreen} from '../../dev/testing/renderScreen';
+import {enterText, pressButton} from '../../dev/testing/screenActions';
 import {ServerError} from '../../domain/serverApi';
 import {selectUser} from '../../store/session';
 import {SignIn} from './SignIn';
-
-const press = name =>
-  act(async () => fireEvent.press(screen.getByRole('button', {name})));
-const type = (label, text) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
 const renderSignIn = async (user = null) => {
   const rendered = await renderScreen(<SignIn />, {user});
@@ -21,8 +17,8 @@ const renderSignIn = async (user = null) => {
 
 const renderCodeStep = async () => {
   const rendered = await renderSignIn();
-  await type('Email address', ' AC@Example.com ');
-  await press('Email me a code');
+  await enterText('Email address', ' AC@Example.com ');
+  await pressButton('Email me a code');
   return rendered;
 };
 
@@ -37,8 +33,8 @@ it('requests a code for the normalised address', async () => {
 
 it('names an invalid address at the field', async () => {
   await renderSignIn();
-  await type('Email address', 'ac@example');
-  await press('Email me a code');
+  await enterText('Email address', 'ac@example');
+  await pressButton('Email me a code');
   expect(
     screen.getByText(/doesn’t look like an email address/),
   ).toBeOnTheScreen();
@@ -46,7 +42,7 @@ it('names an invalid address at the field', async () => {
 
 it('signs in as soon as six digits are entered', async () => {
   const {store} = await renderCodeStep();
-  await type('Six-digit code', '042 917');
+  await enterText('Six-digit code', '042 917');
   expect(selectUser(store.getState())).toEqual(TEST_USER);
 });
 
@@ -55,7 +51,7 @@ it('pastes the code out of a copied mail', async () => {
   jest
     .spyOn(services.clipboard, 'readText')
     .mockResolvedValue('Your code is 042917.');
-  await press('Paste code');
+  await pressButton('Paste code');
   expect(services.serverFunctions.calls[1].request.code).toBe('042917');
 });
 
@@ -69,15 +65,15 @@ it.each([
   const {services} = await renderCodeStep();
   services.serverFunctions.handlers.verifyCode = () =>
     Promise.reject(new ServerError(reason, reason));
-  await type('Six-digit code', '042917');
+  await enterText('Six-digit code', '042917');
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 it('retries the same code after an unreachable server', async () => {
   const {store, services} = await renderCodeStep();
   services.serverFunctions.faults.failNextCall('verifyCode');
-  await type('Six-digit code', '042917');
-  await press('Try again');
+  await enterText('Six-digit code', '042917');
+  await pressButton('Try again');
   expect(selectUser(store.getState())).toEqual(TEST_USER);
 });
 
@@ -85,7 +81,7 @@ it('resends the code after 30 seconds', async () => {
   jest.useFakeTimers({advanceTimers: true});
   const {services} = await renderCodeStep();
   await act(async () => jest.advanceTimersByTime(30_000));
-  await press('Send a new code');
+  await pressButton('Send a new code');
   expect(services.serverFunctions.calls.map(({name}) => name)).toEqual([
     'requestCode',
     'requestCode',
@@ -94,13 +90,13 @@ it('resends the code after 30 seconds', async () => {
 
 it('closes itself after a signed-in user signs in again', async () => {
   const {services} = await renderSignIn(TEST_USER);
-  await press('Email me a code');
-  await type('Six-digit code', '042917');
+  await pressButton('Email me a code');
+  await enterText('Six-digit code', '042917');
   expect(services.navigation.commands).toEqual([{type: 'close'}]);
 });
 
 it('offers no other address to a user who signs in again', async () => {
   await renderSignIn(TEST_USER);
-  await press('Email me a code');
+  await pressButton('Email me a code');
   expect(screen.queryByText('Use another address')).toBeNull();
 });

@@ -1,6 +1,7 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {buildTake} from '../../dev/testing/builders';
 import {renderScreen} from '../../dev/testing/renderScreen';
+import {pressButton} from '../../dev/testing/screenActions';
 import {
   connectDevice,
   createSharedServer,
@@ -17,9 +18,6 @@ const renderWithPendingTake = async (take, isReachable) => {
   await renderScreen(<SyncSettings />, {services: device.services, user: null});
   return device;
 };
-
-const pressButton = name =>
-  act(async () => fireEvent.press(screen.getByRole('button', {name})));
 
 test('Sync now sends the waiting changes', async () => {
   const device = await renderWithPendingTake(buildTake(), false);

@@ -1,7 +1,8 @@
 import {utf8toString} from '@exodus/bytes/utf8.js';
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {buildLens, buildTake, PROJECT_ID} from '../../dev/testing/builders';
 import {renderScreen} from '../../dev/testing/renderScreen';
+import {pressButton} from '../../dev/testing/screenActions';
 import {
   connectDevice,
   createSharedServer,
@@ -27,11 +28,6 @@ const renderAfterRemoval = async () => {
     services: device.services,
     user: null,
   });
-};
-
-const pressButton = async name => {
-  const button = await screen.findByRole('button', {name});
-  await act(async () => fireEvent.press(button));
 };
 
 test('says when there are none', async () => {
