@@ -37,7 +37,7 @@ export interface DevApi {
 }
 
 export const createDevApiClient = (baseUrl: string): DevApi => {
-  const post = async <Result>(name: keyof DevApi, request: object) => {
+  const postRequest = async <Result>(name: keyof DevApi, request: object) => {
     const response = await fetch(`${baseUrl}/${name}`, {
       method: 'POST',
       headers: {'content-type': 'application/json'},
@@ -51,10 +51,10 @@ export const createDevApiClient = (baseUrl: string): DevApi => {
     return result;
   };
   return {
-    getPorts: () => post('getPorts', {}),
-    listMessages: request => post('listMessages', request),
-    createLogin: request => post('createLogin', request),
-    completePurchase: request => post('completePurchase', request),
-    setBillingStatus: request => post('setBillingStatus', request),
+    getPorts: () => postRequest('getPorts', {}),
+    listMessages: request => postRequest('listMessages', request),
+    createLogin: request => postRequest('createLogin', request),
+    completePurchase: request => postRequest('completePurchase', request),
+    setBillingStatus: request => postRequest('setBillingStatus', request),
   };
 };

@@ -27,7 +27,7 @@ export const PLANS: readonly Plan[] = [
 ];
 
 export const TRIAL_DAYS = 14;
-export const OFFLINE_ALLOWANCE_MS = 3 * millisecondsInDay;
+const OFFLINE_ALLOWANCE_MS = 3 * millisecondsInDay;
 
 export interface SubscriptionPeriod {
   status: SubscriptionStatus;

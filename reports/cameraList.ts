@@ -2,15 +2,16 @@ import groupBy from 'lodash/groupBy';
 import once from 'lodash/once';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
+import {joinParts} from '../domain/joinParts';
 import type {Camera, Roll, Take} from '../domain/rows';
 import {formatSlateLabel} from '../domain/slate';
 import {formatClip, formatSerial} from '../domain/takeLabels';
 import {compareClipOrder} from './clips';
 import {buildListSection, formatDayNumber, formatRange} from './listSection';
 import type {ReportFile} from './planReport';
-import {countTakes, createRowOrder} from './segments';
+import {createRowOrder, sumSegmentCounts} from './segments';
 import type {RollSegment} from './segments';
-import {createColumn, createTable, createTotal, joinParts} from './table';
+import {createColumn, createTable, createTotal} from './table';
 import type {Column, ReportSection, Table} from './table';
 
 interface RollSummary {
@@ -76,11 +77,17 @@ const ROLL_COLUMNS: readonly Column<RollSummary>[] = [
   createRollColumn('Clip Range', ({getTakes}) =>
     formatRange(getTakes().map(take => formatClip(take.clipNumber))),
   ),
-  createRollColumn('Clips', ({segments}) => countTakes(segments).clipCount),
-  createRollColumn('Takes', ({segments}) => countTakes(segments).takeCount),
+  createRollColumn(
+    'Clips',
+    ({segments}) => sumSegmentCounts(segments).clipCount,
+  ),
+  createRollColumn(
+    'Takes',
+    ({segments}) => sumSegmentCounts(segments).takeCount,
+  ),
   createRollColumn(
     'Circled',
-    ({segments}) => countTakes(segments).circledCount,
+    ({segments}) => sumSegmentCounts(segments).circledCount,
   ),
   createRollColumn('Slates', ({getTakes}) => formatSlates(getTakes()), 'notes'),
 ];

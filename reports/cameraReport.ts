@@ -1,3 +1,4 @@
+import {joinParts} from '../domain/joinParts';
 import {formatShootDate} from '../domain/shootDate';
 import {getSlateKey} from '../domain/slate';
 import {formatSerial} from '../domain/takeLabels';
@@ -18,7 +19,7 @@ import {formatDayNumber} from './listSection';
 import type {ReportFile} from './planReport';
 import type {ReportSource} from './reportSource';
 import type {RollSegment} from './segments';
-import {createColumn, createTable, createTotal, joinParts} from './table';
+import {createColumn, createTable, createTotal} from './table';
 import type {Column, ReportSection, RowStyle, Table} from './table';
 
 const listSettingColumns = (tiltColumn: Column<Clip>): Column<Clip>[] => [

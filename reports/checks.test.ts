@@ -20,7 +20,7 @@ const readFont = jest.fn(readFontFile);
 beforeEach(() => readFont.mockClear());
 
 /** The takes default to a clean roll, with the ids `take-1`, `take-2`, … */
-const check = (
+const checkTakes = (
   takeOverrides: Partial<Take>[],
   selection: Partial<ReportSelection> = {},
   rows: RowSet = {},
@@ -48,17 +48,17 @@ const check = (
   });
 
 test('a clean roll has no issue', async () => {
-  expect(await check([{}, {}, {}])).toEqual([]);
+  expect(await checkTakes([{}, {}, {}])).toEqual([]);
 });
 
 test('a take needs a lens, and a false clip does not', async () => {
   expect(
-    await check([{lensId: null}, {lensId: null, takeNumber: null}]),
+    await checkTakes([{lensId: null}, {lensId: null, takeNumber: null}]),
   ).toMatchObject([{kind: 'noLens', take: {id: 'take-1'}}]);
 });
 
 test('both takes of a repeated slate and take are listed', async () => {
-  expect(await check([{}, {takeNumber: 1}])).toMatchObject([
+  expect(await checkTakes([{}, {takeNumber: 1}])).toMatchObject([
     {kind: 'repeatedTake', take: {id: 'take-1'}},
     {kind: 'repeatedTake', take: {id: 'take-2'}},
   ]);
@@ -70,7 +70,7 @@ test('two cameras can shoot the same slate and take', async () => {
     rolls: [buildRoll(), buildRoll({id: 'b', code: 'B001'})],
   };
   expect(
-    await check(
+    await checkTakes(
       [{}, {cameraId: 'b', rollId: 'b', takeNumber: 1, clipNumber: 1}],
       {},
       rows,
@@ -80,12 +80,12 @@ test('two cameras can shoot the same slate and take', async () => {
 
 test('a take of the selected day repeats one of another day', async () => {
   expect(
-    await check([{}, {dayId: 'day-2', takeNumber: 1}], {dayId: DAY_ID}),
+    await checkTakes([{}, {dayId: 'day-2', takeNumber: 1}], {dayId: DAY_ID}),
   ).toMatchObject([{kind: 'repeatedTake', take: {id: 'take-1'}}]);
 });
 
 test('a gap leads to the clip after it', async () => {
-  expect(await check([{}, {clipNumber: 5}])).toMatchObject([
+  expect(await checkTakes([{}, {clipNumber: 5}])).toMatchObject([
     {
       kind: 'clipGap',
       take: {id: 'take-2'},
@@ -96,40 +96,42 @@ test('a gap leads to the clip after it', async () => {
 });
 
 test('a roll that continues from the previous day has no gap', async () => {
-  expect(await check([{}, {dayId: 'day-2'}], {dayId: 'day-2'})).toEqual([]);
+  expect(await checkTakes([{}, {dayId: 'day-2'}], {dayId: 'day-2'})).toEqual(
+    [],
+  );
 });
 
 test('the uncircled takes of a circled report are not gaps', async () => {
   expect(
-    await check([{lensId: null}, {circled: true}], {isCircledOnly: true}),
+    await checkTakes([{lensId: null}, {circled: true}], {isCircledOnly: true}),
   ).toEqual([]);
 });
 
 test('a clip number repeats across the two copies of a roll', async () => {
   const rolls = [buildRoll(), buildRoll({id: 'copy'})];
   expect(
-    await check([{}, {rollId: 'copy', clipNumber: 1}], {}, {rolls}),
+    await checkTakes([{}, {rollId: 'copy', clipNumber: 1}], {}, {rolls}),
   ).toMatchObject([{kind: 'repeatedClip'}, {kind: 'repeatedClip'}]);
 });
 
 test('only the characters that no font has are listed', async () => {
   expect(
-    await check([{notes: 'Żółć Привет 東京 这 서울 ש 👍\ufe0f'}]),
+    await checkTakes([{notes: 'Żółć Привет 東京 这 서울 ש 👍\ufe0f'}]),
   ).toMatchObject([{kind: 'unprintable', characters: ['ש', '👍']}]);
 });
 
 test('an unprintable name is listed once', async () => {
   const projects = [buildProject({name: 'Ferry 🚢'})];
-  expect(await check([{}, {}], {}, {projects})).toMatchObject([
+  expect(await checkTakes([{}, {}], {}, {projects})).toMatchObject([
     {kind: 'unprintable', text: 'Ferry 🚢'},
   ]);
 });
 
 test('a Camera List is checked for the camera model of its heading', async () => {
   const cameras = [buildCamera({model: 'Crash cam 💥'})];
-  expect(await check([{}], {type: 'cameraList'}, {cameras})).toMatchObject([
-    {kind: 'unprintable', text: 'Crash cam 💥'},
-  ]);
+  expect(await checkTakes([{}], {type: 'cameraList'}, {cameras})).toMatchObject(
+    [{kind: 'unprintable', text: 'Crash cam 💥'}],
+  );
 });
 
 test.each([
@@ -138,6 +140,6 @@ test.each([
   ['서울', ['Inter-Regular.ttf', 'NotoSansKR-Regular.ttf']],
   ['東京', ['Inter-Regular.ttf', 'NotoSansJP-Regular.ttf']],
 ])('the note %j reads the fonts %j', async (notes, expectedFileNames) => {
-  await check([{notes}]);
+  await checkTakes([{notes}]);
   expect(readFont.mock.calls.flat()).toEqual(expectedFileNames);
 });

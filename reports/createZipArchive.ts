@@ -2,7 +2,7 @@ import {mergeUint8Arrays} from '@cantoo/pdf-lib';
 import {Zip, ZipDeflate} from 'fflate';
 
 /** An archive is built in memory, and copied again when it is written. */
-export const MAX_ARCHIVE_BYTE_COUNT = 60_000_000;
+const MAX_ARCHIVE_BYTE_COUNT = 60_000_000;
 /** About 15 ms of deflate without a JIT. */
 const BYTES_PER_CHUNK = 32 * 1024;
 

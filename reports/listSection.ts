@@ -1,10 +1,10 @@
 import uniq from 'lodash/uniq';
 import {isSameUnit} from '../domain/days';
+import {joinParts} from '../domain/joinParts';
 import {MAIN_UNIT_NAME} from '../domain/rows';
 import type {ShootDay} from '../domain/rows';
 import {formatShootDate} from '../domain/shootDate';
 import type {ReportFile} from './planReport';
-import {joinParts} from './table';
 import type {LabeledValue, ReportSection, Table} from './table';
 
 /** `12`, or `3 (Second Unit)`. */

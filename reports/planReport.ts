@@ -10,7 +10,11 @@ import {
 } from './fileName';
 import type {FileStemParts} from './fileName';
 import type {ReportSource} from './reportSource';
-import {countTakes, createTakeFilter, groupIntoSegments} from './segments';
+import {
+  sumSegmentCounts,
+  createTakeFilter,
+  groupIntoSegments,
+} from './segments';
 import type {RollSegment, TakeCounts} from './segments';
 
 export interface ReportFile extends TakeCounts {
@@ -133,7 +137,9 @@ export const planReport = (
     }));
   const getUniqueName = createFileNameDeduplicator();
   const files = getFileScopes(selection, segments, nameParts).flatMap(scope => {
-    const {clipCount, takeCount, circledCount} = countTakes(scope.segments);
+    const {clipCount, takeCount, circledCount} = sumSegmentCounts(
+      scope.segments,
+    );
     const stem = buildFileStem({projectName, ...scope.nameParts});
     return fileTypes.map((fileType): ReportFile => ({
       name: getUniqueName(appendFileEnding(stem, fileType)),
@@ -153,5 +159,5 @@ export const planReport = (
     suffixes: selectionSuffixes,
     extension: 'zip',
   });
-  return {...countTakes(segments), files, archiveName, days};
+  return {...sumSegmentCounts(segments), files, archiveName, days};
 };

@@ -185,7 +185,9 @@ export const groupIntoSegments = (
   return segments.filter(({clipCount}) => clipCount > 0);
 };
 
-export const countTakes = (segments: readonly TakeCounts[]): TakeCounts => {
+export const sumSegmentCounts = (
+  segments: readonly TakeCounts[],
+): TakeCounts => {
   const counts = {clipCount: 0, takeCount: 0, circledCount: 0};
   segments.forEach(({clipCount, takeCount, circledCount}) => {
     counts.clipCount += clipCount;

@@ -89,11 +89,6 @@ export const createTable = <Item>(
   },
 });
 
-/** Joins the non-empty `parts` with a middle dot. */
-export const joinParts = (
-  ...parts: readonly (string | null | undefined)[]
-): string => parts.filter(Boolean).join(' · ');
-
 export const createTotal = (count: number, noun: string): LabeledValue => ({
   value: `${count}`,
   label: count === 1 ? noun : `${noun}s`,

@@ -30,12 +30,12 @@ export const createFaultInjector = <Method extends string>(
       );
     },
     suspendCalls(method) {
-      let resume = (): void => undefined;
+      let resumeCalls = (): void => undefined;
       const resumption = new Promise<void>(resolve => {
-        resume = resolve;
+        resumeCalls = resolve;
       });
       waits.set(method, () => resumption);
-      return resume;
+      return resumeCalls;
     },
     clear() {
       failures.clear();

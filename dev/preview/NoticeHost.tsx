@@ -17,11 +17,11 @@ export const NoticeHost: FC<NoticeHostProps> = ({currentNotice}) => {
     const timer = setTimeout(currentNotice.setValue, NOTICE_DURATION_MS, null);
     return () => clearTimeout(timer);
   }, [currentNotice, notice]);
-  const dismiss = () => currentNotice.setValue(null);
+  const dismissNotice = () => currentNotice.setValue(null);
   return (
     notice && (
-      <div className="notice" onClick={dismiss}>
-        <NoticeBanner {...notice} onDismiss={dismiss} />
+      <div className="notice" onClick={dismissNotice}>
+        <NoticeBanner {...notice} onDismiss={dismissNotice} />
       </div>
     )
   );

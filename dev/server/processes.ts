@@ -48,10 +48,10 @@ export const startServerProcess = (
     detached: true,
   });
   stopOnCleanup(scope, child);
-  const abort = (cause: string): void =>
+  const abortCommand = (cause: string): void =>
     scope.abort(new SetupError(`${name} ${cause}: see ${logPath}`));
-  child.on('error', error => abort(`did not start (${error.message})`));
-  child.on('exit', exitCode => abort(`exited with code ${exitCode}`));
+  child.on('error', error => abortCommand(`did not start (${error.message})`));
+  child.on('exit', exitCode => abortCommand(`exited with code ${exitCode}`));
 
   return new Promise(resolve => {
     let startupOutput: string | null = '';
@@ -62,7 +62,7 @@ export const startServerProcess = (
       }
       startupOutput += chunk.toString();
       if (failurePattern?.test(startupOutput)) {
-        abort('did not start');
+        abortCommand('did not start');
       } else if (readyPattern.test(startupOutput)) {
         startupOutput = null;
         resolve();

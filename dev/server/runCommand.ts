@@ -25,7 +25,7 @@ export const runCommand = (
   const cleanups: (() => Promise<unknown> | void)[] = [];
   let isStopping = false;
 
-  const stop = async (exitCode: number): Promise<void> => {
+  const stopCommand = async (exitCode: number): Promise<void> => {
     if (isStopping) {
       return;
     }
@@ -40,12 +40,12 @@ export const runCommand = (
   const abort = (error: unknown): void => {
     if (!isStopping) {
       console.error(error instanceof SetupError ? error.message : error);
-      void stop(1);
+      void stopCommand(1);
     }
   };
 
   STOP_SIGNALS.forEach(signal =>
-    process.on(signal, () => stop(interruptExitCode)),
+    process.on(signal, () => stopCommand(interruptExitCode)),
   );
   process.on('uncaughtException', abort);
   main({
@@ -57,7 +57,7 @@ export const runCommand = (
       cleanups.push(() => rm(directory, {recursive: true, force: true}));
       return directory;
     },
-  }).then(stop, abort);
+  }).then(stopCommand, abort);
 };
 
 /** Keeps a command running until a signal stops it. */

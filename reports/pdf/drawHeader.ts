@@ -1,8 +1,8 @@
 import type {PDFImage} from '@cantoo/pdf-lib';
 import sumBy from 'lodash/sumBy';
+import {joinParts} from '../../domain/joinParts';
 import {getProjectTile} from '../../domain/projectTile';
 import type {ReportProject} from '../reportSource';
-import {joinParts} from '../table';
 import type {ReportSection} from '../table';
 import {drawDetails} from './drawDetails';
 import type {GlyphSource} from './glyphSource';
@@ -87,14 +87,17 @@ const drawTitle = async (
   x: number,
   maxWidth: number,
 ): Promise<number> => {
-  const layout = (text: string, style: TextStyle): Promise<TextLine[]> =>
+  const layoutHeaderText = (
+    text: string,
+    style: TextStyle,
+  ): Promise<TextLine[]> =>
     loadAndLayoutText(glyphSource, [{text, style}], maxWidth);
-  const largeLines = await layout(project.name, TEXT_STYLES.title);
+  const largeLines = await layoutHeaderText(project.name, TEXT_STYLES.title);
   const titleLines =
     largeLines.length === 1
       ? largeLines
-      : await layout(project.name, TEXT_STYLES.longTitle);
-  const subtitleLines = await layout(
+      : await layoutHeaderText(project.name, TEXT_STYLES.longTitle);
+  const subtitleLines = await layoutHeaderText(
     joinParts(reportTitle, project.company),
     TEXT_STYLES.body,
   );

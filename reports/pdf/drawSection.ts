@@ -1,4 +1,4 @@
-import {joinParts} from '../table';
+import {joinParts} from '../../domain/joinParts';
 import type {ProgressListener, ReportSection} from '../table';
 import {drawHeader} from './drawHeader';
 import type {HeaderContext} from './drawHeader';

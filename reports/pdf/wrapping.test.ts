@@ -22,7 +22,7 @@ import {renderReportFile} from '../renderReportFile';
 
 const resources = buildPdfResources();
 
-const render = (rows: RowSet) =>
+const renderPdf = (rows: RowSet) =>
   renderReportFile(planSingleFile(rows, 'pdf'), resources);
 
 /** A word's box is taller than its letters, so lines may share 2 points. */
@@ -50,7 +50,7 @@ describe.each(PAPER_SIZES)('on %s paper', paperSize => {
     ['an unbroken word', 'ж'.repeat(1000), 1000],
     ['a note of 500 lines', 'ж\n'.repeat(500), 500],
   ])('%s wraps and loses nothing', async (_, notes, letterCount) => {
-    const pdf = await render(
+    const pdf = await renderPdf(
       buildProjectRows({
         projects,
         takes: [buildTake(), buildTake({notes}), buildTake()],
@@ -64,7 +64,7 @@ describe.each(PAPER_SIZES)('on %s paper', paperSize => {
     const filters = [1, 2, 3, 4, 5].map(index =>
       buildFilter({name: `Hollywood Black Magic F${index}`}),
     );
-    const pdf = await render(
+    const pdf = await renderPdf(
       buildProjectRows({
         projects,
         filters,
@@ -86,7 +86,7 @@ describe.each(PAPER_SIZES)('on %s paper', paperSize => {
       buildCrewMember({role: 'W'.repeat(80), name: 'ж'.repeat(80)}),
     );
     const rolls = [buildRoll({crewMemberIds: crew.map(({id}) => id)})];
-    const pdf = await render(
+    const pdf = await renderPdf(
       buildProjectRows({projects, crew, rolls, takes: [buildTake()]}),
     );
     expect(readPdfTexts(pdf).join('').match(/ж/g)).toHaveLength(1600);

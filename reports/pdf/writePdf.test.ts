@@ -27,7 +27,7 @@ import {createFontLibrary} from './fontLibrary';
 
 const resources = buildPdfResources();
 
-const render = (rows: RowSet, selection?: Partial<ReportSelection>) =>
+const renderPdf = (rows: RowSet, selection?: Partial<ReportSelection>) =>
   renderReportFile(planSingleFile(rows, 'pdf', selection), resources);
 
 const buildRows = (takeOverrides: Partial<Take>[], rows: RowSet = {}) =>
@@ -60,7 +60,7 @@ test('a report has its header, rows and totals', async () => {
       lenses: [buildLens({id: 'lens', serial: '0486'})],
     },
   );
-  const [text] = readPdfTexts(await render(rows));
+  const [text] = readPdfTexts(await renderPdf(rows));
   for (const expected of [
     'Wed 14 Jan 2026 Main ALEXA 35 · #7',
     '24 1 C001 50 mm Set 1 · #0486 800',
@@ -76,7 +76,7 @@ test.each([
   ['A4', 841.89, 595.28],
   ['Letter', 792, 612],
 ] as const)('%s pages are landscape', async (paperSize, width, height) => {
-  const pdf = await render(
+  const pdf = await renderPdf(
     buildRows([{}], {projects: [buildProject({paperSize})]}),
   );
   expect(readPdfPages(pdf)).toMatchObject([{width, height}]);
@@ -84,14 +84,14 @@ test.each([
 
 test('a UK slate prints with its scene', async () => {
   const [text] = readPdfTexts(
-    await render(buildRows([{slateNumber: 312, episode: '104'}])),
+    await renderPdf(buildRows([{slateNumber: 312, episode: '104'}])),
   );
   expect(text).toContain('104 / 312 24 1 C001');
 });
 
 test('a day’s report starts each roll on a new page', async () => {
   const rolls = [buildRoll(), buildRoll({id: 'roll-2', code: 'A002'})];
-  const pdf = await render(buildRows([{}, {rollId: 'roll-2'}], {rolls}), {
+  const pdf = await renderPdf(buildRows([{}, {rollId: 'roll-2'}], {rolls}), {
     isFilePerDay: true,
   });
   expect(readPdfTexts(pdf)).toEqual([
@@ -103,7 +103,7 @@ test('a day’s report starts each roll on a new page', async () => {
 describe('a roll of 400 takes', () => {
   let pageTexts: string[];
   beforeAll(async () => {
-    pageTexts = readPdfTexts(await render(buildRows(Array(400).fill({}))));
+    pageTexts = readPdfTexts(await renderPdf(buildRows(Array(400).fill({}))));
   });
 
   test('prints each clip once, in order', () => {
@@ -126,7 +126,7 @@ describe('a roll of 400 takes', () => {
 describe('the rasterised page', () => {
   test('has ink in every word of mixed scripts', async () => {
     const words = ['Żółć', 'Привет', '⅓', '∞', '東京', '这', '서울'];
-    const pdf = await render(buildRows(words.map(notes => ({notes}))));
+    const pdf = await renderPdf(buildRows(words.map(notes => ({notes}))));
     const blankWords = words.filter(
       text => countDarkPixels(pdf, findWords(pdf, text)[0]) < 8,
     );
@@ -134,12 +134,12 @@ describe('the rasterised page', () => {
   });
 
   test('shows a box for a character that no font has', async () => {
-    const pdf = await render(buildRows([{notes: '👍\ufe0f'}]));
+    const pdf = await renderPdf(buildRows([{notes: '👍\ufe0f'}]));
     expect(countDarkPixels(pdf, findWords(pdf, '□')[0])).toBeGreaterThan(20);
   });
 
   test('rings a circled take in black, and no other', async () => {
-    const pdf = await render(
+    const pdf = await renderPdf(
       buildRows([{takeNumber: 7}, {takeNumber: 7, circled: true}]),
     );
     const [plainInk, circledInk] = findWords(pdf, '7').map(word =>
@@ -154,7 +154,7 @@ describe('the rasterised page', () => {
   });
 
   test('prints a setting in black where it is new, and in grey where it repeats', async () => {
-    const pdf = await render(
+    const pdf = await renderPdf(
       buildRows([
         {stop: 'T4'},
         {stop: 'T4'},

@@ -22,7 +22,7 @@ export const BackupRow: FC<BackupRowProps> = ({backup}) => {
   // Kept until a restore succeeds, so that a retry makes no second copy.
   const [newProjectId, setNewProjectId] = useState(() => createUuid());
 
-  const restore = async (): Promise<string | null> => {
+  const restoreAsNewProject = async (): Promise<string | null> => {
     setIsRestoring(true);
     try {
       const projectId = await dispatch(restoreBackup(backup.id, newProjectId));
@@ -48,7 +48,7 @@ export const BackupRow: FC<BackupRowProps> = ({backup}) => {
       {isSheetOpen && (
         <RestoreSheet
           backup={backup}
-          onRestore={restore}
+          onRestore={restoreAsNewProject}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -35,7 +35,7 @@ export const ProjectBackups: FC<ProjectBackupsProps> = ({
   const {showSuccess} = useNotice();
   const [isBusy, runAction] = useBusyAction();
 
-  const backUp = async (): Promise<void> => {
+  const createBackup = async (): Promise<void> => {
     const {takeCount} = await dispatch(backUpProject(projectId));
     showSuccess(formatMessage(messages.backedUp, {projectName, takeCount}));
     onBackedUp();
@@ -58,7 +58,7 @@ export const ProjectBackups: FC<ProjectBackupsProps> = ({
               projectName,
             })}
             isBusy={isBusy}
-            onPress={() => runAction(backUp, {reasonMessages})}
+            onPress={() => runAction(createBackup, {reasonMessages})}
           />
         )}
       </View>

@@ -34,7 +34,7 @@ export const RestoreSheet: FC<RestoreSheetProps> = ({
     runAction: runRequest,
   } = useInlineAction(reasonMessages, messages.restoreFailed);
 
-  const restore = async (): Promise<void> => {
+  const restoreAndShowProject = async (): Promise<void> => {
     const projectId = await onRestore();
     if (projectId === null) {
       return;
@@ -69,7 +69,7 @@ export const RestoreSheet: FC<RestoreSheetProps> = ({
       )}
       cancelLabel={isBusy ? formatMessage(messages.hideProgress) : undefined}
       isBusy={isBusy}
-      onConfirm={() => runRequest(restore)}
+      onConfirm={() => runRequest(restoreAndShowProject)}
       onClose={onClose}>
       {failure && (
         <Banner tone="error" message={formatMessage(failure.message)} />

@@ -60,7 +60,7 @@ export const PlanPicker: FC<PlanPickerProps> = ({
       }
     });
 
-  const restore = async (): Promise<void> => {
+  const restoreSubscription = async (): Promise<void> => {
     setIsRestoring(true);
     await requestAccess(restorePurchases(), messages.nothingToRestore);
     setIsRestoring(false);
@@ -73,7 +73,7 @@ export const PlanPicker: FC<PlanPickerProps> = ({
       label={formatMessage(messages.restore)}
       isBusy={isRestoring}
       isDisabled={isBusy}
-      onPress={restore}
+      onPress={restoreSubscription}
     />
   );
   const trialEnd = addDays(Date.now(), TRIAL_DAYS).getTime();

@@ -46,7 +46,7 @@ export const SubscriptionDetails: FC<SubscriptionDetailsProps> = ({
   const statusLabel = renewal?.isCancelled ? messages.cancelled : currentLabel;
   const dateLabel = renewal?.willRenew ? messages.renewsOn : messages.endsOn;
 
-  const cancel = async (): Promise<void> => {
+  const confirmCancellation = async (): Promise<void> => {
     if (await runAction(() => dispatch(cancelSubscription()))) {
       showSuccess(formatMessage(messages.cancelledNotice, values));
     }
@@ -107,7 +107,7 @@ export const SubscriptionDetails: FC<SubscriptionDetailsProps> = ({
           cancelLabel={formatMessage(messages.keep)}
           isDestructive
           isBusy={isBusy}
-          onConfirm={cancel}
+          onConfirm={confirmCancellation}
           onClose={() => setIsConfirming(false)}
         />
       )}

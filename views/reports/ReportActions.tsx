@@ -36,7 +36,7 @@ export const ReportActions: FC<ReportActionsProps> = ({projectId, plan}) => {
         <Button
           variant="secondary"
           label={formatMessage(messages.cancel)}
-          onPress={delivery.cancel}
+          onPress={delivery.cancelJob}
         />
       </View>
     );

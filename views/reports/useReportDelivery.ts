@@ -33,7 +33,7 @@ export interface ReportDelivery {
   isCheckingAccess: boolean;
   sheet: DeliverySheet | null;
   setSheet: (sheet: DeliverySheet | null) => void;
-  cancel: () => void;
+  cancelJob: () => void;
   saveFiles: () => void;
   saveArchive: () => void;
   shareFiles: () => void;
@@ -57,7 +57,7 @@ export const useReportDelivery = (projectId: string): ReportDelivery => {
   const runAction = useAction();
   const {showSuccess, showError} = useNotice();
   const requireSubscription = useSubscriptionGate();
-  const {progress, writeFiles, cancel} = useReportJob(projectId);
+  const {progress, writeFiles, cancelJob} = useReportJob(projectId);
   const [isCheckingAccess, setIsCheckingAccess] = useState(false);
   const [sheet, setSheet] = useState<DeliverySheet | null>(null);
 
@@ -139,7 +139,7 @@ export const useReportDelivery = (projectId: string): ReportDelivery => {
     isCheckingAccess,
     sheet,
     setSheet,
-    cancel,
+    cancelJob,
     saveFiles: () =>
       deliverFiles(MAX_FILE_COUNTS.save, saveToDevice, messages.saveFailed),
     saveArchive: () =>

@@ -16,7 +16,7 @@ interface ReportJobControls {
     plan: ReportPlan,
     options: {isArchived: boolean},
   ) => Promise<WrittenFiles | null>;
-  cancel: () => void;
+  cancelJob: () => void;
 }
 
 const waitForFrame = (): Promise<void> =>
@@ -29,8 +29,8 @@ export const useReportJob = (projectId: string): ReportJobControls => {
   const {showError} = useNotice();
   const [progress, setProgress] = useState<number | null>(null);
   const runningJob = useRef<AbortController>(null);
-  const cancel = (): void => runningJob.current?.abort();
-  useEffect(() => cancel, []);
+  const cancelJob = (): void => runningJob.current?.abort();
+  useEffect(() => cancelJob, []);
 
   const writeFiles: ReportJobControls['writeFiles'] = async (
     plan,
@@ -63,5 +63,5 @@ export const useReportJob = (projectId: string): ReportJobControls => {
     }
   };
 
-  return {progress, writeFiles, cancel};
+  return {progress, writeFiles, cancelJob};
 };

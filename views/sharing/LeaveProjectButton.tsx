@@ -16,7 +16,7 @@ export const LeaveProjectButton: FC<ProjectParams> = ({projectId}) => {
     state => selectProject(state, projectId)?.name,
   );
 
-  const leave = async (): Promise<void> => {
+  const confirmLeaving = async (): Promise<void> => {
     await dispatch(leaveProject(projectId));
     showSuccess(formatMessage(messages.left, {projectName}));
   };
@@ -26,7 +26,7 @@ export const LeaveProjectButton: FC<ProjectParams> = ({projectId}) => {
       label={formatMessage(messages.leave)}
       confirmTitle={formatMessage(messages.leaveTitle, {projectName})}
       confirmMessage={formatMessage(messages.leaveMessage)}
-      action={leave}
+      action={confirmLeaving}
     />
   );
 };

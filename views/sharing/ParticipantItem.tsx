@@ -38,7 +38,7 @@ export const ParticipantItem: FC<ParticipantItemProps> = ({participant}) => {
 
   const changePermission = (permission: Permission): Promise<void> => {
     setIsSheetOpen(false);
-    const send = (): Promise<void> =>
+    const sendPermission = (): Promise<void> =>
       sendChange(() =>
         serverFunctions.callFunction('setPermission', {
           projectId,
@@ -46,7 +46,7 @@ export const ParticipantItem: FC<ParticipantItemProps> = ({participant}) => {
           permission,
         }),
       );
-    return permission === 'write' ? runGated(send) : send();
+    return permission === 'write' ? runGated(sendPermission) : sendPermission();
   };
 
   const resendInvite = (): Promise<void> => {

@@ -37,9 +37,12 @@ export const useParticipants = (
     );
   }, [isOnServer, projectId, remoteStore, retryCount]);
 
-  const retry = (): void => {
+  const retrySubscription = (): void => {
     setResult({status: 'loading'});
     setRetryCount(count => count + 1);
   };
-  return [isOnServer ? result : {status: 'loaded', data: []}, retry];
+  return [
+    isOnServer ? result : {status: 'loaded', data: []},
+    retrySubscription,
+  ];
 };

@@ -27,7 +27,7 @@ export const ConfirmedActionButton: FC<ConfirmedActionButtonProps> = ({
   const [isConfirming, setIsConfirming] = useState(false);
   const [isBusy, runAction] = useBusyAction();
 
-  const confirm = async (): Promise<void> => {
+  const confirmAction = async (): Promise<void> => {
     await runAction(action, actionOptions);
     setIsConfirming(false);
   };
@@ -47,7 +47,7 @@ export const ConfirmedActionButton: FC<ConfirmedActionButtonProps> = ({
           confirmLabel={label}
           isDestructive
           isBusy={isBusy}
-          onConfirm={confirm}
+          onConfirm={confirmAction}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -20,10 +20,10 @@ export const useCountdown = (
     return () => clearInterval(intervalId);
   }, [isRunning]);
 
-  const restart = (): void => {
+  const restartCountdown = (): void => {
     const time = Date.now();
     setNow(time);
     setStartTime(time);
   };
-  return [remainingSeconds, restart];
+  return [remainingSeconds, restartCountdown];
 };

@@ -17,16 +17,16 @@ export const ShareDialog: FC<ShareDialogProps> = ({share, files}) => {
   }
   const draft = 'recipients' in request ? request : null;
   const title = draft ? 'Mail composer' : 'Share sheet';
-  const close = () => share.openRequest.setValue(null);
+  const closeDialog = () => share.openRequest.setValue(null);
   return (
     <dialog
       ref={dialog => dialog?.showModal()}
       className="system-dialog"
       aria-label={title}
-      onClose={close}>
+      onClose={closeDialog}>
       <header>
         <h2>{title}</h2>
-        <button onClick={close}>Close</button>
+        <button onClick={closeDialog}>Close</button>
       </header>
       <dl>
         {draft && (
