@@ -92,6 +92,35 @@ describe('commitChanges', () => {
     ]);
   });
 
+  test('does not write an unchanged log state again', async () => {
+    const {store, services} = await createTestStore({rows: buildProjectRows()});
+    await store.dispatch(commitTake(buildTake(), buildLogState()));
+    const setMany = jest.spyOn(services.storage, 'setMany');
+
+    await store.dispatch(commitTake(buildTake(), buildLogState()));
+
+    expect(Object.keys(setMany.mock.calls[0][0]).join()).not.toContain(
+      'logState',
+    );
+  });
+
+  test('writes a log state again that storage had rejected', async () => {
+    const {store, services} = await createTestStore({rows: buildProjectRows()});
+    await jest.advanceTimersByTimeAsync(0);
+    const logState = buildLogState({scene: '99'});
+    services.storage.faults.failNextCall('setMany', new Error('disk full'));
+    await expect(
+      store.dispatch(updateLogState(PROJECT_ID, () => logState)),
+    ).rejects.toThrow('disk full');
+
+    await store.dispatch(commitTake(buildTake(), logState));
+
+    const restarted = await restartStore(services);
+    expect(selectLogState(restarted.store.getState(), PROJECT_ID).scene).toBe(
+      '99',
+    );
+  });
+
   test('builds each change from the result of the previous one', async () => {
     const {store} = await createTestStore({rows: buildProjectRows()});
     const commitNextTake = () =>

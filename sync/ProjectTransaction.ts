@@ -78,8 +78,11 @@ export class ProjectTransaction {
     this.manifest = {...this.manifest, ...patch};
   }
 
-  /** Serialises the transaction. Call once, after every change. */
-  async prepareWrite(): Promise<RowChange[]> {
+  /**
+   * Serialises the transaction. Call once, after every change. `storedLogState`
+   * is the log state in storage, if known.
+   */
+  async prepareWrite(storedLogState?: LogState): Promise<RowChange[]> {
     const {cipher} = this.userStorage;
     const changes: RowChange[] = [];
     for (const [key, {ref, initial, current}] of this.trackedRows) {
@@ -97,7 +100,10 @@ export class ProjectTransaction {
       }
     }
     await this.updateIndexes(changes);
-    if (this.logState) {
+    // Most takes leave the log state as it is, and it is larger than a take.
+    const isLogStateStored =
+      changes.length > 0 && isEqual(this.logState, storedLogState);
+    if (this.logState && !isLogStateStored) {
       this.entries[this.keys.logState] = cipher.encrypt(this.logState);
     }
     return changes;

@@ -41,6 +41,8 @@ export class RowStore {
   readonly userStorage: UserStorage;
   private catalog: Catalog;
   private readonly manifests = new Map<string, Manifest>();
+  /** The last one that storage confirmed, by project id. */
+  private readonly storedLogStates = new Map<string, LogState>();
   private readonly listeners = new Set<(event: RowStoreEvent) => void>();
   private readonly runSerially = createSerialQueue();
   private isClosed = false;
@@ -100,7 +102,9 @@ export class RowStore {
         initialManifest,
       );
       const result = await update(transaction);
-      const changes = await transaction.prepareWrite();
+      const changes = await transaction.prepareWrite(
+        this.storedLogStates.get(projectId),
+      );
       const {entries, keys, manifest, logState} = transaction;
       if (manifest !== initialManifest) {
         entries[keys.manifest] = JSON.stringify(manifest);
@@ -121,11 +125,15 @@ export class RowStore {
       await this.writeEntries(entries, catalog);
       if (catalog.projectIds.includes(projectId)) {
         this.manifests.set(projectId, manifest);
+        if (logState) {
+          this.storedLogStates.set(projectId, logState);
+        }
         const hasQueuedRows = manifest.queueTail > initialManifest.queueTail;
         const commit = {projectId, manifest, changes, logState, hasQueuedRows};
         this.emitEvent({type: 'committed', commit});
       } else {
         this.manifests.delete(projectId);
+        this.storedLogStates.delete(projectId);
       }
       return result;
     });
