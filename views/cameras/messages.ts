@@ -9,7 +9,7 @@ export const messages = createMessages('cameras', {
   name: 'Camera {letter}',
   serial: 'Serial {serial}',
   noBody: 'No body entered',
-  guide: 'Working with several cameras',
+  guide: 'Using several cameras',
   newTitle: 'New camera',
   letter: 'Letter',
   delete: 'Delete camera',

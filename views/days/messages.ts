@@ -9,7 +9,7 @@ export const messages = createMessages('days', {
   name: 'Day {dayNumber}',
   nameWithUnit: 'Day {dayNumber} · {unitName}',
   currentDate: '{date} · Current',
-  guide: 'Working with a second unit',
+  guide: 'Adding a second unit',
   newTitle: 'New day',
   dayNumber: 'Day number',
   date: 'Date',

@@ -43,6 +43,7 @@ export const RecipientRow = memo<RecipientRowProps>(
     return (
       <ListRow
         title={address}
+        isTitleSingleLine
         trailing={
           <View style={styles.controls}>
             {controls === 'reorder' && (

@@ -7,7 +7,7 @@ import type {LogPosition} from '../../domain/logPosition';
 import {colors} from '../../helpers/colors';
 import {radii, sizes, spacing} from '../../helpers/metrics';
 import {typography} from '../../helpers/typography';
-import {describeNextTake} from './describeNextTake';
+import {describeNextTake, preventCameraBreaks} from './describeNextTake';
 import {messages} from './messages';
 import type {Slating} from './useSlating';
 
@@ -47,10 +47,10 @@ export const LogButtons: FC<LogButtonsProps> = ({
         aria-label={isDisabled ? title : `${title}, ${detail}`}
         isDisabled={isDisabled}
         onPress={() => slating.logNextTakes('rolling')}
-        style={[styles.button, styles.nextTake]}>
+        style={[styles.button, styles.nextTake, isDisabled && styles.disabled]}>
         <AppText
           variant="subtitle"
-          color="onAccent"
+          color={isDisabled ? 'textSecondary' : 'onAccent'}
           isCentered
           style={styles.title}>
           {title}
@@ -63,7 +63,7 @@ export const LogButtons: FC<LogButtonsProps> = ({
             isTabular
             numberOfLines={2}
             style={styles.detail}>
-            {detail}
+            {preventCameraBreaks(detail)}
           </AppText>
         )}
       </Touchable>
@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
   step: {flex: 1, backgroundColor: colors.surfaceRaised},
   stepLabel: {lineHeight: 18},
   nextTake: {flex: 2.15, backgroundColor: colors.accent},
+  disabled: {backgroundColor: colors.surfaceRaised},
   title: {fontSize: 19, lineHeight: 24, letterSpacing: 0},
   detail: {fontFamily: typography.row.fontFamily, lineHeight: 16},
 });

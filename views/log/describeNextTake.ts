@@ -17,6 +17,17 @@ const MAX_ABBREVIATED_CAMERAS = 8;
 /** A longer slate would push the take number off the button. */
 const MAX_SLATE_LENGTH = 14;
 
+const CAMERA_SEPARATOR = ' · ';
+
+/** Lets a list of cameras wrap only between two cameras. */
+export const preventCameraBreaks = (detail: string): string =>
+  detail.includes(CAMERA_SEPARATOR)
+    ? detail
+        .split(CAMERA_SEPARATOR)
+        .map(part => part.replace(/ /g, '\u00A0'))
+        .join(CAMERA_SEPARATOR)
+    : detail;
+
 const formatCameraTake = ({
   camera,
   state,
@@ -55,12 +66,12 @@ const formatDetail = (
     return formatSlateTake(slate, first.takeNumber);
   }
   if (cameras.length <= MAX_NAMED_CAMERAS) {
-    return cameras.map(formatCameraTake).join(' · ');
+    return cameras.map(formatCameraTake).join(CAMERA_SEPARATOR);
   }
   return cameras.length <= MAX_ABBREVIATED_CAMERAS
     ? cameras
         .map(({camera, takeNumber}) => camera.row.letter + takeNumber)
-        .join(' · ')
+        .join(CAMERA_SEPARATOR)
     : intl.formatMessage(messages.takeCount, {count: cameras.length});
 };
 

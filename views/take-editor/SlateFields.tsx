@@ -1,7 +1,6 @@
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet} from 'react-native';
-import {TextField} from '../../components/forms/TextField';
 import {TileGrid} from '../../components/TileGrid';
 import type {Take} from '../../domain/rows';
 import type {SlateCorrectionTexts} from '../../domain/slateForm';
@@ -10,6 +9,7 @@ import {useAppSelector} from '../../store/hooks';
 import {selectProject} from '../../store/rowSelectors';
 import {useIsNarrowLayout} from '../take-fields/useIsNarrowLayout';
 import {messages} from './messages';
+import {SlateBox, SlateBoxError} from './SlateBox';
 
 type FieldName = keyof SlateCorrectionTexts;
 
@@ -56,21 +56,26 @@ export const SlateFields: FC<SlateFieldsProps> = ({
   const columnCount = isNarrow || hasLongScene ? 2 : regularColumnCount;
 
   return (
-    <TileGrid columnCount={columnCount}>
+    <>
+      <TileGrid columnCount={columnCount}>
+        {names.map(name => (
+          <SlateBox
+            key={name}
+            name={name}
+            label={formatMessage(messages[name])}
+            placeholder="–"
+            keyboardType={KEYBOARD_TYPES[name]}
+            autoCapitalize="characters"
+            selectTextOnFocus
+            readOnly={isReadOnly}
+            style={styles.text}
+          />
+        ))}
+      </TileGrid>
       {names.map(name => (
-        <TextField
-          key={name}
-          name={name}
-          label={formatMessage(messages[name])}
-          placeholder="–"
-          keyboardType={KEYBOARD_TYPES[name]}
-          autoCapitalize="characters"
-          selectTextOnFocus
-          readOnly={isReadOnly}
-          style={styles.text}
-        />
+        <SlateBoxError key={name} name={name} />
       ))}
-    </TileGrid>
+    </>
   );
 };
 
