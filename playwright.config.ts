@@ -28,6 +28,10 @@ export default defineConfig({
   },
   projects: [
     {name: 'e2e', testDir: 'e2e', testIgnore: '**/e2e/screenshots/**'},
-    {name: 'screenshots', testDir: 'e2e/screenshots'},
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      use: {deviceScaleFactor: 2},
+    },
   ],
 });

@@ -1,6 +1,6 @@
 import {buildProjectRows, buildTake} from '../dev/testing/builders';
+import {openSettingsRow, pressAndConfirm} from './harness/accountSteps';
 import {expect, test} from './harness/test';
-import {openSettingsRow, pressAndConfirm} from './steps/account';
 
 const seedProject = app =>
   app.seedRows(
@@ -101,7 +101,7 @@ test('the backup of a deleted project restores as a new project', async ({
   await app.signIn();
   const projectId = await seedProject(app);
   await openSettingsRow(app, 'Backups');
-  await app.screen.getByRole('button', {name: /^Back up .* now/}).click();
+  await app.pressButton(/^Back up .* now/);
   await expect(app.notice).toContainText('with 2 takes');
   await app.goBack();
   await app.selectTab('Projects');
@@ -125,7 +125,7 @@ test('the guide is searchable offline', async ({app}) => {
   await app.setOffline();
   await openSettingsRow(app, 'User guide');
   await app.screen.getByRole('searchbox').fill('rental');
-  await app.screen.getByRole('button', {name: /^Lens sets/}).click();
+  await app.pressButton(/^Lens sets/);
   await expect(
     app.screen.getByRole('heading', {name: 'Paste the rental list'}),
   ).toBeVisible();

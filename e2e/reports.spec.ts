@@ -22,13 +22,10 @@ const DISTRO_ROWS = buildProjectRows({
   templates: [buildTemplate()],
 });
 
-const pressButton = (app: AppDriver, name: string | RegExp) =>
-  app.screen.getByRole('button', {name}).click();
-
 const savePdfAndCsv = async (app: AppDriver) => {
   await app.screen.getByRole('checkbox', {name: 'CSV'}).click();
-  await pressButton(app, 'Share/Save');
-  await app.sheet.getByRole('button', {name: /^Save to this device/}).click();
+  await app.pressButton('Share/Save');
+  await app.pressSheetButton(/^Save to this device/);
   const [pdf, csv] = await app.waitForSavedFiles(2);
   return {
     names: [pdf.name, csv.name],
@@ -46,7 +43,7 @@ test('logged takes are saved as PDF and CSV after an offline restart', async ({
   });
   await app.selectTab('Log');
   for (const takeNumber of [1, 2, 3]) {
-    await pressButton(app, /^Next Take/);
+    await app.pressButton(/^Next Take/);
     await expect(
       app.screen.getByRole('button', {
         name: new RegExp(`^Take ${takeNumber + 1}, clip`),
@@ -84,9 +81,9 @@ test('acceptance 4: the Lens List shows the set and serial of a matching lens', 
     logState: buildLogState({scene: '24'}),
   });
   await app.selectTab('Log');
-  await pressButton(app, /^Lens/);
+  await app.pressButton(/^Lens/);
   await app.sheet.getByRole('radio', {name: /002202/}).click();
-  await pressButton(app, /^Next Take/);
+  await app.pressButton(/^Next Take/);
   await app.selectTab('Reports');
   await app.screen.getByRole('radio', {name: 'Lens List'}).click();
 
@@ -105,10 +102,10 @@ test('acceptance 6: Send to distro opens the composer with the recipients, subje
   await app.signIn({billing: {status: 'active'}});
   await app.seedRows(DISTRO_ROWS, {logState: buildLogState()});
   await app.selectTab('Reports');
-  await pressButton(app, /^Roll,/);
+  await app.pressButton(/^Roll,/);
   await app.sheet.getByRole('radio', {name: /^A001/}).click();
 
-  await pressButton(app, 'Send to distro');
+  await app.pressButton('Send to distro');
 
   expect(await app.waitForMailDraft()).toMatchObject({
     recipients: ADDRESSES,
@@ -125,7 +122,7 @@ test('acceptance 7: Send to distro shows the Paywall to an unsubscribed user', a
   await app.seedRows(DISTRO_ROWS, {logState: buildLogState()});
   await app.selectTab('Reports');
 
-  await pressButton(app, 'Send to distro');
+  await app.pressButton('Send to distro');
 
   await app.expectRoute('Paywall');
   expect(await app.useServices(({share}) => share.mailDrafts)).toEqual([]);
@@ -136,8 +133,8 @@ test('sending carries on after the trial starts', async ({app}) => {
   await app.seedRows(DISTRO_ROWS, {logState: buildLogState()});
   await app.selectTab('Reports');
 
-  await pressButton(app, 'Send to distro');
-  await pressButton(app, /free trial/);
+  await app.pressButton('Send to distro');
+  await app.pressButton(/free trial/);
 
   expect(await app.waitForMailDraft()).toMatchObject({recipients: ADDRESSES});
 });
@@ -171,13 +168,11 @@ for (const [offset, timezoneId, localTime] of [
 
     test('VES timestamps are in local time', async ({app}) => {
       await app.screen.getByRole('checkbox', {name: 'PDF'}).click();
-      await pressButton(app, 'For post');
+      await app.pressButton(/^For post/);
       await app.sheet.getByRole('checkbox', {name: /^VES/}).click();
       await app.sheet.getByRole('button', {name: 'Done'}).click();
-      await pressButton(app, 'Share/Save');
-      await app.sheet
-        .getByRole('button', {name: /^Save to this device/})
-        .click();
+      await app.pressButton('Share/Save');
+      await app.pressSheetButton(/^Save to this device/);
 
       const [{bytes}] = await app.waitForSavedFiles();
       expect(readCsv(bytes)).toMatchObject([{'Tk Creation Date': localTime}]);

@@ -4,18 +4,18 @@ import {
   buildTake,
 } from '../dev/testing/builders';
 import {
+  enterCode,
+  pressAndConfirm,
+  requestCode,
+  submitInvite,
+} from './harness/accountSteps';
+import {
   createEmailAddress,
   waitForInviteLink,
   waitForSignInCode,
 } from './harness/inbox';
 import {shareProject} from './harness/shareProject';
 import {expect, test} from './harness/test';
-import {
-  enterCode,
-  pressAndConfirm,
-  requestCode,
-  submitInvite,
-} from './steps/account';
 
 const seedProject = async (owner, billing = {status: 'active'}) => {
   await owner.signIn({billing});
@@ -52,7 +52,7 @@ test('acceptance 8: a reader has disabled take fields and can make a PDF', async
   await expect(
     reader.screen.getByRole('button', {name: /^Stop/}),
   ).toBeDisabled();
-  await reader.screen.getByRole('button', {name: /^24 take 1/}).click();
+  await reader.pressButton(/^24 take 1/);
   await reader.expectRoute('TakeEditor');
   await expect(
     reader.screen.getByRole('button', {name: /^Lens/}),

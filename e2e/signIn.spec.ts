@@ -1,6 +1,6 @@
+import {enterCode, requestCode, stallCallable} from './harness/accountSteps';
 import {createEmailAddress, waitForSignInCode} from './harness/inbox';
 import {expect, test} from './harness/test';
-import {enterCode, requestCode, stallCallable} from './steps/account';
 
 test('a mailed code signs the user in', async ({app}) => {
   const email = createEmailAddress();

@@ -1,5 +1,5 @@
+import {openSettingsRow, pressAndConfirm} from './harness/accountSteps';
 import {expect, test} from './harness/test';
-import {openSettingsRow, pressAndConfirm} from './steps/account';
 
 test('acceptance 12: a user who has used the trial is offered none', async ({
   app,

@@ -132,6 +132,27 @@ export class AppDriver {
     await this.expectRoute(route);
   }
 
+  /** The visible screen's button. A string `name` is the whole accessible name. */
+  getButton(name: string | RegExp): Locator {
+    return this.screen.getByRole('button', {name, exact: true});
+  }
+
+  async pressButton(name: string | RegExp): Promise<void> {
+    await this.getButton(name).click();
+  }
+
+  async pressSheetButton(name: string | RegExp): Promise<void> {
+    await this.sheet.getByRole('button', {name, exact: true}).click();
+  }
+
+  /** Presses the backdrop above the sheet. */
+  async closeSheet(): Promise<void> {
+    await this.sheet
+      .getByRole('button', {name: 'Close', exact: true})
+      .click({position: {x: 9, y: 9}});
+    await expect(this.sheet).toBeHidden();
+  }
+
   /** Presses the top bar's back or close button. */
   async goBack(): Promise<void> {
     await this.dismissNotice();

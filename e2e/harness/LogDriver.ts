@@ -26,11 +26,11 @@ export class LogDriver {
   }
 
   getButton(name: string | RegExp): Locator {
-    return this.app.screen.getByRole('button', {name, exact: true});
+    return this.app.getButton(name);
   }
 
   async pressSheetButton(name: string): Promise<void> {
-    await this.app.sheet.getByRole('button', {name, exact: true}).click();
+    await this.app.pressSheetButton(name);
   }
 
   async fillField(name: string, text: string): Promise<void> {

@@ -1,3 +1,4 @@
+import kebabCase from 'lodash/kebabCase';
 import {test} from '../harness/test';
 
 test.beforeEach(({app}) => app.signIn({billing: {status: 'active'}}));
@@ -15,7 +16,7 @@ test('the tabs with long names and 26 cameras', async ({app, capture}) => {
 
   for (const tab of ['Projects', 'Log', 'Reports', 'Settings'] as const) {
     await app.selectTab(tab);
-    await capture(`long-names-${tab}`);
+    await capture(`long-names-${kebabCase(tab)}`);
   }
 });
 
@@ -45,6 +46,6 @@ for (const route of [
       takeId: rows.takes[0].id,
     });
 
-    await capture(`long-names-${route}`);
+    await capture(`long-names-${kebabCase(route)}`);
   });
 }

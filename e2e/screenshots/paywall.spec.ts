@@ -1,5 +1,5 @@
+import {openSettingsRow, refuseCallable} from '../harness/accountSteps';
 import {test} from '../harness/test';
-import {openSettingsRow, refuseCallable} from '../steps/account';
 
 const openPaywall = async (app, billing, expectedText) => {
   await app.signIn({billing});

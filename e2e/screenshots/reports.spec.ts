@@ -4,17 +4,8 @@ import {
   buildProjectRows,
   buildTake,
 } from '../../dev/testing/builders';
-import type {AppDriver} from '../harness/AppDriver';
 import {shareProject} from '../harness/shareProject';
 import {expect, test} from '../harness/test';
-
-const pressButton = (app: AppDriver, name: string | RegExp) =>
-  app.screen.getByRole('button', {name}).first().click();
-
-const closeSheet = async (app: AppDriver) => {
-  await app.page.keyboard.press('Escape');
-  await expect(app.sheet).toBeHidden();
-};
 
 test('reports without takes', async ({app, capture}) => {
   await app.signIn();
@@ -36,15 +27,15 @@ test('reports and their sheets', async ({app, capture}) => {
     ['post', /^For post/],
     ['share', /^Share\/Save/],
   ] as const) {
-    await pressButton(app, buttonName);
+    await app.pressButton(buttonName);
     await capture(`reports-${name}-sheet`);
-    await closeSheet(app);
+    await app.closeSheet();
   }
   await app.screen.getByRole('radio', {name: 'Lens List'}).click();
   await app.screen.getByRole('checkbox', {name: 'CSV'}).click();
   await capture('reports-lens-list');
   await app.useServices(({share}) => (share.hasMailAccount = false));
-  await pressButton(app, 'Send to distro');
+  await app.pressButton('Send to distro');
   await expect(app.sheet).toBeVisible();
   await capture('reports-no-mail-account');
 });
@@ -53,12 +44,12 @@ test('a selection of many files', async ({app, capture}) => {
   await app.signIn();
   await app.seedSample();
   await app.selectTab('Reports');
-  await pressButton(app, /^Day,/);
+  await app.pressButton(/^Day,/);
   await app.sheet.getByRole('radio', {name: 'All days'}).click();
   await app.screen.getByRole('checkbox', {name: 'CSV'}).click();
-  await pressButton(app, /^For post/);
+  await app.pressButton(/^For post/);
   await app.sheet.getByText('VES CSV').click();
-  await closeSheet(app);
+  await app.closeSheet();
   await app.screen.getByText(/sent as one ZIP/).scrollIntoViewIfNeeded();
   await capture('reports-many-files');
 });
@@ -67,14 +58,14 @@ test('preview and progress', async ({app, capture}) => {
   await app.signIn();
   await app.seedSample();
   await app.selectTab('Reports');
-  await pressButton(app, /^Preview/);
+  await app.pressButton(/^Preview/);
   await expect(app.screen.locator('canvas').first()).toBeVisible();
   await capture('report-preview');
   await app.goBack();
   await app.useServices(({files}) =>
     files.faults.failNextCall('writeCacheFile'),
   );
-  await pressButton(app, /^Preview/);
+  await app.pressButton(/^Preview/);
   await expect(
     app.screen.getByText('The preview couldn’t be shown'),
   ).toBeVisible();
@@ -82,11 +73,11 @@ test('preview and progress', async ({app, capture}) => {
   await app.useServices(({files}) => {
     files.faults.suspendCalls('writeCacheFile');
   });
-  await pressButton(app, 'Try again');
+  await app.pressButton('Try again');
   await capture('report-preview-progress');
-  await pressButton(app, 'Cancel');
-  await pressButton(app, 'Share/Save');
-  await app.sheet.getByRole('button', {name: /^Save to this device/}).click();
+  await app.pressButton('Cancel');
+  await app.pressButton('Share/Save');
+  await app.pressSheetButton(/^Save to this device/);
   await capture('reports-progress');
 });
 
@@ -109,14 +100,14 @@ test('checks and empty selections', async ({app, capture}) => {
   await app.selectTab('Reports');
   await expect(app.screen.getByText('5 things to check')).toBeVisible();
   await capture('reports-with-issues');
-  await pressButton(app, /^Review/);
+  await app.pressButton(/^Review/);
   await app.expectRoute('ReportChecks');
   await capture('report-checks');
   await app.goBack();
-  await pressButton(app, 'Send to distro');
+  await app.pressButton('Send to distro');
   await expect(app.sheet).toBeVisible();
   await capture('reports-no-recipients');
-  await closeSheet(app);
+  await app.closeSheet();
   await app.screen.getByRole('checkbox', {name: 'PDF'}).click();
   await capture('reports-no-format');
   await app.screen.getByRole('switch').click();
@@ -139,7 +130,7 @@ test('a shared project that has not synced lately', async ({app, capture}) => {
   await app.setOffline();
   await app.page.clock.setSystemTime(Date.now() + 3_600_000);
   await app.selectTab('Reports');
-  await pressButton(app, /^Review/);
+  await app.pressButton(/^Review/);
   await app.expectRoute('ReportChecks');
   await capture('report-checks-stale');
 });

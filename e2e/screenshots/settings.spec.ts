@@ -1,5 +1,5 @@
+import {openSettingsRow, stallCallable} from '../harness/accountSteps';
 import {test} from '../harness/test';
-import {openSettingsRow, stallCallable} from '../steps/account';
 
 test('settings', async ({app, capture}) => {
   await app.signIn({billing: {status: 'trialing'}});
@@ -25,7 +25,7 @@ test('backups', async ({app, capture}) => {
   await app.screen.getByText('No backups yet').waitFor();
   await capture('backups-empty');
   await app.seedSample({takeCount: 40});
-  await app.screen.getByRole('button', {name: /^Back up .* now/}).click();
+  await app.pressButton(/^Back up .* now/);
   await app.screen.getByRole('button', {name: 'Restore'}).waitFor();
   await app.dismissNotice();
   await capture('backups-list');
@@ -44,7 +44,7 @@ test('guide', async ({app, capture}) => {
   await capture('guide-no-results');
   await app.screen.getByRole('searchbox').fill('second unit');
   await capture('guide-results');
-  await app.screen.getByRole('button', {name: /^Several cameras/}).click();
+  await app.pressButton(/^Several cameras/);
   await capture('guide-page');
 });
 

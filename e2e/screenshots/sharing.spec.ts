@@ -1,7 +1,12 @@
+import kebabCase from 'lodash/kebabCase';
+import {
+  refuseCallable,
+  stallCallable,
+  submitInvite,
+} from '../harness/accountSteps';
 import {createEmailAddress} from '../harness/inbox';
 import {shareProject} from '../harness/shareProject';
 import {test} from '../harness/test';
-import {refuseCallable, stallCallable, submitInvite} from '../steps/account';
 
 test('sharing', async ({app, capture, launchApp}) => {
   await app.signIn({billing: {status: 'active'}});
@@ -20,7 +25,7 @@ test('sharing', async ({app, capture, launchApp}) => {
   await app.notice.waitFor();
   await app.dismissNotice();
   await capture('sharing-participants');
-  await app.screen.getByRole('button', {name: /^vfx/}).click();
+  await app.pressButton(/^vfx/);
   await capture('sharing-participant-sheet');
   await app.page.keyboard.press('Escape');
   await app.screen.getByRole('button', {name: 'Stop sharing'}).click();
@@ -49,7 +54,7 @@ test('invite', async ({app, capture}) => {
     await app.openLink(`rollsheet://invite/${reason.padEnd(43, 'a')}`);
     await response;
     await app.screen.getByRole('heading').last().waitFor();
-    await capture(`invite-${reason}`);
+    await capture(`invite-${kebabCase(reason)}`);
   }
   await app.setOffline();
   await app.openLink(`rollsheet://invite/${'b'.repeat(43)}`);

@@ -1,11 +1,11 @@
-import {createEmailAddress} from '../harness/inbox';
-import {test} from '../harness/test';
 import {
   enterCode,
   refuseCallable,
   requestCode,
   stallCallable,
-} from '../steps/account';
+} from '../harness/accountSteps';
+import {createEmailAddress} from '../harness/inbox';
+import {test} from '../harness/test';
 
 test('email step', async ({app, capture}) => {
   const sendButton = app.screen.getByRole('button').last();

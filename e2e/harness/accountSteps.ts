@@ -1,11 +1,11 @@
-import type {AppDriver} from '../harness/AppDriver';
+import type {AppDriver} from './AppDriver';
 
 export const requestCode = async (
   app: AppDriver,
   email: string,
 ): Promise<void> => {
   await app.screen.getByRole('textbox', {name: 'Email address'}).fill(email);
-  await app.screen.getByRole('button', {name: 'Email me a code'}).click();
+  await app.pressButton('Email me a code');
   await app.screen.getByText('Check your email').waitFor();
 };
 
@@ -17,8 +17,8 @@ export const pressAndConfirm = async (
   app: AppDriver,
   name: string,
 ): Promise<void> => {
-  await app.screen.getByRole('button', {name, exact: true}).click();
-  await app.sheet.getByRole('button', {name, exact: true}).click();
+  await app.pressButton(name);
+  await app.pressSheetButton(name);
 };
 
 export const openSettingsRow = async (
@@ -26,7 +26,7 @@ export const openSettingsRow = async (
   name: string,
 ): Promise<void> => {
   await app.selectTab('Settings');
-  await app.screen.getByRole('button', {name: new RegExp(`^${name}`)}).click();
+  await app.pressButton(new RegExp(`^${name}`));
 };
 
 export const submitInvite = async (
@@ -36,7 +36,7 @@ export const submitInvite = async (
 ): Promise<void> => {
   await app.screen.getByRole('textbox', {name: 'Email address'}).fill(email);
   await app.screen.getByRole('radio', {name: permission}).click();
-  await app.screen.getByRole('button', {name: 'Invite', exact: true}).click();
+  await app.pressButton('Invite');
 };
 
 /** Makes the callable `name` fail as the server does for `reason`. */
