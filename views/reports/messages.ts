@@ -2,7 +2,7 @@ import {createMessages} from '../../i18n/createMessages';
 
 export const messages = createMessages('reports', {
   title: 'Reports',
-  noProjectTitle: 'No project open',
+  noProjectTitle: 'No project is open',
   noProjectMessage: 'Open a project to make its camera reports.',
   goToProjects: 'Go to Projects',
 
