@@ -12,10 +12,10 @@ export interface Stop {
   fraction: StopFraction | null;
 }
 
-export const STOP_RANGE = {min: 0.5, max: 128};
-export const MAX_SHUTTER_ANGLE = 360;
-export const MAX_SHUTTER_DENOMINATOR = 100000;
-export const MAX_TILT_DEGREES = 180;
+const STOP_RANGE = {min: 0.5, max: 128};
+const MAX_SHUTTER_ANGLE = 360;
+const MAX_SHUTTER_DENOMINATOR = 100000;
+const MAX_TILT_DEGREES = 180;
 
 const DECIMAL = `(${DECIMAL_SOURCE})`;
 const DEGREES = '(?:°|deg|degrees?)';
@@ -86,7 +86,7 @@ export const parseShutter = (text: string): string | null => {
     : null;
 };
 
-export const formatTilt = (degrees: number): string => {
+const formatTilt = (degrees: number): string => {
   if (degrees === 0) {
     return '0°';
   }

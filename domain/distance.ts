@@ -6,7 +6,7 @@ import {
 } from './numberText';
 import type {DistanceUnit} from './rows';
 
-export const INFINITY_SYMBOL = '∞';
+const INFINITY_SYMBOL = '∞';
 export const CENTIMETRES_PER_METRE = 100;
 const METRES_PER_INCH = 0.0254;
 const INCHES_PER_FOOT = 12;
@@ -105,7 +105,7 @@ export const parseDistance = (
 // lodash's `round` goes through strings, which is slow over a long report.
 const DISPLAY_SCALE = 10 ** DISPLAY_DECIMALS;
 
-export const convertToFeetAndInches = (
+const convertToFeetAndInches = (
   metres: number,
 ): {feet: number; inches: number} => {
   const scaledInches = Math.round((metres / METRES_PER_INCH) * DISPLAY_SCALE);

@@ -89,9 +89,10 @@ describe('reloadCamera', () => {
 
   test('closes one roll on a double tap', async () => {
     const {dispatch, store} = await createLogStore();
-    const reload = () => dispatch(reloadCamera(PROJECT_ID, CAMERA_ID, 'A002'));
+    const reloadToNextRoll = () =>
+      dispatch(reloadCamera(PROJECT_ID, CAMERA_ID, 'A002'));
 
-    await Promise.all([reload(), reload()]);
+    await Promise.all([reloadToNextRoll(), reloadToNextRoll()]);
 
     expect(selectLiveRows(store.getState(), PROJECT_ID, 'rolls')).toMatchObject(
       [
@@ -103,7 +104,7 @@ describe('reloadCamera', () => {
 });
 
 describe('undoReload', () => {
-  const reload = async (rolls = [buildRoll()]) => {
+  const reloadToNextRoll = async (rolls = [buildRoll()]) => {
     const log = await createLogStore({
       rows: buildProjectRows({rolls, takes: [buildTake()]}),
     });
@@ -118,7 +119,7 @@ describe('undoReload', () => {
   };
 
   test('continues the clips of the reopened roll', async () => {
-    const {undo, getPosition} = await reload();
+    const {undo, getPosition} = await reloadToNextRoll();
 
     await undo();
 
@@ -129,7 +130,7 @@ describe('undoReload', () => {
   });
 
   test('deletes the roll that the reload created', async () => {
-    const {undo, getRolls} = await reload();
+    const {undo, getRolls} = await reloadToNextRoll();
 
     await undo();
 
@@ -137,7 +138,7 @@ describe('undoReload', () => {
   });
 
   test('keeps a roll that was prepared earlier', async () => {
-    const {undo, getRolls} = await reload([
+    const {undo, getRolls} = await reloadToNextRoll([
       buildRoll(),
       buildRoll({id: 'roll-2', code: 'A002'}),
     ]);
@@ -148,7 +149,7 @@ describe('undoReload', () => {
   });
 
   test('does nothing after a take on the new roll', async () => {
-    const {undo, dispatch, getPosition} = await reload();
+    const {undo, dispatch, getPosition} = await reloadToNextRoll();
     await dispatch(logTakes(PROJECT_ID));
 
     await undo();

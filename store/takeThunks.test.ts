@@ -27,7 +27,7 @@ import {
   undoSetupEdit,
 } from './takeThunks';
 
-const setUp = async (rows: RowSet, logState?: LogState) => {
+const createTakeStore = async (rows: RowSet, logState?: LogState) => {
   const {store, services} = await createTestStore({
     rows: buildProjectRows(rows),
     logState,
@@ -44,7 +44,9 @@ const setUp = async (rows: RowSet, logState?: LogState) => {
 
 describe('editTake', () => {
   test('keeps a concurrent change to another field', async () => {
-    const {dispatch, getTake} = await setUp({takes: [buildTake({id: 'a'})]});
+    const {dispatch, getTake} = await createTakeStore({
+      takes: [buildTake({id: 'a'})],
+    });
     await Promise.all([
       dispatch(setTakesCircled(PROJECT_ID, ['a'], true)),
       dispatch(editTake(PROJECT_ID, 'a', {notes: 'Soft'})),
@@ -53,7 +55,7 @@ describe('editTake', () => {
   });
 
   test('edits a take on a closed roll', async () => {
-    const {dispatch, getTake} = await setUp({
+    const {dispatch, getTake} = await createTakeStore({
       rolls: [buildRoll({status: 'closed'})],
       takes: [buildTake({id: 'a'})],
     });
@@ -62,7 +64,7 @@ describe('editTake', () => {
   });
 
   test('refuses a move to a closed roll', async () => {
-    const {dispatch} = await setUp({
+    const {dispatch} = await createTakeStore({
       rolls: [buildRoll(), buildRoll({id: 'r2', code: 'A2', status: 'closed'})],
       takes: [buildTake({id: 'a'})],
     });
@@ -72,7 +74,7 @@ describe('editTake', () => {
   });
 
   test('refuses a reader', async () => {
-    const {dispatch} = await setUp({
+    const {dispatch} = await createTakeStore({
       projects: [buildProject({ownerId: 'user-2'})],
       takes: [buildTake({id: 'a'})],
     });
@@ -114,20 +116,20 @@ describe('editTake applied to the setup', () => {
     });
 
   test('reaches only takes of that slate, camera and day', async () => {
-    const {dispatch, getTakes} = await setUp(rows);
+    const {dispatch, getTakes} = await createTakeStore(rows);
     await dispatch(applyIso);
     const changedTakes = getTakes().filter(({iso}) => iso === 1600);
     expect(changedTakes.map(({id}) => id)).toEqual(['edited', 'sameSetup']);
   });
 
   test('copies neither the note nor an unchanged setting', async () => {
-    const {dispatch, getTake} = await setUp(rows);
+    const {dispatch, getTake} = await createTakeStore(rows);
     await dispatch(applyIso);
     expect(getTake('sameSetup')).toMatchObject({notes: '', stop: 'T4'});
   });
 
   test('is undone by the edits that it returns', async () => {
-    const {dispatch, getTake} = await setUp(rows);
+    const {dispatch, getTake} = await createTakeStore(rows);
     await dispatch(
       undoSetupEdit(PROJECT_ID, 'edited', await dispatch(applyIso)),
     );
@@ -142,13 +144,16 @@ describe('editTake applied to the setup', () => {
     ['leaves a draft that the user has changed', null, 400, 400],
   ])('%s', async (_, setupSuffix, draftIso, expectedIso) => {
     const logState = buildDraftState(setupSuffix, draftIso);
-    const {dispatch, getDraft} = await setUp(rows, logState);
+    const {dispatch, getDraft} = await createTakeStore(rows, logState);
     await dispatch(applyIso);
     expect(getDraft()?.iso).toBe(expectedIso);
   });
 
   test('is undone in the draft too', async () => {
-    const {dispatch, getDraft} = await setUp(rows, buildDraftState(null, 800));
+    const {dispatch, getDraft} = await createTakeStore(
+      rows,
+      buildDraftState(null, 800),
+    );
     await dispatch(
       undoSetupEdit(PROJECT_ID, 'edited', await dispatch(applyIso)),
     );
@@ -156,7 +161,7 @@ describe('editTake applied to the setup', () => {
   });
 
   test('is implied on the only take of a setup', async () => {
-    const {dispatch, getDraft} = await setUp(
+    const {dispatch, getDraft} = await createTakeStore(
       {takes: [buildTake({id: 'only', iso: 800})]},
       buildDraftState(null, 800),
     );
@@ -169,19 +174,19 @@ describe('deleteTake', () => {
   const rows = {takes: [buildTake({id: 'a', notes: 'Soft'})]};
 
   test('removes the take', async () => {
-    const {dispatch, getTakes} = await setUp(rows);
+    const {dispatch, getTakes} = await createTakeStore(rows);
     await dispatch(deleteTake(PROJECT_ID, 'a'));
     expect(getTakes()).toEqual([]);
   });
 
   test('is undone by restoreTake', async () => {
-    const {dispatch, getTake} = await setUp(rows);
+    const {dispatch, getTake} = await createTakeStore(rows);
     await dispatch(restoreTake(await dispatch(deleteTake(PROJECT_ID, 'a'))));
     expect(getTake('a')).toMatchObject({notes: 'Soft', deletedAt: null});
   });
 
   test('is not undone by a later circle', async () => {
-    const {dispatch, getTakes} = await setUp(rows);
+    const {dispatch, getTakes} = await createTakeStore(rows);
     await dispatch(deleteTake(PROJECT_ID, 'a'));
     await dispatch(setTakesCircled(PROJECT_ID, ['a'], true));
     expect(getTakes()).toEqual([]);
@@ -207,27 +212,27 @@ describe('insertMissedClip', () => {
     takes.map(({clipNumber}) => clipNumber);
 
   test('renumbers the rest of that roll, across days', async () => {
-    const {dispatch, getTakes} = await setUp(rows);
+    const {dispatch, getTakes} = await createTakeStore(rows);
     await dispatch(insertAfterFirst);
     expect(getClipNumbers(getTakes())).toEqual([1, 2, 3, 4, 2]);
   });
 
   test('is undone by the edits that it returns', async () => {
-    const {dispatch, getTakes} = await setUp(rows);
+    const {dispatch, getTakes} = await createTakeStore(rows);
     const {undoEdits} = await dispatch(insertAfterFirst);
     await dispatch(editTakes(PROJECT_ID, undoEdits));
     expect(getClipNumbers(getTakes())).toEqual([1, 2, 3, 2]);
   });
 
   test('changes nothing when storage fails', async () => {
-    const {dispatch, getTakes, services} = await setUp(rows);
+    const {dispatch, getTakes, services} = await createTakeStore(rows);
     services.storage.faults.failNextCall('setMany');
     await expect(dispatch(insertAfterFirst)).rejects.toThrow();
     expect(getClipNumbers(getTakes())).toEqual([1, 2, 3, 2]);
   });
 
   test('refuses a closed roll', async () => {
-    const {dispatch} = await setUp({
+    const {dispatch} = await createTakeStore({
       ...rows,
       rolls: [buildRoll({status: 'closed'})],
     });

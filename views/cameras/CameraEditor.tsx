@@ -52,12 +52,12 @@ export const CameraEditor: FC<RouteParams['CameraEditor']> = ({
     : formatMessage(messages.newTitle);
   useTopBar({title});
 
-  const save = (
+  const saveFields = (
     fields: CameraFields,
     bodyChange: BodyChange,
   ): Promise<void> => {
     setBodyQuestion(null);
-    return editor.finish(() =>
+    return editor.finishEditing(() =>
       dispatch(saveCamera(projectId, editor.rowId, fields, bodyChange)),
     );
   };
@@ -69,7 +69,7 @@ export const CameraEditor: FC<RouteParams['CameraEditor']> = ({
     if (rolls.length > 0) {
       setBodyQuestion({fields, rolls});
     } else {
-      await save(fields, 'swap');
+      await saveFields(fields, 'swap');
     }
   };
 
@@ -113,7 +113,7 @@ export const CameraEditor: FC<RouteParams['CameraEditor']> = ({
       {bodyQuestion && (
         <BodyChangeSheet
           rolls={bodyQuestion.rolls}
-          onAnswer={bodyChange => save(bodyQuestion.fields, bodyChange)}
+          onAnswer={bodyChange => saveFields(bodyQuestion.fields, bodyChange)}
           onClose={() => setBodyQuestion(null)}
         />
       )}

@@ -4,6 +4,7 @@ import {useIntl} from 'react-intl';
 import {CameraBadge} from '../../components/CameraBadge';
 import {ListRow} from '../../components/ListRow';
 import {proposeCameraLetter} from '../../domain/cameras';
+import {joinParts} from '../../domain/joinParts';
 import type {Camera} from '../../domain/rows';
 import type {RouteParams} from '../../services/RouteParams';
 import {useAppSelector} from '../../store/hooks';
@@ -26,9 +27,8 @@ export const Cameras: FC<RouteParams['Cameras']> = ({projectId}) => {
     navigation.push('CameraEditor', {projectId, cameraId});
 
   const formatBody = ({model, serial}: Camera): string =>
-    [model, serial && formatMessage(messages.serial, {serial})]
-      .filter(Boolean)
-      .join(' · ') || formatMessage(messages.noBody);
+    joinParts(model, serial && formatMessage(messages.serial, {serial})) ||
+    formatMessage(messages.noBody);
 
   return (
     <GroupListScreen

@@ -59,7 +59,7 @@ export const DayEditor: FC<RouteParams['DayEditor']> = ({projectId, dayId}) => {
     initialValues: day ? toDayValues(day.row) : proposeValues(currentUnitName),
     validationSchema: schema,
     onSubmit: values =>
-      editor.finish(() =>
+      editor.finishEditing(() =>
         dispatch(saveDay(projectId, editor.rowId, schema.cast(values))),
       ),
   });

@@ -30,10 +30,10 @@ export const RecipientRow = memo<RecipientRowProps>(
     const runAction = useAction();
     const {showUndo} = useNotice();
 
-    const move = (offset: -1 | 1): Promise<boolean> =>
+    const moveAddress = (offset: -1 | 1): Promise<boolean> =>
       runAction(() => dispatch(moveRecipient(projectId, address, offset)));
 
-    const remove = async (): Promise<void> => {
+    const removeAddress = async (): Promise<void> => {
       const undo = await dispatch(removeRecipient(projectId, address));
       if (undo) {
         showUndo(formatMessage(messages.removed, {address}), undo);
@@ -53,7 +53,7 @@ export const RecipientRow = memo<RecipientRowProps>(
                   color="textPrimary"
                   accessibilityLabel={formatMessage(messages.moveUp, {address})}
                   isDisabled={isFirst}
-                  onPress={() => move(-1)}
+                  onPress={() => moveAddress(-1)}
                 />
                 <IconButton
                   icon={ArrowDown}
@@ -62,7 +62,7 @@ export const RecipientRow = memo<RecipientRowProps>(
                     address,
                   })}
                   isDisabled={isLast}
-                  onPress={() => move(1)}
+                  onPress={() => moveAddress(1)}
                 />
               </>
             )}
@@ -70,7 +70,7 @@ export const RecipientRow = memo<RecipientRowProps>(
               <IconButton
                 icon={X}
                 accessibilityLabel={formatMessage(messages.remove, {address})}
-                onPress={() => runAction(remove)}
+                onPress={() => runAction(removeAddress)}
               />
             )}
           </View>

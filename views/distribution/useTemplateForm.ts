@@ -22,7 +22,7 @@ export const useTemplateForm = (
     selectMailTemplate(state, projectId),
   );
 
-  const save = async (
+  const saveTemplate = async (
     values: MailTemplate,
     {resetForm}: FormikHelpers<MailTemplate>,
   ): Promise<void> => {
@@ -37,6 +37,7 @@ export const useTemplateForm = (
     // A pulled edit shows at once, but never replaces what the owner is typing.
     enableReinitialize: isReadOnly,
     validationSchema: mailTemplateSchema,
-    onSubmit: (values, helpers) => runAction(() => save(values, helpers)),
+    onSubmit: (values, helpers) =>
+      runAction(() => saveTemplate(values, helpers)),
   });
 };

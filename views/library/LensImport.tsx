@@ -59,7 +59,7 @@ export const LensImport: FC<RouteParams['LensImport']> = ({projectId}) => {
               })}
               isDisabled={newLenses.length === 0 || isPreviewStale}
               isBusy={editor.isFinishing}
-              onPress={() => editor.finish(() => addLenses(newLenses))}
+              onPress={() => editor.finishEditing(() => addLenses(newLenses))}
             />
           }>
           <FlashList

@@ -5,6 +5,7 @@ import {AppText} from '../../components/AppText';
 import {CardSlice} from '../../components/CardSlice';
 import {Divider} from '../../components/Divider';
 import {ListRow} from '../../components/ListRow';
+import {joinParts} from '../../domain/joinParts';
 import type {LensValues} from '../../domain/library';
 import {
   formatFocalRange,
@@ -55,12 +56,10 @@ export const LensRow: FC<LensRowProps> = ({
       <ListRow
         leading={focalLength}
         title={lens.setName}
-        subtitle={[
+        subtitle={joinParts(
           formatSerial(lens.serial) || formatMessage(messages.noSerial),
           lens.make,
-        ]
-          .filter(Boolean)
-          .join(' · ')}
+        )}
         accessibilityLabel={[formatLensName(lens), lens.make]
           .filter(Boolean)
           .join(', ')}

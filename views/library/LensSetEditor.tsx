@@ -32,7 +32,8 @@ export const LensSetEditor: FC<RouteParams['LensSetEditor']> = ({
   const formik = useFormik<LensSetTexts>({
     initialValues: {setName: '', make: '', lenses: [BLANK_LENS]},
     validationSchema: createLensSetSchema(takenKeys),
-    onSubmit: texts => editor.finish(() => addLenses(parseLensSetTexts(texts))),
+    onSubmit: texts =>
+      editor.finishEditing(() => addLenses(parseLensSetTexts(texts))),
   });
   const count = parseLensSetTexts(formik.values).length;
 

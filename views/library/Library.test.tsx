@@ -10,7 +10,11 @@ import {
 } from '../../dev/testing/builders';
 import {renderScreen} from '../../dev/testing/renderScreen';
 import type {RowSet} from '../../dev/testing/rowSet';
-import {enterText, pressControl} from '../../dev/testing/screenActions';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+} from '../../dev/testing/screenActions';
 import type {LibraryTable} from '../../domain/library';
 import {selectLiveRows} from '../../store/rowSelectors';
 import {LensImport} from './LensImport';
@@ -38,29 +42,29 @@ describe('Library', () => {
   test('adds a crew member with a suggested role', async () => {
     const {expectRows} = await renderWithRows(Library);
     await pressControl('radio', 'Crew');
-    await pressControl('button', 'Add crew member');
+    await pressButton('Add crew member');
     await enterText('Name', ' Loader  name');
     await pressControl('checkbox', '2nd AC');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
     await expectRows('crew', [{name: 'Loader name', role: '2nd AC'}]);
   });
 
   test('refuses a filter name that exists in another case', async () => {
     await renderWithRows(Library, {filters: [buildFilter({name: 'Pola'})]});
     await pressControl('radio', 'Filters');
-    await pressControl('button', 'Add filter');
+    await pressButton('Add filter');
     await enterText('Name', 'POLA');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
     expect(screen.getByRole('alert')).toHaveTextContent(/library already/);
   });
 
   test('asks before it discards typed text', async () => {
     await renderWithRows(Library);
     await pressControl('radio', 'LUTs');
-    await pressControl('button', 'Add LUT');
+    await pressButton('Add LUT');
     await enterText('Name', 'Day v1');
-    await pressControl('button', 'Close');
-    await pressControl('button', 'Keep editing');
+    await pressButton('Close');
+    await pressButton('Keep editing');
     expect(await screen.findByDisplayValue('Day v1')).toBeVisible();
   });
 
@@ -70,8 +74,8 @@ describe('Library', () => {
       takes: [buildTake({filterIds: ['nd']}), buildTake()],
     });
     await pressControl('radio', 'Filters');
-    await pressControl('button', 'ND .6');
-    await pressControl('button', 'Delete');
+    await pressButton('ND .6');
+    await pressButton('Delete');
     await waitFor(() =>
       expect(services.notices.shownNotices).toMatchObject([
         {message: 'ND .6 deleted. It stays on 1 take.'},
@@ -94,7 +98,7 @@ describe('LensSetEditor', () => {
     await renderWithRows(LensSetEditor, {lenses: [buildLens()]});
     await enterText('Set name', 'set 1');
     await pressControl('checkbox', '50 mm');
-    await pressControl('button', 'Add 1 lens');
+    await pressButton('Add 1 lens');
     expect(screen.getByText(/has this lens already/)).toBeVisible();
   });
 
@@ -102,9 +106,9 @@ describe('LensSetEditor', () => {
     await renderWithRows(LensSetEditor);
     await enterText('Set name', 'Set 1');
     await pressControl('checkbox', '50 mm');
-    await pressControl('button', 'Another lens');
+    await pressButton('Another lens');
     await enterText('Serial 2', '0045');
-    await pressControl('button', 'Add 1 lens');
+    await pressButton('Add 1 lens');
     expect(screen.getByText('Enter the focal length.')).toBeVisible();
   });
 });
@@ -115,8 +119,8 @@ describe('LensImport', () => {
       lenses: [buildLens()],
     });
     services.clipboard.text = 'Set\tFocal length\nSet 1\t50\nSet 1\t75';
-    await pressControl('button', 'Paste from clipboard');
-    await pressControl('button', 'Add 1 lens');
+    await pressButton('Paste from clipboard');
+    await pressButton('Add 1 lens');
     await expectRows('lenses', [{focalMm: 50}, {focalMm: 75}]);
   });
 

@@ -7,6 +7,7 @@ import {Button} from '../../components/Button';
 import {CameraBadge} from '../../components/CameraBadge';
 import {OptionSheet} from '../../components/OptionSheet';
 import {proposeCameraLetter} from '../../domain/cameras';
+import {joinParts} from '../../domain/joinParts';
 import {getCameraPosition} from '../../domain/logPosition';
 import {useAppDispatch} from '../../store/hooks';
 import {saveRollingCameras, switchCamera} from '../../store/logPositionThunks';
@@ -42,9 +43,10 @@ export const CameraSheet: FC<CameraSheetProps> = ({
     return {
       value: id,
       label: formatMessage(messages.camera, {letter}),
-      detail: [formatRoll(roll), model && truncate(model, {omission: '…'})]
-        .filter(Boolean)
-        .join(' · '),
+      detail: joinParts(
+        formatRoll(roll),
+        model && truncate(model, {omission: '…'}),
+      ),
       leading: <CameraBadge letter={letter} size={28} />,
     };
   });

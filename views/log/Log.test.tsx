@@ -14,16 +14,19 @@ import {
   findButton,
   pressButton,
 } from '../../dev/testing/screenActions';
+import {setCurrentDate} from '../../dev/testing/setCurrentDate';
 import {INITIAL_LOG_STATE} from '../../domain/logState';
 import type {Take} from '../../domain/rows';
-import {toShootDate} from '../../domain/shootDate';
 import {projectCommitted} from '../../store/rows';
 import {selectAllTakes, selectProjectRows} from '../../store/rowSelectors';
 import {downloadProgressed} from '../../store/sync';
 import * as circleButtonModule from '../take-list/CircleButton';
 import {Log} from './Log';
 
-const days = [buildDay({date: toShootDate(Date.now())})];
+const TODAY = '2026-01-20';
+const days = [buildDay({date: TODAY})];
+
+beforeEach(() => setCurrentDate(TODAY));
 
 const renderLog = (takes: Take[] = [], logState = buildSceneLogState()) =>
   renderScreen(<Log />, {rows: buildProjectRows({days, takes}), logState});

@@ -18,12 +18,14 @@ import {
   pressButton,
   pressControl,
 } from '../../dev/testing/screenActions';
-import {toShootDate} from '../../domain/shootDate';
+import {setCurrentDate} from '../../dev/testing/setCurrentDate';
 import {selectAllTakes, selectLiveRows} from '../../store/rowSelectors';
 import {Log} from './Log';
 
-const today = toShootDate(Date.now());
-const days = [buildDay({date: today})];
+const TODAY = '2026-01-20';
+const days = [buildDay({date: TODAY})];
+
+beforeEach(() => setCurrentDate(TODAY));
 
 test('a late camera takes the other camera’s number in one tap', async () => {
   const rows = buildTwoCameraRows({days, takes: [buildTake({takeNumber: 3})]});
@@ -71,7 +73,7 @@ test('a past day with no takes is moved to today', async () => {
 
   await waitFor(() =>
     expect(selectLiveRows(store.getState(), PROJECT_ID, 'days')).toMatchObject([
-      {dayNumber: 1, date: today},
+      {dayNumber: 1, date: TODAY},
     ]),
   );
 });

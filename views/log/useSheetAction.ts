@@ -11,10 +11,10 @@ export const useSheetAction = (
 ] => {
   const dispatch = useAppDispatch();
   const [isBusy, runAction] = useBusyAction();
-  const submit = async (thunk: AppThunk<Promise<void>>): Promise<void> => {
+  const submitThunk = async (thunk: AppThunk<Promise<void>>): Promise<void> => {
     if (await runAction(() => dispatch(thunk))) {
       onClose();
     }
   };
-  return [isBusy, submit];
+  return [isBusy, submitThunk];
 };

@@ -45,7 +45,7 @@ export const useProjectForm = (
   const [initialValues] = useState(() => getInitialValues(project));
   const projectId = editor.rowId;
 
-  const save = async ({
+  const saveValues = async ({
     logoChange,
     ...values
   }: ProjectValues): Promise<void> => {
@@ -70,6 +70,9 @@ export const useProjectForm = (
     initialValues,
     validationSchema: projectSchema,
     onSubmit: values =>
-      editor.finish(() => save(values), project ? navigation.close : openHome),
+      editor.finishEditing(
+        () => saveValues(values),
+        project ? navigation.close : openHome,
+      ),
   });
 };

@@ -55,7 +55,7 @@ export const DeleteRowButton = <Table extends TakeParentTable>({
         icon={Trash}
         variant="dangerQuiet"
         isDisabled={editor.isFinishing}
-        onPress={() => editor.finish(deleteRow)}
+        onPress={() => editor.finishEditing(deleteRow)}
       />
     </Field>
   );

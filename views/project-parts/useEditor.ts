@@ -6,10 +6,10 @@ import {useNavigation} from '../shell/useNavigation';
 export interface Editor {
   /** The edited row's id, or the one that a new row will get. */
   rowId: string;
-  /** Stays true after a successful `finish`, while the screen slides away. */
+  /** Stays true after a successful `finishEditing`, while the screen slides away. */
   isFinishing: boolean;
   /** Runs `action`, then `leave` (default: close). A failure keeps the form. */
-  finish: (
+  finishEditing: (
     action: () => Promise<unknown>,
     leave?: () => Promise<void>,
   ) => Promise<void>;
@@ -22,7 +22,10 @@ export const useEditor = (existingRowId: string | null): Editor => {
   const [isBusy, runAction] = useBusyAction();
   const [hasFinished, setHasFinished] = useState(false);
 
-  const finish: Editor['finish'] = async (action, leave = navigation.close) => {
+  const finishEditing: Editor['finishEditing'] = async (
+    action,
+    leave = navigation.close,
+  ) => {
     if (hasFinished) {
       return;
     }
@@ -33,5 +36,5 @@ export const useEditor = (existingRowId: string | null): Editor => {
     });
   };
 
-  return {rowId, isFinishing: isBusy || hasFinished, finish};
+  return {rowId, isFinishing: isBusy || hasFinished, finishEditing};
 };

@@ -5,6 +5,7 @@ import type {FC} from 'react';
 import {useIntl} from 'react-intl';
 import {CameraBadge} from '../../components/CameraBadge';
 import {ListRow} from '../../components/ListRow';
+import {joinParts} from '../../domain/joinParts';
 import type {RouteParams} from '../../services/RouteParams';
 import {useAppSelector} from '../../store/hooks';
 import {
@@ -68,9 +69,7 @@ export const Rolls: FC<RouteParams['Rolls']> = ({projectId}) => {
           <ListRow
             leading={camera && <CameraBadge letter={camera.letter} size={32} />}
             title={row.code}
-            subtitle={[formatTakeCount(ids), row.media]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={joinParts(formatTakeCount(ids), row.media)}
             value={isClosable ? undefined : formatMessage(messages[row.status])}
             trailing={isClosable && <RollStatusButton roll={row} />}
             onPress={() => openEditor(row.id)}

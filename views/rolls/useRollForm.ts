@@ -60,7 +60,7 @@ export const useRollForm = (
     initialValues: roll ? toRollValues(roll) : proposeValues(currentCameraId),
     validationSchema: schema,
     onSubmit: values =>
-      editor.finish(() =>
+      editor.finishEditing(() =>
         dispatch(saveRoll(projectId, editor.rowId, schema.cast(values))),
       ),
   });

@@ -10,7 +10,11 @@ import {
 } from '../../dev/testing/builders';
 import {renderScreen} from '../../dev/testing/renderScreen';
 import type {RowSet} from '../../dev/testing/rowSet';
-import {enterText, pressControl} from '../../dev/testing/screenActions';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+} from '../../dev/testing/screenActions';
 import type {Take} from '../../domain/rows';
 import {selectTake} from '../../store/rowSelectors';
 import {editTake} from '../../store/takeThunks';
@@ -22,7 +26,7 @@ const renderEditor = async (rows: RowSet = {}) => {
     {rows: buildProjectRows({takes: [buildTake({id: 'a'})], ...rows})},
   );
   const saveAndExpect = async (expected: Partial<Take>) => {
-    await pressControl('button', 'Save');
+    await pressButton('Save');
     await waitFor(() =>
       expect(selectTake(store.getState(), PROJECT_ID, 'a')).toMatchObject(
         expected,
@@ -59,7 +63,7 @@ test('requires a take number once a clip is no longer false', async () => {
     takes: [buildTake({id: 'a', takeNumber: null, flags: ['falseClip']})],
   });
   await pressControl('checkbox', /^False clip/);
-  await pressControl('button', 'Save');
+  await pressButton('Save');
   expect(screen.getByRole('alert')).toHaveTextContent(/^Enter a take/);
 });
 
@@ -67,7 +71,7 @@ test('moves a take to another day', async () => {
   const {saveAndExpect} = await renderEditor({
     days: [buildDay(), buildDay({id: 'day-2', dayNumber: 2})],
   });
-  await pressControl('button', /^Day,/);
+  await pressButton(/^Day,/);
   await pressControl('radio', /^Day 2/);
   await saveAndExpect({dayId: 'day-2'});
 });
@@ -82,7 +86,7 @@ test('moves a take to the camera and next clip of another roll', async () => {
     ],
     takes: [buildTake({id: 'a'}), buildTake({...placement, clipNumber: 4})],
   });
-  await pressControl('button', /^Roll,/);
+  await pressButton(/^Roll,/);
   await pressControl('radio', 'B001');
   await saveAndExpect({...placement, clipNumber: 5});
 });
@@ -91,7 +95,7 @@ test('offers no closed roll', async () => {
   await renderEditor({
     rolls: [buildRoll(), buildRoll({id: 'r2', code: 'A002', status: 'closed'})],
   });
-  await pressControl('button', /^Roll,/);
+  await pressButton(/^Roll,/);
   expect(await screen.findByRole('radio')).toHaveAccessibleName('A001');
 });
 
@@ -99,7 +103,7 @@ test('keeps the typed text when storage fails', async () => {
   const {services} = await renderEditor();
   services.storage.faults.failCalls('setMany');
   await enterText('Scene', '25');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
   await waitFor(() =>
     expect(services.notices.shownNotices).toMatchObject([{tone: 'error'}]),
   );

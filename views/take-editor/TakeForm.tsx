@@ -109,7 +109,7 @@ export const TakeForm: FC<TakeFormProps> = ({take}) => {
               label={formatMessage(messages.delete)}
               icon={Trash}
               variant="dangerQuiet"
-              onPress={() => editor.finish(deleteWithUndo)}
+              onPress={() => editor.finishEditing(deleteWithUndo)}
             />
             <GuideLink
               pageId="editingTakes"

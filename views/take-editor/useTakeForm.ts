@@ -67,7 +67,7 @@ export const useTakeForm = (take: Take): TakeFormModel => {
       if (rollId && rolls.byRowId[rollId]?.row.status !== 'open') {
         showError(formatMessage(messages.rollClosed));
       } else {
-        await editor.finish(() => saveTake(values));
+        await editor.finishEditing(() => saveTake(values));
       }
     },
   });

@@ -11,7 +11,11 @@ import {
 } from '../../dev/testing/builders';
 import {renderScreen} from '../../dev/testing/renderScreen';
 import type {RowSet} from '../../dev/testing/rowSet';
-import {enterText, pressControl} from '../../dev/testing/screenActions';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+} from '../../dev/testing/screenActions';
 import {selectLiveRows} from '../../store/rowSelectors';
 import {TakeFields} from './TakeFields';
 
@@ -42,9 +46,9 @@ const renderFields = async (
 };
 
 const typeValue = async (tile: RegExp, label: string, text: string) => {
-  await pressControl('button', tile);
+  await pressButton(tile);
   await enterText(label, text);
-  await pressControl('button', 'Done');
+  await pressButton('Done');
 };
 
 describe('tiles', () => {
@@ -88,7 +92,7 @@ describe('tiles', () => {
 describe('lens sheet', () => {
   test('chooses a prime and closes with one tap', async () => {
     const {onChange} = await renderFields();
-    await pressControl('button', /^Lens,/);
+    await pressButton(/^Lens,/);
     await pressControl('radio', '50 mm, Set 2, #1187');
     expect(onChange.mock.calls).toEqual([[{lensId: 'set2', focalMm: null}]]);
     expect(screen.queryByText('Lens for 24A take 3')).toBeNull();
@@ -96,7 +100,7 @@ describe('lens sheet', () => {
 
   test('asks for the focal length on a zoom', async () => {
     const {onChange} = await renderFields();
-    await pressControl('button', /^Lens,/);
+    await pressButton(/^Lens,/);
     await pressControl('radio', '24–290 mm, Zooms');
     await pressControl('radio', '135');
     expect(onChange).toHaveBeenLastCalledWith({focalMm: 135});
@@ -104,20 +108,20 @@ describe('lens sheet', () => {
 
   test('refuses a focal length outside the zoom', async () => {
     await renderFields();
-    await pressControl('button', /^Lens,/);
+    await pressButton(/^Lens,/);
     await pressControl('radio', '24–290 mm, Zooms');
     await enterText('Focal length on the 24–290 mm', '18');
-    await pressControl('button', 'Done');
+    await pressButton('Done');
     expect(screen.getByText('This zoom goes from 24 to 290 mm.')).toBeVisible();
   });
 
   test('adds a missing lens and chooses it', async () => {
     const {onChange, store} = await renderFields({}, {});
-    await pressControl('button', /^Lens,/);
-    await pressControl('button', 'Add lens');
+    await pressButton(/^Lens,/);
+    await pressButton('Add lens');
     await enterText('Focal length', '9,5');
     await enterText('Set name', 'Specials');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
     await waitFor(() => expect(onChange).toHaveBeenCalled());
     const [lens] = selectLiveRows(store.getState(), PROJECT_ID, 'lenses');
     expect(onChange).toHaveBeenCalledWith({lensId: lens?.id, focalMm: null});
@@ -140,9 +144,9 @@ describe('typed values', () => {
 
   test('are kept when the sheet is dismissed', async () => {
     const {onChange} = await renderFields();
-    await pressControl('button', /^Notes,/);
+    await pressButton(/^Notes,/);
     await enterText('Notes', 'Boom in frame ');
-    await pressControl('button', 'Close');
+    await pressButton('Close');
     expect(onChange).toHaveBeenCalledWith({notes: 'Boom in frame'});
   });
 
@@ -150,8 +154,8 @@ describe('typed values', () => {
     const longNote = 'x'.repeat(1001);
     await renderFields();
     await typeValue(/^Notes,/, 'Notes', longNote);
-    await pressControl('button', 'Close');
-    await pressControl('button', 'Keep editing');
+    await pressButton('Close');
+    await pressButton('Keep editing');
     expect(await screen.findByDisplayValue(longNote)).toBeVisible();
   });
 
@@ -165,27 +169,27 @@ describe('typed values', () => {
 
 test('a stop is built from a preset and a fraction', async () => {
   const {onChange} = await renderFields();
-  await pressControl('button', /^Stop,/);
+  await pressButton(/^Stop,/);
   await pressControl('radio', '5.6');
   await pressControl('radio', '+½');
-  await pressControl('button', 'Done');
+  await pressButton('Done');
   expect(onChange).toHaveBeenCalledWith({stop: 'T5.6 ½'});
 });
 
 test('a recent value is chosen with one tap', async () => {
   const {onChange} = await renderFields({}, {takes: [buildTake({iso: 1250})]});
-  await pressControl('button', /^ISO,/);
-  await pressControl('button', '1250');
+  await pressButton(/^ISO,/);
+  await pressButton('1250');
   expect(onChange).toHaveBeenCalledWith({iso: 1250});
 });
 
 test('a focus pull can end at infinity', async () => {
   const {onChange} = await renderFields();
-  await pressControl('button', /^Focus,/);
+  await pressButton(/^Focus,/);
   await pressControl('radio', 'Pull');
   await pressControl('radio', '10′');
   await pressControl('radio', '∞');
-  await pressControl('button', 'Done');
+  await pressButton('Done');
   expect(onChange).toHaveBeenCalledWith({
     focusM: 3.048,
     focusEndM: null,
@@ -195,9 +199,9 @@ test('a focus pull can end at infinity', async () => {
 
 test('a typed filter is added to the library and the take', async () => {
   const {onChange, store} = await renderFields();
-  await pressControl('button', /^Filters,/);
+  await pressButton(/^Filters,/);
   await enterText('Find or add a filter', 'Glimmer 1');
-  await pressControl('button', 'Add');
+  await pressButton('Add');
   await waitFor(() => expect(onChange).toHaveBeenCalled());
   const [filter] = selectLiveRows(store.getState(), PROJECT_ID, 'filters');
   expect(onChange).toHaveBeenCalledWith({filterIds: [filter?.id]});
@@ -209,7 +213,7 @@ test('two quick taps select both filters', async () => {
     buildFilter({id: 'pola', name: 'Pola'}),
   ];
   const {onChange} = await renderFields({}, {filters});
-  await pressControl('button', /^Filters,/);
+  await pressButton(/^Filters,/);
   await pressControl('checkbox', 'ND .6');
   await pressControl('checkbox', 'Pola');
   expect(onChange).toHaveBeenLastCalledWith({filterIds: ['nd', 'pola']});

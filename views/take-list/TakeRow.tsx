@@ -9,6 +9,7 @@ import {CameraBadge} from '../../components/CameraBadge';
 import {IconButton} from '../../components/IconButton';
 import {Tag} from '../../components/Tag';
 import {Touchable} from '../../components/Touchable';
+import {joinParts} from '../../domain/joinParts';
 import type {Take} from '../../domain/rows';
 import {formatSlateLabel} from '../../domain/slate';
 import {
@@ -64,9 +65,7 @@ const TakeRowContent: FC<TakeRowProps> = ({
     ? `${formatFocalLength(lens, take.focalMm)} ${lens.setName}`
     : formatMessage(messages.noLens);
   const settingTexts = take.takeNumber === null ? [] : [lensText, take.stop];
-  const summary = [...settingTexts, take.notes.replace(/\s+/g, ' ')]
-    .filter(Boolean)
-    .join(' · ');
+  const summary = joinParts(...settingTexts, take.notes.replace(/\s+/g, ' '));
   const flagCodes = take.flags.map(flag => TAKE_FLAG_CODES[flag]);
   const repeatLabel = isRepeated ? formatMessage(messages.repeated) : '';
   const clip = formatClip(take.clipNumber);
