@@ -1,5 +1,5 @@
 import {utf8toString} from '@exodus/bytes/utf8.js';
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {buildLens, buildTake, PROJECT_ID} from '../../dev/testing/builders';
 import {renderScreen} from '../../dev/testing/renderScreen';
 import {pressButton} from '../../dev/testing/screenActions';
