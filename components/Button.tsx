@@ -21,6 +21,12 @@ const VARIANTS = {
   {background: ColorName; foreground: ColorName}
 >;
 
+const DISABLED_FILLED = {
+  background: 'surfaceRaised',
+  foreground: 'textSecondary',
+} as const;
+const DISABLED_TEXT = {...DISABLED_FILLED, background: 'transparent'} as const;
+
 export type ButtonVariant = keyof typeof VARIANTS;
 
 interface ButtonProps {
@@ -48,13 +54,15 @@ export const Button: FC<ButtonProps> = ({
   isBusy = false,
   style,
 }) => {
-  const {background, foreground} = VARIANTS[variant];
+  const disabledColors = variant === 'text' ? DISABLED_TEXT : DISABLED_FILLED;
+  const {background, foreground} =
+    isDisabled && !isBusy ? disabledColors : VARIANTS[variant];
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
       aria-busy={isBusy}
       isDisabled={isDisabled || isBusy}
-      staysOpaque={isBusy}
+      staysOpaque
       onPress={onPress}
       style={[
         styles.button,

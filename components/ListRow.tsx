@@ -44,10 +44,12 @@ export const ListRow: FC<ListRowProps> = ({
   isDisabled,
   accessibilityLabel,
 }) => {
+  // A single word cannot wrap, so the value beside it wraps instead.
+  const keepsTitleWidth = Boolean(value) && !subtitle && !title.includes(' ');
   const content = (
     <>
       {leading ?? (icon && <Icon glyph={icon} color={titleColor} />)}
-      <View style={styles.texts}>
+      <View style={keepsTitleWidth ? styles.word : styles.texts}>
         <AppText
           variant="row"
           color={titleColor}
@@ -62,7 +64,10 @@ export const ListRow: FC<ListRowProps> = ({
         ) : null}
       </View>
       {value ? (
-        <AppText color="textSecondary" numberOfLines={2} style={styles.value}>
+        <AppText
+          color="textSecondary"
+          numberOfLines={2}
+          style={keepsTitleWidth ? styles.flexibleValue : styles.value}>
           {value}
         </AppText>
       ) : null}
@@ -102,4 +107,6 @@ const styles = StyleSheet.create({
   },
   texts: {flex: 1},
   value: {maxWidth: '55%', textAlign: 'right'},
+  word: {maxWidth: '55%'},
+  flexibleValue: {flex: 1, textAlign: 'right'},
 });

@@ -1,4 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {FC, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors} from '../helpers/colors';
@@ -45,7 +47,10 @@ export const OptionRow: FC<OptionRowProps> = ({
         </AppText>
       ) : null}
     </View>
-    {isSelected && <Icon glyph={Check} color="accent" />}
+    {isSelected && (
+      <Icon glyph={role === 'checkbox' ? CircleCheck : Check} color="accent" />
+    )}
+    {!isSelected && role === 'checkbox' && <Icon glyph={Circle} />}
   </Touchable>
 );
 
