@@ -1,12 +1,18 @@
 import type {ServerFunctions} from '../services/ServerFunctions';
 import type {Account} from './Account';
 
+const MAX_CLOCK_JUMP_MS = 30_000;
+
+/** Constant for as long as nobody sets the device's clock. */
+const getTimeOrigin = (): number => Date.now() - performance.now();
+
 /** Server time, from the device's clock and an offset stored with the account. */
 export class ServerClock {
   private readonly account: Account;
   private readonly serverFunctions: ServerFunctions;
   private measurement: Promise<number> | null = null;
-  private isSynchronised = false;
+  /** The time origin at the last measurement; `null` when there is no valid one. */
+  private measuredTimeOrigin: number | null = null;
 
   constructor(account: Account, serverFunctions: ServerFunctions) {
     this.account = account;
@@ -19,11 +25,15 @@ export class ServerClock {
 
   /** Makes the next `synchronise` ask the server again. */
   invalidate(): void {
-    this.isSynchronised = false;
+    this.measuredTimeOrigin = null;
   }
 
+  /** Measures the offset unless it is known and the clock has not been set since. */
   async synchronise(): Promise<void> {
-    if (!this.isSynchronised) {
+    if (
+      this.measuredTimeOrigin === null ||
+      Math.abs(getTimeOrigin() - this.measuredTimeOrigin) > MAX_CLOCK_JUMP_MS
+    ) {
       await this.fetchServerTime();
     }
   }
@@ -49,7 +59,7 @@ export class ServerClock {
       .catch(error =>
         this.account.userStorage.crashReporter.reportError(error),
       );
-    this.isSynchronised = true;
+    this.measuredTimeOrigin = getTimeOrigin();
     return serverTime;
   }
 }

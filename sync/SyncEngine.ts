@@ -7,7 +7,7 @@ import {getQueueLength} from './manifest';
 import {requeueRefusedRows} from './pendingQueue';
 import {ProjectPuller} from './ProjectPuller';
 import {finishPurges} from './purge';
-import {pushProject} from './push';
+import {fetchAccess, pushProject} from './push';
 import {RetryingTask} from './RetryingTask';
 import {ProjectNotFoundError} from './RowStore';
 import type {Connection, SyncContext} from './SyncContext';
@@ -24,6 +24,8 @@ export class SyncEngine {
   private readonly pushTask: RetryingTask;
   private readonly pullTask: RetryingTask;
   private unsubscribers: Unsubscribe[] = [];
+  /** Projects that the server has confirmed as live since the last interruption. */
+  private readonly confirmedProjectIds = new Set<string>();
   private isAuthenticated = false;
   private isRefusalRetryDue = false;
 
@@ -65,7 +67,7 @@ export class SyncEngine {
 
   /** Retries refused rows, pushes and pulls. Resolves to whether all succeeded. */
   async syncAll(): Promise<boolean> {
-    this.context.clock.invalidate();
+    this.invalidateServerState();
     this.isRefusalRetryDue = true;
     this.puller.markAllDue();
     const results = await Promise.all([
@@ -93,6 +95,11 @@ export class SyncEngine {
     this.pullTask.requestRun();
   }
 
+  private invalidateServerState(): void {
+    this.context.clock.invalidate();
+    this.confirmedProjectIds.clear();
+  }
+
   private handleAuthUser(user: AuthUser | null): void {
     this.isAuthenticated =
       user?.id === this.context.rowStore.userStorage.userId;
@@ -118,7 +125,7 @@ export class SyncEngine {
   }
 
   private handleError(error: unknown): void {
-    this.context.clock.invalidate();
+    this.invalidateServerState();
     const isNetworkError = error instanceof ServerError;
     if (this.isAuthenticated) {
       this.setConnection(isNetworkError ? 'offline' : 'failed');
@@ -161,9 +168,28 @@ export class SyncEngine {
     }
   }
 
+  /**
+   * The rules let an owner write to a project that another device has deleted.
+   * Takes sent there would count as synced and be purged with the project.
+   */
+  private async confirmProject(projectId: string): Promise<boolean> {
+    if (
+      this.context.rowStore.getManifest(projectId).isOnServer &&
+      !this.confirmedProjectIds.has(projectId) &&
+      (await fetchAccess(this.context, projectId)) === 'none'
+    ) {
+      return false;
+    }
+    this.confirmedProjectIds.add(projectId);
+    return true;
+  }
+
   private async pushQueue(projectId: string): Promise<void> {
     try {
-      if (await pushProject(this.context, projectId)) {
+      const isPullDue =
+        !(await this.confirmProject(projectId)) ||
+        (await pushProject(this.context, projectId));
+      if (isPullDue) {
         this.pullTask.requestRun();
       }
       this.markOnline();

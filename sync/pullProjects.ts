@@ -2,7 +2,7 @@ import {isLiveRow} from '../domain/rows';
 import type {TableRow} from '../domain/rows';
 import {parseRow} from '../domain/rowSchemas';
 import {getQueueLength} from './manifest';
-import {purgeProject} from './purge';
+import {isDeletedOnServer, purgeProject} from './purge';
 import {readProject} from './readRows';
 import {applyPulledRow, getRowRef, getVisibleRow} from './storedRow';
 import type {SyncContext} from './SyncContext';
@@ -64,7 +64,10 @@ export const pullProjectList = async (
       liveIds.push(id);
     } else if (ownerId !== userId) {
       await purgeProject(context, id, 'accessLost');
-    } else if (getQueueLength(rowStore.getManifest(id)) === 0) {
+    } else if (
+      getQueueLength(rowStore.getManifest(id)) === 0 ||
+      (await isDeletedOnServer(rowStore, project.row))
+    ) {
       await purgeProject(context, id, 'projectDeleted');
     }
   }

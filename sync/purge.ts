@@ -1,7 +1,11 @@
 import without from 'lodash/without';
+import {isLiveRow} from '../domain/rows';
+import type {Project} from '../domain/rows';
 import {removeKeysAndLogos} from './logos';
 import type {Catalog} from './manifest';
 import {dequeueRows, readPendingRefs, removeQueueKeys} from './pendingQueue';
+import {readProject} from './readRows';
+import type {RowStore} from './RowStore';
 import {getProjectKeys} from './storageKeys';
 import type {DataRemoval, SyncContext} from './SyncContext';
 import {keepUnsyncedTakes} from './unsyncedTakes';
@@ -11,6 +15,15 @@ const addRecordIds = (catalog: Catalog, {recordIds}: KeptTakes): Catalog => ({
   ...catalog,
   unsyncedRecordIds: [...catalog.unsyncedRecordIds, ...recordIds],
 });
+
+/** True when `serverProject` is a tombstone that no pending version replaces. */
+export const isDeletedOnServer = async (
+  {userStorage}: RowStore,
+  serverProject: Project,
+): Promise<boolean> =>
+  !isLiveRow(serverProject) &&
+  (await readProject(userStorage, serverProject.id))?.updatedAt ===
+    serverProject.updatedAt;
 
 /** Drops every pending change of a project, so the server's rows show again. */
 export const discardPendingChanges = async (

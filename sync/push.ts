@@ -6,7 +6,7 @@ import {parseRow} from '../domain/rowSchemas';
 import {RequestDeniedError} from '../services/RemoteStore';
 import {getQueueLength} from './manifest';
 import {mergeServerRows} from './mergeRows';
-import {discardPendingChanges} from './purge';
+import {discardPendingChanges, isDeletedOnServer} from './purge';
 import {readBatch, settleBatch} from './pushBatch';
 import type {PushBatch, PushOutcome} from './pushBatch';
 import {readProject} from './readRows';
@@ -48,7 +48,7 @@ const writeUnlessDenied = async (
   }
 };
 
-const fetchAccess = async (
+export const fetchAccess = async (
   {rowStore, remoteStore}: SyncContext,
   projectId: string,
 ): Promise<'write' | 'read' | 'none'> => {
@@ -67,6 +67,9 @@ const fetchAccess = async (
     return 'none';
   }
   await mergeServerRows(rowStore, projectId, [project]);
+  if (await isDeletedOnServer(rowStore, project.row)) {
+    return 'none';
+  }
   return role === 'reader' ? 'read' : 'write';
 };
 
