@@ -2,16 +2,13 @@ import {buildLens, buildProjectRows, buildTake} from '../dev/testing/builders';
 import type {AppDriver} from './harness/AppDriver';
 import {expect, test} from './harness/test';
 
-const getButton = (app: AppDriver, name: string | RegExp) =>
-  app.screen.getByRole('button', {name});
-
 const openEmptyLibrary = async (app: AppDriver) => {
   const projectId = await app.seedRows(buildProjectRows());
   await app.pushScreen('Library', {projectId});
 };
 
 const chooseAddMethod = async (app: AppDriver, name: string) => {
-  await getButton(app, 'Add lenses').click();
+  await app.pressButton('Add lenses');
   await app.sheet.getByRole('button', {name}).click();
 };
 
@@ -23,11 +20,11 @@ test('a whole set is added in one form', async ({app}) => {
   await app.screen.getByLabel('Set name').fill('Set 1');
   await app.screen.getByRole('checkbox', {name: '50 mm'}).click();
   await app.screen.getByLabel('Serial 1').fill('004512');
-  await getButton(app, 'Another lens').click();
+  await app.pressButton('Another lens');
   await app.screen.getByLabel('Focal length 2').fill('24-290');
-  await getButton(app, 'Add 2 lenses').click();
-  await expect(getButton(app, '50 mm, Set 1, #004512')).toBeVisible();
-  await expect(getButton(app, '24–290 mm, Set 1')).toBeVisible();
+  await app.pressButton('Add 2 lenses');
+  await expect(app.getButton('50 mm, Set 1, #004512')).toBeVisible();
+  await expect(app.getButton('24–290 mm, Set 1')).toBeVisible();
 });
 
 test('a pasted list names its bad row and adds the others', async ({app}) => {
@@ -37,8 +34,8 @@ test('a pasted list names its bad row and adds the others', async ({app}) => {
     .getByRole('textbox', {name: 'Rental list'})
     .fill('S/N;Set;Focal length\n004512;Set 1;9,5\n004513;Set 1;wide');
   await expect(app.screen.getByText(/^Row 3: The focal length/)).toBeVisible();
-  await getButton(app, 'Add 1 lens').click();
-  await expect(getButton(app, '9.5 mm, Set 1, #004512')).toBeVisible();
+  await app.pressButton('Add 1 lens');
+  await expect(app.getButton('9.5 mm, Set 1, #004512')).toBeVisible();
 });
 
 test('the library is copied from another project', async ({app}) => {
@@ -46,7 +43,7 @@ test('the library is copied from another project', async ({app}) => {
   await openEmptyLibrary(app);
   await chooseAddMethod(app, 'Copy from another project');
   await app.sheet.getByRole('button', {name: 'Night Ferry'}).click();
-  await expect(getButton(app, /^25 mm, Set 2/)).toBeVisible();
+  await expect(app.getButton(/^25 mm, Set 2/)).toBeVisible();
 });
 
 test.describe('a deleted lens', () => {
@@ -60,18 +57,18 @@ test.describe('a deleted lens', () => {
       }),
     );
     await app.pushScreen('Library', {projectId});
-    await getButton(app, '50 mm, Set 1').click();
+    await app.pressButton('50 mm, Set 1');
     await app.sheet.getByRole('button', {name: 'Delete'}).click();
     await expect(app.screen.getByText('No lenses yet')).toBeVisible();
   });
 
   test('stays on its takes', async ({app}) => {
     await app.pushScreen('Takes', {projectId});
-    await expect(getButton(app, /^24 take 1.*50 mm Set 1/)).toBeVisible();
+    await expect(app.getButton(/^24 take 1.*50 mm Set 1/)).toBeVisible();
   });
 
   test('comes back with Undo', async ({app}) => {
     await app.notice.getByRole('button', {name: 'Undo'}).click();
-    await expect(getButton(app, '50 mm, Set 1')).toBeVisible();
+    await expect(app.getButton('50 mm, Set 1')).toBeVisible();
   });
 });

@@ -7,25 +7,22 @@ import type {RowSet} from '../dev/testing/rowSet';
 import type {AppDriver} from './harness/AppDriver';
 import {expect, test} from './harness/test';
 
-const getButton = (app: AppDriver, name: string | RegExp) =>
-  app.screen.getByRole('button', {name, exact: true});
-
 /** Opens a list from the Project Home of a project with A, A001 and Day 1. */
 const openList = async (app: AppDriver, title: string, rows: RowSet = {}) => {
   await app.signIn();
   await app.seedRows(buildProjectRows(rows));
-  await getButton(app, /^Proj Day 1/).click();
-  await getButton(app, new RegExp(`^${title},`)).click();
+  await app.pressButton(/^Proj Day 1/);
+  await app.pressButton(new RegExp(`^${title},`));
 };
 
 test('a new camera gets the next letter', async ({app}) => {
   await openList(app, 'Cameras');
 
-  await getButton(app, 'Add camera').click();
+  await app.pressButton('Add camera');
   await app.screen.getByLabel('Body').fill('ALEXA 35');
-  await getButton(app, 'Save').click();
+  await app.pressButton('Save');
 
-  await expect(getButton(app, 'Camera B, ALEXA 35, No takes')).toBeVisible();
+  await expect(app.getButton('Camera B, ALEXA 35, No takes')).toBeVisible();
 });
 
 for (const [answer, expectedSerial] of [
@@ -36,16 +33,16 @@ for (const [answer, expectedSerial] of [
     app,
   }) => {
     await openList(app, 'Cameras', {takes: [buildTake()]});
-    await getButton(app, /^Camera A/).click();
+    await app.pressButton(/^Camera A/);
     await app.screen.getByLabel('Serial').fill('62051');
-    await getButton(app, 'Save').click();
+    await app.pressButton('Save');
 
     await app.sheet.getByRole('button', {name: answer}).click();
 
     await app.expectRoute('Cameras');
     await app.goBack();
-    await getButton(app, /^Rolls,/).click();
-    await getButton(app, /^A001/).click();
+    await app.pressButton(/^Rolls,/);
+    await app.pressButton(/^A001/);
     await expect(app.screen.getByLabel('Serial')).toHaveValue(expectedSerial);
   });
 }
@@ -56,13 +53,13 @@ test('a roll’s crew comes from the library and carries to the next roll', asyn
   await openList(app, 'Rolls', {
     crew: [buildCrewMember({name: 'Loader name'})],
   });
-  await getButton(app, /^A001/).click();
-  await getButton(app, 'Choose crew').click();
+  await app.pressButton(/^A001/);
+  await app.pressButton('Choose crew');
   await app.sheet.getByRole('checkbox', {name: 'Loader name'}).click();
   await app.sheet.getByRole('button', {name: 'Done'}).click();
-  await getButton(app, 'Save').click();
+  await app.pressButton('Save');
 
-  await getButton(app, 'Add roll').click();
+  await app.pressButton('Add roll');
 
   await expect(app.screen.getByLabel('Roll code')).toHaveValue('A002');
   await expect(app.screen.getByText('Loader name')).toBeVisible();
@@ -73,24 +70,24 @@ test('a roll is closed in the list and reopened in its editor', async ({
 }) => {
   await openList(app, 'Rolls');
 
-  await getButton(app, 'Close roll A001').click();
+  await app.pressButton('Close roll A001');
   await app.notice.waitFor();
   await app.dismissNotice();
-  await getButton(app, 'A001, No takes, Closed').click();
-  await getButton(app, 'Reopen roll A001').click();
+  await app.pressButton('A001, No takes, Closed');
+  await app.pressButton('Reopen roll A001');
 
-  await expect(getButton(app, 'Close roll A001')).toBeVisible();
+  await expect(app.getButton('Close roll A001')).toBeVisible();
 });
 
 test('Undo brings a deleted roll back with its takes', async ({app}) => {
   await openList(app, 'Rolls', {takes: [buildTake(), buildTake()]});
-  await getButton(app, /^A001/).click();
-  await getButton(app, 'Delete roll').click();
+  await app.pressButton(/^A001/);
+  await app.pressButton('Delete roll');
   await expect(app.screen.getByText('No rolls yet')).toBeVisible();
 
   await app.notice.getByRole('button', {name: 'Undo'}).click();
 
-  await expect(getButton(app, 'A001, 2 takes')).toBeVisible();
+  await expect(app.getButton('A001, 2 takes')).toBeVisible();
 });
 
 for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
@@ -100,13 +97,13 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
     test('a second unit’s day keeps the chosen date', async ({app}) => {
       await openList(app, 'Days');
 
-      await getButton(app, 'Add day').click();
+      await app.pressButton('Add day');
       await app.screen.getByRole('checkbox', {name: '2nd Unit'}).click();
       await app.screen.getByLabel('Date').fill('2027-01-14');
-      await getButton(app, 'Save').click();
+      await app.pressButton('Save');
 
       await expect(
-        getButton(app, /^Day 1 · 2nd Unit, Thu 14 Jan 2027/),
+        app.getButton(/^Day 1 · 2nd Unit, Thu 14 Jan 2027/),
       ).toBeVisible();
     });
   });
@@ -120,23 +117,23 @@ test('a pasted, pruned and reordered distribution list reaches a second device',
   await app.screen
     .getByLabel('Add recipients')
     .fill('House, Post <Post@Example.com>; dit@example.com\nvfx@example.com');
-  await getButton(app, 'Add').click();
-  await getButton(app, 'Remove dit@example.com').click();
+  await app.pressButton('Add');
+  await app.pressButton('Remove dit@example.com');
   await expect(app.notice).toContainText('removed');
   await app.dismissNotice();
-  await getButton(app, 'Reorder').click();
-  await getButton(app, 'Move vfx@example.com up').click();
+  await app.pressButton('Reorder');
+  await app.pressButton('Move vfx@example.com up');
   await app.screen
     .getByRole('textbox', {name: 'Subject'})
     .fill('{project} D{day}');
-  await getButton(app, 'Save subject and message').click();
+  await app.pressButton('Save subject and message');
   await expect(app.notice).toContainText('saved');
   await app.waitForSync();
 
   const secondDevice = await launchApp();
   await secondDevice.signIn({email: (await app.getUser()).email});
-  await getButton(secondDevice, /^Proj Day 1/).click();
-  await getButton(secondDevice, 'Distribution, 2 recipients').click();
+  await secondDevice.getButton(/^Proj Day 1/).click();
+  await secondDevice.getButton('Distribution, 2 recipients').click();
 
   await expect(secondDevice.screen.getByText(/@example\.com$/)).toHaveText([
     'vfx@example.com',

@@ -69,7 +69,7 @@ test.describe('on a German phone', () => {
 test('deleting the only project returns to the empty state', async ({app}) => {
   await app.signIn();
   await app.seedRows(buildProjectRows());
-  await app.screen.getByRole('button', {name: /^Proj Day 1/}).click();
+  await app.pressButton(/^Proj Day 1/);
 
   await app.screen.getByRole('button', {name: 'Delete project'}).click();
   await app.sheet.getByRole('button', {name: 'Delete project'}).click();

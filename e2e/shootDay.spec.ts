@@ -12,63 +12,57 @@ const RENTAL_LIST = [
   'Set 2\t50mm\tCooke S4/i\t001187',
 ].join('\n');
 
-const pressButton = (app: AppDriver, name: string | RegExp) =>
-  app.screen.getByRole('button', {name, exact: true}).click();
-
-const pressSheetButton = (app: AppDriver, name: string | RegExp) =>
-  app.sheet.getByRole('button', {name, exact: true}).click();
-
 const chooseLens = async (app: AppDriver, serial: string) => {
-  await pressButton(app, /^Lens[ ,]/);
+  await app.pressButton(/^Lens[ ,]/);
   await app.sheet.getByRole('radio', {name: serial}).click();
 };
 
 const typeSetting = async (app: AppDriver, tile: string, text: string) => {
-  await pressButton(app, new RegExp(`^${tile},`));
+  await app.pressButton(new RegExp(`^${tile},`));
   await app.sheet.getByRole('textbox').fill(text);
-  await pressSheetButton(app, 'Done');
+  await app.pressSheetButton('Done');
 };
 
 const addCamera = async (app: AppDriver, serial: string) => {
-  await pressButton(app, 'Add camera');
+  await app.pressButton('Add camera');
   await app.screen.getByLabel('Body').fill('ALEXA 35');
   await app.screen.getByLabel('Serial').fill(serial);
-  await pressButton(app, 'Save');
+  await app.pressButton('Save');
   await app.expectRoute('Cameras');
 };
 
 const prepareProject = async (app: AppDriver) => {
-  await pressButton(app, 'New project');
+  await app.pressButton('New project');
   await app.screen.getByLabel('Project name').fill('Ferry');
-  await pressButton(app, 'Create project');
+  await app.pressButton('Create project');
 
-  await pressButton(app, /^Cameras,/);
+  await app.pressButton(/^Cameras,/);
   await addCamera(app, '62051');
   await addCamera(app, '62088');
   await app.goBack();
-  await pressButton(app, /^Library,/);
-  await pressButton(app, 'Add lenses');
-  await pressSheetButton(app, /^Paste a rental list/);
+  await app.pressButton(/^Library,/);
+  await app.pressButton('Add lenses');
+  await app.pressSheetButton(/^Paste a rental list/);
   await app.screen
     .getByRole('textbox', {name: 'Rental list'})
     .fill(RENTAL_LIST);
-  await pressButton(app, 'Add 3 lenses');
+  await app.pressButton('Add 3 lenses');
   await app.expectRoute('Library');
   await app.dismissNotice();
   await app.screen.getByText('Crew', {exact: true}).click();
-  await pressButton(app, 'Add crew member');
+  await app.pressButton('Add crew member');
   await app.sheet.getByRole('textbox', {name: 'Name'}).fill('Focus puller');
   await app.sheet.getByRole('textbox', {name: 'Role'}).fill('1st AC');
-  await pressSheetButton(app, 'Save');
+  await app.pressSheetButton('Save');
   await expect(app.sheet).toBeHidden();
   await app.goBack();
-  await pressButton(app, /^Distribution,/);
+  await app.pressButton(/^Distribution,/);
   await app.screen.getByLabel('Add recipients').fill('Post <post@example.com>');
-  await pressButton(app, 'Add');
+  await app.pressButton('Add');
   await app.notice.waitFor();
   await app.goBack();
-  await pressButton(app, 'Start logging');
-  await pressButton(app, /^Create roll/);
+  await app.pressButton('Start logging');
+  await app.pressButton(/^Create roll/);
 };
 
 const logMainUnit = async (app: AppDriver) => {
@@ -81,43 +75,43 @@ const logMainUnit = async (app: AppDriver) => {
   await log.toggleRollingCamera('B');
   await log.selectCamera('B');
   await chooseLens(app, '000486');
-  await pressButton(app, 'Same as A');
+  await app.pressButton('Same as A');
   await log.pressNextTake();
-  await pressSheetButton(app, 'Start B001');
+  await app.pressSheetButton('Start B001');
   await log.selectCamera('A');
   await log.pressNextTake(2);
   await log.expectNextTake('A take 3 · B take 3');
   await app.screen.getByRole('checkbox', {name: /just logged/}).click();
 
   await app.screen.getByRole('checkbox', {name: 'False clip'}).click();
-  await pressButton(app, /^Log False Clip/);
-  await pressButton(app, /^24 take 1,/);
+  await app.pressButton(/^Log False Clip/);
+  await app.pressButton(/^24 take 1,/);
   await chooseLens(app, '001187');
   await app.screen.getByRole('switch', {name: /whole setup/}).click();
-  await pressButton(app, 'Save');
+  await app.pressButton('Save');
   await app.expectRoute('Log');
   await app.dismissNotice();
 
-  await pressButton(app, 'Roll, A001');
-  await pressSheetButton(app, /^Media and crew/);
-  await pressButton(app, 'Choose crew');
+  await app.pressButton('Roll, A001');
+  await app.pressSheetButton(/^Media and crew/);
+  await app.pressButton('Choose crew');
   await app.sheet.getByRole('checkbox', {name: 'Focus puller'}).click();
-  await pressSheetButton(app, 'Done');
-  await pressButton(app, 'Save');
-  await pressButton(app, 'Roll, A001');
-  await pressSheetButton(app, 'Close A001, start A002');
-  await pressButton(app, 'New Setup');
+  await app.pressSheetButton('Done');
+  await app.pressButton('Save');
+  await app.pressButton('Roll, A001');
+  await app.pressSheetButton('Close A001, start A002');
+  await app.pressButton('New Setup');
   await log.pressNextTake();
   await log.selectCamera('B');
-  await pressButton(app, /^24 take 2,/);
-  await pressButton(app, /^Insert a missed clip/);
-  await pressSheetButton(app, 'Insert C003');
+  await app.pressButton(/^24 take 2,/);
+  await app.pressButton(/^Insert a missed clip/);
+  await app.pressSheetButton('Insert C003');
   await log.expectNewestTakes(['24A take 1, C004', '24 false clip, C003']);
   await app.dismissNotice();
   await log.toggleRollingCamera('A');
 
   await app.selectTab('Reports');
-  await pressButton(app, 'Send to distro');
+  await app.pressButton('Send to distro');
   expect(await app.waitForMailDraft()).toMatchObject({
     recipients: ['post@example.com'],
     attachments: {length: 3},
@@ -129,24 +123,24 @@ const logMainUnit = async (app: AppDriver) => {
 const logSecondUnit = async (app: AppDriver, scene: string) => {
   const log = new LogDriver(app);
   await app.selectTab('Log');
-  await pressButton(app, /^Shoot day/);
-  await pressSheetButton(app, 'Edit days');
-  await pressButton(app, 'Add day');
+  await app.pressButton(/^Shoot day/);
+  await app.pressSheetButton('Edit days');
+  await app.pressButton('Add day');
   await app.screen.getByRole('checkbox', {name: '2nd Unit'}).click();
-  await pressButton(app, 'Save');
+  await app.pressButton('Save');
   await app.expectRoute('Days');
   await app.goBack();
-  await pressButton(app, /^Shoot day/);
+  await app.pressButton(/^Shoot day/);
   await app.sheet.getByRole('radio', {name: /2nd Unit/}).click();
-  await pressButton(app, /^Rolling/);
-  await pressSheetButton(app, 'Add camera');
-  await pressButton(app, 'Save');
+  await app.pressButton(/^Rolling/);
+  await app.pressSheetButton('Add camera');
+  await app.pressButton('Save');
   await app.expectRoute('Log');
-  await pressButton(app, /^Camera, /);
+  await app.pressButton(/^Camera, /);
   await app.sheet.getByRole('radio', {name: /^Camera C/}).click();
   await log.startScene(scene);
   await log.pressNextTake();
-  await pressSheetButton(app, 'Start C001');
+  await app.pressSheetButton('Start C001');
   await log.pressNextTake();
   await log.expectNewestTakes([`${scene} take 1, C001`]);
 };
@@ -162,12 +156,12 @@ const getProjectId = async (app: AppDriver) => {
 
 const saveAllReports = async (app: AppDriver, fileCount: number) => {
   await app.selectTab('Reports');
-  await pressButton(app, /^Day,/);
+  await app.pressButton(/^Day,/);
   await app.sheet.getByRole('radio', {name: /^All days/}).click();
   await app.screen.getByRole('checkbox', {name: 'CSV'}).click();
   await app.screen.getByText(`${fileCount} files · 8 takes`).waitFor();
-  await pressButton(app, 'Share/Save');
-  await pressSheetButton(app, /^Save to this device/);
+  await app.pressButton('Share/Save');
+  await app.pressSheetButton(/^Save to this device/);
   return sortBy(await app.waitForSavedFiles(fileCount), 'name');
 };
 

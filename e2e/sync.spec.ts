@@ -133,10 +133,8 @@ test('a take refused for a lost permission saves as CSV', async ({
   await participant.setOffline(false);
   await expect(participant.notice).toContainText('changes were discarded');
   await participant.selectTab('Settings');
-  await participant.screen
-    .getByRole('button', {name: /^Unsynced takes/})
-    .click();
-  await participant.screen.getByRole('button', {name: /^Save as CSV/}).click();
+  await participant.pressButton(/^Unsynced takes/);
+  await participant.pressButton(/^Save as CSV/);
 
   const [file] = await participant.waitForSavedFiles();
   expect(file?.name).toBe('Proj_Unsynced_AllDays.csv');

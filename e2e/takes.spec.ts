@@ -36,7 +36,7 @@ test('takes are searched by note and filtered by day and circle', async ({
   await expect(getRows(app)).toHaveCount(1);
   await expect(getRows(app)).toHaveAccessibleName(/^24 take 1/);
   await app.screen.getByRole('button', {name: 'Clear search'}).click();
-  await app.screen.getByRole('button', {name: /^Day filter/}).click();
+  await app.pressButton(/^Day filter/);
   await app.sheet.getByRole('radio', {name: /^Day 1/}).click();
   await expect(getRows(app)).toHaveCount(2);
   await app.screen.getByRole('checkbox', {name: 'Circled'}).click();
@@ -46,10 +46,10 @@ test('takes are searched by note and filtered by day and circle', async ({
 
 test('a wrong lens is corrected on the whole setup', async ({app}) => {
   await getRow(app, /^24 take 1/).click();
-  await app.screen.getByRole('button', {name: /^Lens,/}).click();
+  await app.pressButton(/^Lens,/);
   await app.sheet.getByRole('radio', {name: '50 mm, Set 2, #1187'}).click();
   await app.screen.getByRole('switch', {name: /whole setup/}).click();
-  await app.screen.getByRole('button', {name: 'Save', exact: true}).click();
+  await app.pressButton('Save');
   await app.expectRoute('Takes');
   await expect(getRow(app, /50 mm Set 2/)).toHaveCount(2);
 });
@@ -64,7 +64,7 @@ test('a deleted take comes back with Undo', async ({app}) => {
 
 test('a missed clip renumbers the rest of the roll', async ({app}) => {
   await getRow(app, /^24 take 1/).click();
-  await app.screen.getByRole('button', {name: /^Insert a missed/}).click();
+  await app.pressButton(/^Insert a missed/);
   await expect(app.sheet).toContainText('C002 to C003 become C003 to C004.');
   await app.sheet.getByRole('button', {name: 'Insert C002'}).click();
   await expect(getRow(app, /^24 false clip, C002/)).toBeVisible();

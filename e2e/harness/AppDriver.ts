@@ -145,11 +145,15 @@ export class AppDriver {
     await this.sheet.getByRole('button', {name, exact: true}).click();
   }
 
-  /** Presses the backdrop above the sheet. */
-  async closeSheet(): Promise<void> {
+  /** A sheet with unsaved text responds with a question, and stays open. */
+  async pressBackdrop(): Promise<void> {
     await this.sheet
       .getByRole('button', {name: 'Close', exact: true})
       .click({position: {x: 9, y: 9}});
+  }
+
+  async closeSheet(): Promise<void> {
+    await this.pressBackdrop();
     await expect(this.sheet).toBeHidden();
   }
 

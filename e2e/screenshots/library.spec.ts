@@ -1,5 +1,4 @@
 import {buildProjectRows} from '../../dev/testing/builders';
-import type {AppDriver} from '../harness/AppDriver';
 import {test} from '../harness/test';
 
 const RENTAL_LIST = [
@@ -11,30 +10,25 @@ const RENTAL_LIST = [
   'Zooms\t15.5-45 mm\tARRI Alura\t31077',
 ].join('\n');
 
-const closeSheet = (app: AppDriver) =>
-  app.sheet
-    .getByRole('button', {name: 'Close'})
-    .click({position: {x: 9, y: 9}});
-
 test.beforeEach(({app}) => app.signIn());
 
 test('library', async ({app, capture}) => {
   const {projectId} = await app.seedSample();
   await app.pushScreen('Library', {projectId});
   await capture('library-lenses');
-  await app.screen.getByRole('button', {name: /^25 mm, Set 2/}).click();
+  await app.pressButton(/^25 mm, Set 2/);
   await capture('library-edit-lens');
-  await closeSheet(app);
+  await app.pressBackdrop();
   await app.screen.getByRole('button', {name: 'Add lenses'}).click();
   await capture('library-add-lenses');
-  await closeSheet(app);
+  await app.pressBackdrop();
   await app.screen.getByRole('radio', {name: 'Filters'}).click();
   await capture('library-filters');
   await app.screen.getByRole('button', {name: 'Add filter'}).click();
   await app.sheet.getByRole('textbox').fill('nd .6');
   await app.sheet.getByRole('button', {name: 'Save'}).click();
   await capture('library-filter-taken');
-  await closeSheet(app);
+  await app.pressBackdrop();
   await app.sheet.getByRole('button', {name: 'Discard changes'}).click();
   await app.screen.getByRole('radio', {name: 'LUTs'}).click();
   await capture('library-luts');
@@ -52,7 +46,7 @@ test('empty library', async ({app, capture}) => {
   const projectId = await app.seedRows(buildProjectRows());
   await app.pushScreen('Library', {projectId});
   await capture('library-empty');
-  await app.screen.getByRole('button', {name: /^Copy from another/}).click();
+  await app.pressButton(/^Copy from another/);
   await capture('library-copy');
 });
 

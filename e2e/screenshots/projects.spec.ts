@@ -1,11 +1,7 @@
 import {buildProject, buildProjectRows} from '../../dev/testing/builders';
-import type {AppDriver} from '../harness/AppDriver';
 import {buildRingPng, pickLogo} from '../harness/pickLogo';
 import {shareProject} from '../harness/shareProject';
 import {expect, test} from '../harness/test';
-
-const pressButton = (app: AppDriver, name: string | RegExp) =>
-  app.screen.getByRole('button', {name}).first().click();
 
 test('a first project', async ({app, capture}) => {
   await app.signIn();
@@ -14,9 +10,9 @@ test('a first project', async ({app, capture}) => {
   await app.setOffline();
   await capture('projects-empty-offline');
 
-  await pressButton(app, 'New project');
+  await app.pressButton('New project');
   await capture('project-editor-new');
-  await pressButton(app, 'Create project');
+  await app.pressButton('Create project');
   await capture('project-editor-error');
   await app.screen.getByLabel('Project name').fill('Spring Spot');
   await pickLogo(app, Buffer.from('not an image'));
@@ -28,11 +24,11 @@ test('a first project', async ({app, capture}) => {
   ).toBeVisible();
   await capture('project-editor-logo');
 
-  await pressButton(app, 'Create project');
+  await app.pressButton('Create project');
   await app.expectRoute('ProjectHome');
   await capture('project-home-new');
   for (const route of ['Cameras', 'Rolls', 'Days', 'Distribution']) {
-    await pressButton(app, new RegExp(`^${route}`));
+    await app.pressButton(new RegExp(`^${route}`));
     await capture(`${route.toLowerCase()}-empty`);
     await app.goBack();
   }
@@ -52,10 +48,10 @@ test('logo failures', async ({app, capture}) => {
     imagePicker.hasPermission = false;
     mediaStore.faults.failCalls('put');
   });
-  await pressButton(app, 'Change logo');
+  await app.pressButton('Change logo');
   await app.screen.getByRole('alert').waitFor();
   await capture('project-editor-logo-denied');
-  await pressButton(app, 'Save');
+  await app.pressButton('Save');
   await app.notice.waitFor();
   await capture('projects-logo-not-saved');
 });
@@ -74,10 +70,10 @@ test('a long name and a long slate', async ({app, capture}) => {
     project: {slatingStyle: 'UK', episodic: true},
   });
   await capture('projects-long-name');
-  await pressButton(app, /takes/);
+  await app.pressButton(/takes/);
   await capture('project-home-long-slate');
-  await pressButton(app, /^Rolls/);
-  await pressButton(app, 'Add roll');
+  await app.pressButton(/^Rolls/);
+  await app.pressButton('Add roll');
   await capture('roll-editor-26-cameras');
 });
 
@@ -99,12 +95,12 @@ test('a project in production', async ({app, capture}) => {
   await app.waitForSync();
   await capture('projects-list');
 
-  await pressButton(app, /^Night Ferry/);
+  await app.pressButton(/^Night Ferry/);
   await capture('project-home');
-  await pressButton(app, 'Delete project');
+  await app.pressButton('Delete project');
   await capture('project-home-delete');
   await app.sheet.getByRole('button', {name: 'Cancel'}).click();
-  await pressButton(app, 'Edit');
+  await app.pressButton('Edit');
   await app.screen.getByRole('radio', {name: 'UK'}).click();
   await capture('project-editor-slating-changed');
   await app.goBack();
@@ -116,16 +112,16 @@ test('cameras', async ({app, capture}) => {
   const {projectId} = await app.seedSample();
   await app.pushScreen('Cameras', {projectId});
   await capture('cameras-list');
-  await pressButton(app, 'Add camera');
+  await app.pressButton('Add camera');
   await capture('camera-editor-new');
   await app.goBack();
-  await pressButton(app, /^Camera A/);
+  await app.pressButton(/^Camera A/);
   await app.screen.getByLabel('Letter').fill('B');
-  await pressButton(app, 'Save');
+  await app.pressButton('Save');
   await capture('camera-editor-error');
   await app.screen.getByLabel('Letter').fill('A');
   await app.screen.getByLabel('Serial').fill('62117');
-  await pressButton(app, 'Save');
+  await app.pressButton('Save');
   await expect(app.sheet).toBeVisible();
   await capture('camera-editor-body-question');
 });
@@ -135,18 +131,18 @@ test('rolls', async ({app, capture}) => {
   const {projectId} = await app.seedSample();
   await app.pushScreen('Rolls', {projectId});
   await capture('rolls-list');
-  await pressButton(app, 'Add roll');
+  await app.pressButton('Add roll');
   await capture('roll-editor-new');
-  await pressButton(app, 'Choose crew');
+  await app.pressButton('Choose crew');
   await capture('roll-editor-crew');
   await app.sheet.getByRole('button', {name: 'Done'}).click();
   await app.goBack();
-  await pressButton(app, /^A0/);
+  await app.getButton(/^A0/).first().click();
   await capture('roll-editor-open');
-  await pressButton(app, /^Close roll/);
+  await app.pressButton(/^Close roll/);
   await app.dismissNotice();
   await capture('roll-editor-closed');
-  await pressButton(app, 'Delete roll');
+  await app.pressButton('Delete roll');
   await app.expectRoute('Rolls');
   await capture('rolls-deleted');
 });
@@ -156,12 +152,12 @@ test('days', async ({app, capture}) => {
   const {projectId} = await app.seedSample();
   await app.pushScreen('Days', {projectId});
   await capture('days-list');
-  await pressButton(app, 'Add day');
+  await app.pressButton('Add day');
   await capture('day-editor-new');
   await app.goBack();
-  await pressButton(app, /^Day 12/);
+  await app.pressButton(/^Day 12/);
   await app.screen.getByLabel('Day number').fill('11');
-  await pressButton(app, 'Save');
+  await app.pressButton('Save');
   await capture('day-editor-error');
 });
 
@@ -170,16 +166,16 @@ test('distribution', async ({app, capture}) => {
   const {projectId} = await app.seedSample();
   await app.pushScreen('Distribution', {projectId});
   await capture('distribution-list');
-  await pressButton(app, 'Reorder');
+  await app.pressButton('Reorder');
   await capture('distribution-reorder');
-  await pressButton(app, 'Done');
+  await app.pressButton('Done');
   await app.screen
     .getByLabel('Add recipients')
     .fill('sound@example.com, vfx@example');
-  await pressButton(app, 'Add');
+  await app.pressButton('Add');
   await capture('distribution-invalid-entry');
   await app.dismissNotice();
-  await pressButton(app, 'Insert Date in Message');
+  await app.pressButton('Insert Date in Message');
   await app.screen
     .getByRole('button', {name: 'How sending works'})
     .scrollIntoViewIfNeeded();
@@ -197,12 +193,12 @@ test('a reader', async ({app, capture}) => {
   });
   await app.selectTab('Projects');
   await capture('projects-read-only');
-  await pressButton(app, /^Night Ferry/);
+  await app.pressButton(/^Night Ferry/);
   await capture('project-home-read-only');
-  await pressButton(app, 'Details');
+  await app.pressButton('Details');
   await capture('project-editor-read-only');
   await app.goBack();
-  await pressButton(app, /^Distribution/);
+  await app.pressButton(/^Distribution/);
   await capture('distribution-read-only');
   await app.goBack();
 
@@ -211,9 +207,9 @@ test('a reader', async ({app, capture}) => {
     ['Rolls', 'roll-editor', /^A0/],
     ['Days', 'day-editor', /^Day \d/],
   ] as const) {
-    await pressButton(app, new RegExp(`^${list}`));
+    await app.pressButton(new RegExp(`^${list}`));
     await capture(`${list.toLowerCase()}-read-only`);
-    await pressButton(app, row);
+    await app.getButton(row).first().click();
     await capture(`${editor}-read-only`);
     await app.goBack();
     await app.goBack();

@@ -58,14 +58,20 @@ test('preview and progress', async ({app, capture}) => {
   await app.signIn();
   await app.seedSample();
   await app.selectTab('Reports');
-  await app.pressButton(/^Preview/);
+  await app
+    .getButton(/^Preview/)
+    .first()
+    .click();
   await expect(app.screen.locator('canvas').first()).toBeVisible();
   await capture('report-preview');
   await app.goBack();
   await app.useServices(({files}) =>
     files.faults.failNextCall('writeCacheFile'),
   );
-  await app.pressButton(/^Preview/);
+  await app
+    .getButton(/^Preview/)
+    .first()
+    .click();
   await expect(
     app.screen.getByText('The preview couldn’t be shown'),
   ).toBeVisible();

@@ -7,17 +7,6 @@ import type {AppDriver} from '../harness/AppDriver';
 import {shareProject} from '../harness/shareProject';
 import {test} from '../harness/test';
 
-const pressButton = (app: AppDriver, name: string | RegExp) =>
-  app.screen.getByRole('button', {name}).first().click();
-
-const pressInSheet = (app: AppDriver, name: string) =>
-  app.sheet.getByRole('button', {name, exact: true}).click();
-
-const closeSheet = (app: AppDriver) =>
-  app.sheet
-    .getByRole('button', {name: 'Close'})
-    .click({position: {x: 9, y: 9}});
-
 const openSampleTakes = async (app: AppDriver) => {
   await app.signIn();
   const {projectId} = await app.seedSample();
@@ -26,7 +15,10 @@ const openSampleTakes = async (app: AppDriver) => {
 
 const openSampleEditor = async (app: AppDriver) => {
   await openSampleTakes(app);
-  await pressButton(app, /^24A take 1,/);
+  await app
+    .getButton(/^24A take 1,/)
+    .first()
+    .click();
   await app.expectRoute('TakeEditor');
 };
 
@@ -36,12 +28,12 @@ test('takes browser', async ({app, capture}) => {
   await app.page.mouse.move(200, 500);
   await app.page.mouse.wheel(0, 900);
   await capture('takes-scrolled');
-  await pressButton(app, /^Day filter/);
+  await app.pressButton(/^Day filter/);
   await capture('takes-day-filter');
-  await closeSheet(app);
-  await pressButton(app, /^Roll filter/);
+  await app.pressBackdrop();
+  await app.pressButton(/^Roll filter/);
   await capture('takes-roll-filter');
-  await closeSheet(app);
+  await app.pressBackdrop();
   await app.screen.getByRole('checkbox', {name: 'Circled'}).click();
   await app.screen.getByRole('searchbox').fill('50mm');
   await capture('takes-filtered');
@@ -71,22 +63,22 @@ test('takes browser while loading', async ({app, capture}) => {
 test('take editor', async ({app, capture}) => {
   await openSampleEditor(app);
   await capture('take-editor');
-  await pressButton(app, /^Insert a missed clip/);
+  await app.pressButton(/^Insert a missed clip/);
   await app.sheet.getByRole('radio', {name: /^A take of/}).click();
   await capture('take-editor-missed-clip');
-  await closeSheet(app);
-  await pressButton(app, /^Day,/);
+  await app.pressBackdrop();
+  await app.pressButton(/^Day,/);
   await capture('take-editor-move-day');
-  await closeSheet(app);
-  await pressButton(app, /^Roll,/);
+  await app.pressBackdrop();
+  await app.pressButton(/^Roll,/);
   await capture('take-editor-move-roll');
-  await closeSheet(app);
-  await pressButton(app, /^Lens,/);
+  await app.pressBackdrop();
+  await app.pressButton(/^Lens,/);
   await app.sheet.getByRole('radio', {name: /^50 mm, Set 1/}).click();
   await app.screen.getByRole('switch').click();
   await capture('take-editor-apply-to-setup');
   await app.screen.getByLabel('Take', {exact: true}).fill('0');
-  await pressButton(app, /^Save$/);
+  await app.pressButton(/^Save$/);
   await capture('take-editor-invalid');
 });
 
@@ -121,7 +113,10 @@ test('take editor for a reader', async ({app, capture}) => {
     permission: 'read',
   });
   await app.pushScreen('Takes', {projectId});
-  await pressButton(app, /^24A take 2,/);
+  await app
+    .getButton(/^24A take 2,/)
+    .first()
+    .click();
   await capture('take-editor-read-only');
   await app.pushScreen('Library', {projectId});
   await capture('library-read-only');
@@ -146,31 +141,31 @@ test('field sheets', async ({app, capture}) => {
     'Notes',
   ];
   for (const label of fieldLabels) {
-    await pressButton(app, new RegExp(`^${label},`));
+    await app.pressButton(new RegExp(`^${label},`));
     await capture(`field-${label.toLowerCase()}`);
-    await closeSheet(app);
+    await app.pressBackdrop();
   }
 });
 
 test('field sheet states', async ({app, capture}) => {
   await openSampleEditor(app);
-  await pressButton(app, /^Lens,/);
+  await app.pressButton(/^Lens,/);
   await app.sheet.getByRole('radio', {name: /^24–290/}).click();
   await capture('field-zoom');
-  await closeSheet(app);
-  await pressButton(app, /^Focus,/);
+  await app.pressBackdrop();
+  await app.pressButton(/^Focus,/);
   await app.sheet.getByRole('radio', {name: 'Pull'}).click();
   await app.sheet.getByRole('radio', {name: '∞'}).click();
   await capture('field-focus-pull');
-  await pressInSheet(app, 'Done');
-  await pressButton(app, /^ISO,/);
+  await app.pressSheetButton('Done');
+  await app.pressButton(/^ISO,/);
   await app.sheet.getByRole('textbox').fill('80000');
   await app.sheet.getByRole('textbox').press('Enter');
   await capture('field-invalid');
-  await closeSheet(app);
-  await pressInSheet(app, 'Discard changes');
-  await pressButton(app, /^Lens,/);
-  await pressInSheet(app, 'Add lens');
+  await app.pressBackdrop();
+  await app.pressSheetButton('Discard changes');
+  await app.pressButton(/^Lens,/);
+  await app.pressSheetButton('Add lens');
   await capture('field-add-lens');
 });
 
@@ -180,9 +175,9 @@ test('field sheets with an empty library', async ({app, capture}) => {
     buildProjectRows({takes: [buildTake({id: 'first'})]}),
   );
   await app.pushScreen('TakeEditor', {projectId, takeId: 'first'});
-  await pressButton(app, /^Lens,/);
+  await app.pressButton(/^Lens,/);
   await capture('field-lens-empty');
-  await closeSheet(app);
-  await pressButton(app, /^Filters,/);
+  await app.pressBackdrop();
+  await app.pressButton(/^Filters,/);
   await capture('field-filters-empty');
 });
