@@ -89,6 +89,16 @@ it.each([
   },
 );
 
+it('links a subscriber to the guide', async () => {
+  const services = await renderPaywall({
+    status: {status: 'active', currentPeriodEnd: PERIOD_END},
+  });
+  await pressButton('How subscriptions work');
+  expect(services.navigation.commands).toMatchObject([
+    {route: 'GuidePage', params: {pageId: 'subscription'}},
+  ]);
+});
+
 it('names the last day of access after a cancellation', async () => {
   const services = await renderPaywall({
     status: {status: 'trialing', currentPeriodEnd: PERIOD_END},

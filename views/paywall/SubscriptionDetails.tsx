@@ -13,6 +13,7 @@ import type {SubscriptionStatus} from '../../domain/subscription';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectRenewal} from '../../store/subscription';
 import {cancelSubscription} from '../../store/subscriptionThunks';
+import {GuideLink} from '../shell/GuideLink';
 import {useBusyAction} from '../shell/useBusyAction';
 import {useNavigation} from '../shell/useNavigation';
 import {useNotice} from '../shell/useNotice';
@@ -99,6 +100,7 @@ export const SubscriptionDetails: FC<SubscriptionDetailsProps> = ({
         </ListCard>
       </Section>
       <Benefits />
+      <GuideLink pageId="subscription" label={formatMessage(messages.guide)} />
       {isConfirming && (
         <ConfirmSheet
           title={formatMessage(messages.cancelTitle, values)}

@@ -40,6 +40,7 @@ export const messages = createMessages('paywall', {
   renewsOn: 'Renews on',
   endsOn: 'Ends on',
   dueOn: 'Was due on',
+  guide: 'How subscriptions work',
   done: 'Done',
   cancel: '{isTrial, select, true {Cancel trial} other {Cancel subscription}}',
   cancelTitle:
