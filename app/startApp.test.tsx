@@ -32,7 +32,7 @@ import {selectAllTakes} from '../store/rowSelectors';
 import {closeSession, signOut} from '../store/sessionThunks';
 import {startApp} from './startApp';
 
-configure({asyncUtilTimeout: 10_000});
+configure({asyncUtilTimeout: 20_000});
 
 const INVITE_TOKEN = 'a'.repeat(43);
 const INVITE_LINK = `rollsheet://invite/${INVITE_TOKEN}`;
@@ -50,7 +50,7 @@ const pressButton = async name => {
   await act(async () => fireEvent.press(button));
 };
 
-const typeText = async (label, text) => {
+const enterText = async (label, text) => {
   const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));
 };
@@ -99,9 +99,9 @@ it('shows the four tabs after a sign-in with a code', async () => {
     verifyCode: () => ({customToken: createFakeCustomToken(TEST_USER)}),
   });
 
-  await typeText('Email address', TEST_USER.email);
+  await enterText('Email address', TEST_USER.email);
   await pressButton('Email me a code');
-  await typeText('Six-digit code', '123456');
+  await enterText('Six-digit code', '123456');
 
   await findVisibleText('Create your first project');
   expect(

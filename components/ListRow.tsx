@@ -22,8 +22,6 @@ interface ListRowProps {
   isTitleSingleLine?: boolean;
   titleColor?: ColorName;
   subtitleColor?: ColorName;
-  /** Defaults to true on a pressable row with no `trailing`. */
-  hasChevron?: boolean;
   isDisabled?: boolean;
   accessibilityLabel?: string;
   onPress?: () => void;
@@ -40,7 +38,6 @@ export const ListRow: FC<ListRowProps> = ({
   titleColor,
   subtitleColor = 'textSecondary',
   onPress,
-  hasChevron = onPress !== undefined && !trailing,
   isDisabled,
   accessibilityLabel,
 }) => {
@@ -71,7 +68,7 @@ export const ListRow: FC<ListRowProps> = ({
           {value}
         </AppText>
       ) : null}
-      {hasChevron && <Icon glyph={ChevronRight} size={18} />}
+      {onPress && !trailing && <Icon glyph={ChevronRight} size={18} />}
     </>
   );
   return (

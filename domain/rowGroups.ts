@@ -58,8 +58,7 @@ const groupRows = <Row extends BaseRow>(
   };
 };
 
-export const getCameraKey = ({letter}: Pick<Camera, 'letter'>): string =>
-  letter;
+const getCameraKey = ({letter}: Pick<Camera, 'letter'>): string => letter;
 
 export const getRollKey = ({code}: Pick<Roll, 'code'>): string =>
   code.toUpperCase();

@@ -1,7 +1,7 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import {describeSyncStatus} from './describeSyncStatus';
 
 const NOW = Date.UTC(2026, 0, 14, 12);
-const MINUTE_MS = 60_000;
 const BASE_STATUS = {
   phase: 'synced',
   pendingCount: 0,
@@ -11,10 +11,10 @@ const BASE_STATUS = {
 
 test.each([
   ['Synced just now', {}],
-  ['Synced just now', {lastSyncedAt: NOW + 60 * MINUTE_MS}],
-  ['Synced 59 min ago', {lastSyncedAt: NOW - 59 * MINUTE_MS}],
-  ['Synced 2 h ago', {lastSyncedAt: NOW - 150 * MINUTE_MS}],
-  ['Synced 1 day ago', {lastSyncedAt: NOW - 24 * 60 * MINUTE_MS}],
+  ['Synced just now', {lastSyncedAt: NOW + 60 * millisecondsInMinute}],
+  ['Synced 59 min ago', {lastSyncedAt: NOW - 59 * millisecondsInMinute}],
+  ['Synced 2 h ago', {lastSyncedAt: NOW - 150 * millisecondsInMinute}],
+  ['Synced 1 day ago', {lastSyncedAt: NOW - 24 * 60 * millisecondsInMinute}],
   ['Up to date', {lastSyncedAt: null}],
   ['1 change waiting', {phase: 'pending', pendingCount: 1}],
   ['1,200 changes waiting', {phase: 'offline', pendingCount: 1200}],

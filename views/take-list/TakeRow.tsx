@@ -5,7 +5,6 @@ import type {FC} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {CameraBadge} from '../../components/CameraBadge';
 import {IconButton} from '../../components/IconButton';
 import {Tag} from '../../components/Tag';
 import {Touchable} from '../../components/Touchable';
@@ -21,7 +20,6 @@ import {colors} from '../../helpers/colors';
 import {sizes, spacing} from '../../helpers/metrics';
 import {useAppSelector} from '../../store/hooks';
 import {selectRowsById} from '../../store/rowSelectors';
-import {selectCameraLetter} from '../../store/takeSelectors';
 import {useNavigation} from '../shell/useNavigation';
 import {CircleButton} from './CircleButton';
 import {formatTakeLabel} from './formatTakeLabel';
@@ -34,7 +32,6 @@ interface TakeRowProps {
   isRepeated?: boolean;
   /** The first row of a card has no divider above it. */
   isFirst?: boolean;
-  isCameraShown?: boolean;
   /** Adds the note shortcut. Pass a stable function: the row is memoised. */
   onNotePress?: (takeId: string) => void;
 }
@@ -44,23 +41,18 @@ const TakeRowContent: FC<TakeRowProps> = ({
   take,
   isRepeated = false,
   isFirst = false,
-  isCameraShown = false,
   onNotePress,
 }) => {
   const intl = useIntl();
   const {formatMessage} = intl;
   const navigation = useNavigation();
-  const letter = useAppSelector(state => selectCameraLetter(state, take));
   const lens = useAppSelector(state =>
     take.lensId === null
       ? undefined
       : selectRowsById(state, projectId, 'lenses')[take.lensId],
   );
 
-  const shortLabel = formatTakeLabel(intl, take);
-  const takeLabel = isCameraShown
-    ? formatMessage(messages.cameraTakeLabel, {takeLabel: shortLabel, letter})
-    : shortLabel;
+  const takeLabel = formatTakeLabel(intl, take);
   const lensText = lens
     ? `${formatFocalLength(lens, take.focalMm)} ${lens.setName}`
     : formatMessage(messages.noLens);
@@ -85,7 +77,6 @@ const TakeRowContent: FC<TakeRowProps> = ({
         style={[styles.body, !onNotePress && styles.trailingInset]}>
         <View style={styles.texts}>
           <View style={styles.title}>
-            {isCameraShown && <CameraBadge letter={letter} size={18} />}
             <AppText variant="bodyStrong">
               {formatSlateLabel(take) || formatMessage(messages.noSlate)}
             </AppText>

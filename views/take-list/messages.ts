@@ -3,7 +3,6 @@ import {createMessages} from '../../i18n/createMessages';
 export const messages = createMessages('takeList', {
   takeLabel: '{slate} take {takeNumber}',
   falseClipLabel: '{slate} false clip',
-  cameraTakeLabel: '{takeLabel}, camera {letter}',
   noSlate: 'No slate',
   noLens: 'No lens',
   repeated: 'Repeat',
