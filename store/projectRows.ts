@@ -5,6 +5,7 @@ import type {Project, ProjectTables, TableRow, Take} from '../domain/rows';
 import {EMPTY_MANIFEST} from '../sync/manifest';
 import type {Manifest} from '../sync/manifest';
 import type {RowChange} from '../sync/ProjectTransaction';
+import type {ReadResult} from '../sync/readRows';
 import {isSameRow} from '../sync/storageKeys';
 import type {RowRef} from '../sync/storageKeys';
 import {getRowRef} from '../sync/storedRow';
@@ -148,9 +149,16 @@ export const applyRowChanges = (
   };
 };
 
-export const createProjectRows = (rows: readonly TableRow[]): ProjectRows =>
-  applyRowChanges(
-    EMPTY_PROJECT_ROWS,
+/** Adds rows that were read from storage. */
+export const addStoredRows = (
+  projectRows: ProjectRows,
+  {rows, unreadableRows}: ReadResult,
+  manifest = projectRows.manifest,
+): ProjectRows => ({
+  ...applyRowChanges(
+    projectRows,
     rows.map(current => ({...getRowRef(current), previous: null, current})),
-    EMPTY_MANIFEST,
-  );
+    manifest,
+  ),
+  unreadableRows: [...projectRows.unreadableRows, ...unreadableRows],
+});

@@ -7,9 +7,9 @@ import type {ReadResult} from '../sync/readRows';
 import type {ProjectCommit} from '../sync/RowStore';
 import type {RowRef} from '../sync/storageKeys';
 import {
+  addStoredRows,
   applyRowChanges,
   compareTakes,
-  createProjectRows,
   indexRollDays,
   EMPTY_PROJECT_ROWS,
 } from './projectRows';
@@ -19,8 +19,9 @@ import {signedOut} from './session';
 /** By project id. */
 export type RowsState = Record<string, ProjectRows>;
 
+/** `isContinuation` adds to the project's rows instead of replacing them. */
 export const projectLoaded = createAction<
-  ReadResult & {projectId: string; manifest: Manifest}
+  ReadResult & {projectId: string; manifest: Manifest; isContinuation: boolean}
 >('rows/projectLoaded');
 
 export const dayLoaded = createAction<{
@@ -51,10 +52,15 @@ export const rowsReducer = (
     };
   }
   if (projectLoaded.match(action)) {
-    const {projectId, rows, unreadableRows, manifest} = action.payload;
+    const {projectId, manifest, isContinuation} = action.payload;
+    const previousRows = isContinuation ? state[projectId] : undefined;
     return {
       ...state,
-      [projectId]: {...createProjectRows(rows), manifest, unreadableRows},
+      [projectId]: addStoredRows(
+        previousRows ?? EMPTY_PROJECT_ROWS,
+        action.payload,
+        manifest,
+      ),
     };
   }
   if (dayLoaded.match(action)) {

@@ -1,15 +1,13 @@
-import {parseLogState} from '../domain/logStateSchema';
 import type {Account} from '../sync/Account';
-import {readLogState, readProjectRows} from '../sync/readRows';
 import {RowStore} from '../sync/RowStore';
 import {ServerClock} from '../sync/ServerClock';
 import {SyncEngine} from '../sync/SyncEngine';
-import {logStateChanged, selectLogState} from './logStates';
-import {catalogChanged, projectCommitted, projectLoaded} from './rows';
+import {selectLogState} from './logStates';
+import {loadProject, loadProjectForLogging} from './projectLoading';
+import {catalogChanged, projectCommitted} from './rows';
 import {selectDayGroups, selectProject} from './rowSelectors';
 import {loadProjectTakes} from './rowThunks';
 import {projectOpened, selectOpenProjectId, signedIn} from './session';
-import {requireSession} from './sessionHolder';
 import type {ActiveSession} from './sessionHolder';
 import {handleSyncEvent} from './syncThunks';
 import type {AppThunk} from './types';
@@ -50,27 +48,6 @@ export const showProject =
           crashReporter.reportError(error),
         );
       }, 0);
-    }
-  };
-
-const loadProject =
-  (projectId: string): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, {sessionHolder}) => {
-    const {rowStore, engine} = requireSession(sessionHolder);
-    const {userStorage} = rowStore;
-    const {rows, unreadableRows} = await readProjectRows(
-      userStorage,
-      projectId,
-    );
-    const logState = parseLogState(await readLogState(userStorage, projectId));
-    const manifest = rowStore.getManifest(projectId);
-    dispatch(logStateChanged({projectId, logState}));
-    dispatch(projectLoaded({projectId, manifest, rows, unreadableRows}));
-    if (unreadableRows.length > 0) {
-      engine.pullTablesAgain(
-        projectId,
-        unreadableRows.map(({table}) => table),
-      );
     }
   };
 
@@ -128,13 +105,17 @@ export const startSession =
     const firstId =
       catalog.projectIds.find(id => id === openProjectId) ??
       catalog.projectIds[0];
-    if (firstId !== undefined) {
-      await dispatch(loadProject(firstId));
-    }
+    const loadOtherRolls =
+      firstId === undefined
+        ? null
+        : await dispatch(loadProjectForLogging(firstId));
     if (openProjectId !== null && selectProject(getState(), openProjectId)) {
       await dispatch(showProject(openProjectId));
     }
+    // Queued before any screen exists, so that it precedes every commit.
+    const otherRollsLoad = loadOtherRolls?.();
     dispatch(signedIn(account.getUser()));
+    await otherRollsLoad;
 
     for (const projectId of catalog.projectIds.filter(id => id !== firstId)) {
       await dispatch(loadProject(projectId));

@@ -28,9 +28,10 @@ export interface UnsyncedTakeSet extends Pick<
 /** `records` is oldest first, so the latest copy of each row wins. */
 const mergeRecords = (records: UnsyncedRecord[]): UnsyncedTakeSet[] => {
   const latest = records[records.length - 1];
-  const {project, tables} = createProjectRows(
-    records.flatMap(({relatedRows}) => relatedRows),
-  );
+  const {project, tables} = addStoredRows(EMPTY_PROJECT_ROWS, {
+    rows: records.flatMap(({relatedRows}) => relatedRows),
+    unreadableRows: [],
+  });
   if (!latest || !project) {
     return [];
   }

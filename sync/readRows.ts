@@ -55,11 +55,11 @@ export const readProject = async (
   return rows[0]?.table === 'projects' ? rows[0].row : null;
 };
 
-/** Reads the project row and every table but takes and logos. */
-export const readProjectRows = async (
+/** Lists the project row and every table but takes and logos. */
+export const listProjectRefs = async (
   userStorage: UserStorage,
   projectId: string,
-): Promise<ReadResult> => {
+): Promise<RowRef[]> => {
   const {getTableIndexKey} = getProjectKeys(userStorage.userId, projectId);
   const indexes = await readIndexes(
     userStorage,
@@ -69,11 +69,18 @@ export const readProjectRows = async (
   const refs = EAGER_TABLES.flatMap(table =>
     (indexes.get(getTableIndexKey(table)) ?? []).map(id => ({table, id})),
   );
-  return readRows(userStorage, projectId, [
-    {table: 'projects', id: projectId},
-    ...refs,
-  ]);
+  return [{table: 'projects', id: projectId}, ...refs];
 };
+
+export const readProjectRows = async (
+  userStorage: UserStorage,
+  projectId: string,
+): Promise<ReadResult> =>
+  readRows(
+    userStorage,
+    projectId,
+    await listProjectRefs(userStorage, projectId),
+  );
 
 export const readLogState = async (
   userStorage: UserStorage,
