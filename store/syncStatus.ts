@@ -93,10 +93,6 @@ export const selectDownloadProgress = (
   projectId: string,
 ): DownloadProgress | undefined => state.sync.downloads[projectId];
 
-/** True until the first sync attempt after a start or sign-in has ended. */
-export const selectIsConnecting = (state: RootState): boolean =>
-  selectConnection(state) === 'connecting';
-
 export const selectRefusedRefs = (
   state: RootState,
   projectId: string,

@@ -2,14 +2,12 @@ import {buildProject, buildTake, PROJECT_ID} from '../dev/testing/builders';
 import {
   connectDevice,
   createSharedServer,
+  getSyncStatus,
 } from '../dev/testing/sync/syncScenario';
 import {ServerError} from '../domain/serverApi';
 import {commitChanges} from '../store/rowThunks';
 import {openProject} from '../store/sessionThunks';
-import {selectOverallSyncStatus} from '../store/syncStatus';
 import {syncNow} from '../store/syncThunks';
-
-const getStatus = device => selectOverallSyncStatus(device.store.getState());
 
 const createScenario = async () => {
   const server = createSharedServer();
@@ -37,7 +35,10 @@ test('reports offline on a connected network with no route', async () => {
   await device.writeTakes(buildTake());
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(getStatus(device)).toMatchObject({phase: 'offline', pendingCount: 1});
+  expect(getSyncStatus(device)).toMatchObject({
+    phase: 'offline',
+    pendingCount: 1,
+  });
 });
 
 test('retries with a backoff that doubles up to 30 s', async () => {
@@ -88,7 +89,7 @@ test('reports a storage failure as failed, not as offline', async () => {
 
   expect(await device.store.dispatch(syncNow())).toBe(false);
 
-  expect(getStatus(device).phase).toBe('failed');
+  expect(getSyncStatus(device).phase).toBe('failed');
 });
 
 test('sends a saved take while storage is full', async () => {
@@ -128,7 +129,7 @@ test('reports offline within 5 minutes when an idle device loses its route', asy
 
   await jest.advanceTimersByTimeAsync(300_000);
 
-  expect(getStatus(device).phase).toBe('offline');
+  expect(getSyncStatus(device).phase).toBe('offline');
 });
 
 test('makes no requests while it is idle with no open project', async () => {

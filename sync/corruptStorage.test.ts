@@ -1,4 +1,5 @@
 import {buildCamera, buildTake, PROJECT_ID} from '../dev/testing/builders';
+import {reconnectDevice} from '../dev/testing/sync/fakeTimerSteps';
 import {
   connectDevice,
   createSharedServer,
@@ -24,11 +25,6 @@ const restartWithValue = async (key, value) => {
   device.services.storage.entries.set(key, value);
   await device.restart();
   return {server, device};
-};
-
-const reconnect = async device => {
-  device.setOnline(true);
-  await jest.advanceTimersByTimeAsync(0);
 };
 
 beforeEach(() => {
@@ -65,7 +61,7 @@ describe.each([
   test('sends its pending take', async () => {
     const {server, device} = await restartWithValue(key, value);
 
-    await reconnect(device);
+    await reconnectDevice(device);
 
     expect(getIds(server.getTakes())).toEqual(['pending', 'synced']);
     expect(selectOverallSyncStatus(device.store.getState()).phase).toBe(
@@ -77,7 +73,7 @@ describe.each([
     const {server, device} = await restartWithValue(key, value);
     server.setAccess(PROJECT_ID, PARTICIPANT.id, 'none');
 
-    await reconnect(device);
+    await reconnectDevice(device);
 
     expect(getIds(await device.readUnsyncedTakes())).toEqual(['pending']);
   });
@@ -86,7 +82,7 @@ describe.each([
 test('a rebuilt catalog lists the unsynced takes', async () => {
   const {server, device} = await restartWithValue(USER_KEYS.catalog, '{');
   server.setAccess(PROJECT_ID, PARTICIPANT.id, 'none');
-  await reconnect(device);
+  await reconnectDevice(device);
   device.services.storage.entries.set(USER_KEYS.catalog, '{');
 
   await device.restart();

@@ -1,3 +1,4 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import times from 'lodash/times';
 import {
   buildCamera,
@@ -25,8 +26,6 @@ import {updateLogState} from '../store/rowThunks';
 import {openProject} from '../store/sessionThunks';
 import {selectDownloadProgress, selectIsDownloading} from '../store/syncStatus';
 import {syncNow} from '../store/syncThunks';
-
-const MINUTE_MS = 60_000;
 
 const putTake = (server, take, syncedAt?) =>
   server.putRows([{table: 'takes', row: take}], syncedAt);
@@ -83,7 +82,9 @@ describe('the first pull', () => {
 
   test('resumes from its cursor after a kill', async () => {
     const server = createSharedServer();
-    times(12, index => putTake(server, buildTake(), index * 10 * MINUTE_MS));
+    times(12, index =>
+      putTake(server, buildTake(), index * 10 * millisecondsInMinute),
+    );
     const device = new SimulatedDevice(server, TEST_USER);
     const {store} = device;
     store.subscribe(() => {
@@ -99,7 +100,9 @@ describe('the first pull', () => {
     expect(selectIsDownloading(device.store.getState(), PROJECT_ID)).toBe(true);
     await jest.advanceTimersByTimeAsync(0);
 
-    expect(device.link.rowQueries.at(-1).minSyncedAt).toBe(85 * MINUTE_MS);
+    expect(device.link.rowQueries.at(-1).minSyncedAt).toBe(
+      85 * millisecondsInMinute,
+    );
     expect(await device.readTakes()).toHaveLength(12);
   });
 });
@@ -109,7 +112,7 @@ describe('a later pull', () => {
     const server = createSharedServer();
     const device = await connectDevice(server);
 
-    putTake(server, buildTake(), Date.now() - 4 * MINUTE_MS);
+    putTake(server, buildTake(), Date.now() - 4 * millisecondsInMinute);
     await device.store.dispatch(syncNow());
 
     expect(await device.readTakes()).toHaveLength(1);
@@ -119,8 +122,8 @@ describe('a later pull', () => {
     const server = createSharedServer();
     const device = await connectDevice(server);
 
-    putTake(server, buildTake(), Date.now() - MINUTE_MS);
-    await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
+    putTake(server, buildTake(), Date.now() - millisecondsInMinute);
+    await jest.advanceTimersByTimeAsync(5 * millisecondsInMinute);
 
     expect(await device.readTakes()).toHaveLength(1);
   });
@@ -128,7 +131,7 @@ describe('a later pull', () => {
   test('leaves out rows that are more than 5 minutes behind the last pull', async () => {
     const server = createSharedServer({takes: [buildTake()]});
     const device = await connectDevice(server);
-    await jest.advanceTimersByTimeAsync(6 * MINUTE_MS);
+    await jest.advanceTimersByTimeAsync(6 * millisecondsInMinute);
     await device.store.dispatch(syncNow());
 
     await device.store.dispatch(syncNow());
@@ -136,7 +139,7 @@ describe('a later pull', () => {
     expect(device.link.rowQueries.at(-1)).toEqual({
       projectId: PROJECT_ID,
       table: 'takes',
-      minSyncedAt: Date.now() - 5 * MINUTE_MS,
+      minSyncedAt: Date.now() - 5 * millisecondsInMinute,
     });
   });
 });
@@ -196,7 +199,7 @@ describe('an unreadable row', () => {
   const createAgedDevice = async () => {
     const takes = [buildTake({id: 'corrupt'}), buildTake({id: 'intact'})];
     const device = await connectDevice(createSharedServer({takes}));
-    await jest.advanceTimersByTimeAsync(10 * MINUTE_MS);
+    await jest.advanceTimersByTimeAsync(10 * millisecondsInMinute);
     await device.store.dispatch(syncNow());
     return device;
   };

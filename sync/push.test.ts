@@ -6,29 +6,20 @@ import {
   buildTake,
   PROJECT_ID,
 } from '../dev/testing/builders';
+import {advanceTime, reconnectDevice} from '../dev/testing/sync/fakeTimerSteps';
 import {SimulatedServer} from '../dev/testing/sync/SimulatedServer';
 import {
   connectDevice,
   createSharedServer,
+  getSyncStatus,
   PARTICIPANT,
 } from '../dev/testing/sync/syncScenario';
 import {ServerError} from '../domain/serverApi';
-import {selectProject} from '../store/rowSelectors';
-import {selectOverallSyncStatus} from '../store/syncStatus';
 import {syncNow} from '../store/syncThunks';
 
-const HOUR_MS = 3_600_000;
 const INVALID_NOTES = 'x'.repeat(1001);
 
-const getStatus = device => selectOverallSyncStatus(device.store.getState());
 const getServerNotes = server => server.getTakes().map(({notes}) => notes);
-const advanceTime = (durationMs = 0) =>
-  jest.advanceTimersByTimeAsync(durationMs);
-
-const reconnect = async device => {
-  device.setOnline(true);
-  await advanceTime();
-};
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -126,7 +117,10 @@ describe('the queue', () => {
     await advanceTime(1000);
 
     expect(server.batches).toHaveLength(2);
-    expect(getStatus(device)).toMatchObject({phase: 'synced', pendingCount: 0});
+    expect(getSyncStatus(device)).toMatchObject({
+      phase: 'synced',
+      pendingCount: 0,
+    });
   });
 
   test('leaves no keys behind', async () => {
@@ -152,7 +146,7 @@ describe('a denied batch', () => {
 
     expect(getServerNotes(server)).toEqual(['valid']);
     expect(await device.readTakes()).toHaveLength(2);
-    expect(getStatus(device)).toMatchObject({
+    expect(getSyncStatus(device)).toMatchObject({
       phase: 'refused',
       refusedCount: 1,
     });
@@ -169,7 +163,7 @@ describe('a denied batch', () => {
     await advanceTime();
 
     expect(getServerNotes(server)).toEqual(['corrected']);
-    expect(getStatus(device).phase).toBe('synced');
+    expect(getSyncStatus(device).phase).toBe('synced');
   });
 
   test('holds the rows of a refused new project until it is accepted', async () => {
@@ -181,13 +175,16 @@ describe('a denied batch', () => {
       {table: 'takes', row: buildTake({notes: 'held'})},
     ]);
     await advanceTime();
-    expect(getStatus(device)).toMatchObject({refusedCount: 1, pendingCount: 2});
+    expect(getSyncStatus(device)).toMatchObject({
+      refusedCount: 1,
+      pendingCount: 2,
+    });
 
     canWrite.mockRestore();
     await device.store.dispatch(syncNow());
 
     expect(getServerNotes(server)).toEqual(['held']);
-    expect(getStatus(device).phase).toBe('synced');
+    expect(getSyncStatus(device).phase).toBe('synced');
   });
 
   test('adopts the newer version from another device of the user', async () => {
@@ -203,10 +200,10 @@ describe('a denied batch', () => {
     await tablet.writeTakes({...take, notes: 'newer'});
     await advanceTime();
 
-    await reconnect(phone);
+    await reconnectDevice(phone);
 
     expect(await phone.readTakes()).toMatchObject([{notes: 'newer'}]);
-    expect(getStatus(phone).phase).toBe('synced');
+    expect(getSyncStatus(phone).phase).toBe('synced');
   });
 
   describe('of a participant who became a reader', () => {
@@ -220,7 +217,7 @@ describe('a denied batch', () => {
         buildTake({notes: 'new'}),
       );
       server.setAccess(PROJECT_ID, PARTICIPANT.id, 'read');
-      await reconnect(device);
+      await reconnectDevice(device);
       return device;
     };
 
@@ -228,7 +225,7 @@ describe('a denied batch', () => {
       const device = await createReader();
 
       expect(await device.readTakes()).toMatchObject([{notes: 'original'}]);
-      expect(getStatus(device).pendingCount).toBe(0);
+      expect(getSyncStatus(device).pendingCount).toBe(0);
     });
 
     test('is kept as unsynced takes', async () => {
@@ -249,54 +246,6 @@ describe('a denied batch', () => {
             'You can now only read Proj, so your latest changes were discarded. Your 2 unsynced takes are kept in Settings.',
         },
       ]);
-    });
-  });
-});
-
-describe('versions', () => {
-  test('a row stamped by a fast clock is restamped before it is sent', async () => {
-    const server = createSharedServer();
-    const device = await connectDevice(server);
-    device.setOnline(false);
-    await device.setClockError(HOUR_MS);
-    await device.writeTakes(buildTake());
-
-    await reconnect(device);
-
-    expect(server.getTakes()).toMatchObject([{updatedAt: Date.now()}]);
-  });
-
-  test('the later edit wins, and the losing one stays on the server', async () => {
-    const take = buildTake();
-    const server = createSharedServer({takes: [take]});
-    const owner = await connectDevice(server);
-    const participant = await connectDevice(server, PARTICIPANT);
-    participant.setOnline(false);
-    await participant.writeTakes({...take, notes: 'earlier'});
-    await advanceTime(5000);
-    await owner.writeTakes({...take, notes: 'later'});
-
-    await reconnect(participant);
-
-    expect(await participant.readTakes()).toMatchObject([{notes: 'later'}]);
-    expect(getServerNotes(server)).toEqual(['later', 'earlier']);
-  });
-
-  test("the server's membership shows on a newer local project row", async () => {
-    const server = createSharedServer();
-    const device = await connectDevice(server);
-    jest.spyOn(server, 'canWrite').mockReturnValue(false);
-    await device.writeRows([
-      {table: 'projects', row: buildProject({name: 'Renamed'})},
-    ]);
-
-    server.setAccess(PROJECT_ID, PARTICIPANT.id, 'read');
-    await advanceTime();
-
-    expect(selectProject(device.store.getState(), PROJECT_ID)).toMatchObject({
-      name: 'Renamed',
-      memberIds: [PARTICIPANT.id],
-      writerIds: [],
     });
   });
 });

@@ -1,3 +1,4 @@
+import {millisecondsInHour} from 'date-fns/constants';
 import groupBy from 'lodash/groupBy';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
@@ -23,7 +24,6 @@ import {syncNow} from '../store/syncThunks';
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 200);
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
 const STEP_COUNT = 50;
-const HOUR_MS = 3_600_000;
 const PULL_INTERVAL_MS = 300_000;
 const STORAGE_FULL_ERROR = new Error('The disk is full');
 const DAY_IDS = ['day-1', 'day-2'];
@@ -103,7 +103,9 @@ const runSimulation = async seed => {
       ),
     device =>
       device
-        .setClockError(random.pickItem([-HOUR_MS, HOUR_MS]))
+        .setClockError(
+          random.pickItem([-millisecondsInHour, millisecondsInHour]),
+        )
         .catch(recordUnexpectedError),
     device => device.store.dispatch(syncNow()),
     () =>

@@ -7,7 +7,7 @@ import type {FakeRemoteStore} from '../../fakes/fakeRemoteStore';
 import type {ServerDocument, SimulatedServer} from './SimulatedServer';
 
 /** Small, so that a test with a few rows spans several pages. */
-export const SIMULATED_PAGE_SIZE = 5;
+const SIMULATED_PAGE_SIZE = 5;
 
 export const waitFor = (delayMs: number): Promise<void> =>
   delayMs > 0

@@ -1,5 +1,7 @@
 import type {AuthUser} from '../../../services/AuthService';
 import {openProject} from '../../../store/sessionThunks';
+import {selectOverallSyncStatus} from '../../../store/syncStatus';
+import type {SyncStatus} from '../../../store/syncStatus';
 import {syncNow} from '../../../store/syncThunks';
 import {buildProjectRows, PROJECT_ID, TEST_USER} from '../builders';
 import {listRows} from '../rowSet';
@@ -33,3 +35,6 @@ export const connectDevice = async (
   }
   return device;
 };
+
+export const getSyncStatus = ({store}: SimulatedDevice): SyncStatus =>
+  selectOverallSyncStatus(store.getState());
