@@ -10,7 +10,7 @@ import {
   removeUnsyncedRecords,
 } from '../sync/unsyncedTakes';
 import type {UnsyncedRecord} from '../sync/unsyncedTakes';
-import {compareTakes, createProjectRows} from './projectRows';
+import {addStoredRows, compareTakes, EMPTY_PROJECT_ROWS} from './projectRows';
 import {requireSession} from './sessionHolder';
 import type {AppThunk} from './types';
 
