@@ -17,6 +17,7 @@ import {
   loadUnsyncedTakes,
 } from '../../store/unsyncedTakeThunks';
 import type {UnsyncedTakeSet} from '../../store/unsyncedTakeThunks';
+import {GuideLink} from '../shell/GuideLink';
 import {useAction} from '../shell/useAction';
 import {useServerData} from '../shell/useServerData';
 import {messages} from './messages';
@@ -63,8 +64,12 @@ export const UnsyncedTakes: FC<RouteParams['UnsyncedTakes']> = () => {
         <EmptyState
           icon={CloudCheck}
           title={formatMessage(messages.unsyncedEmptyTitle)}
-          message={formatMessage(messages.unsyncedEmptyMessage)}
-        />
+          message={formatMessage(messages.unsyncedEmptyMessage)}>
+          <GuideLink
+            pageId="offline"
+            label={formatMessage(messages.offlineGuide)}
+          />
+        </EmptyState>
       </Screen>
     );
   }

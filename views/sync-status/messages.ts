@@ -3,7 +3,7 @@ import {createMessages} from '../../i18n/createMessages';
 export const messages = createMessages('syncStatus', {
   title: 'Sync',
   buttonLabel: 'Sync: {status}',
-  offlineGuide: 'Working offline',
+  offlineGuide: 'How sync works',
   syncNow: 'Sync now',
   signInAgain: 'Sign in again',
   syncFailed: 'Could not sync. Rollsheet will keep trying.',
