@@ -1,5 +1,4 @@
 import {useFormik} from 'formik';
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Link from 'lucide-react-native/icons/link';
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
@@ -7,27 +6,24 @@ import {Button} from '../../components/Button';
 import {Form} from '../../components/forms/Form';
 import {TextField} from '../../components/forms/TextField';
 import {Hero} from '../../components/Hero';
-import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {inviteLinkSchema} from '../../domain/inviteLink';
-import {useAppDispatch, useServices} from '../../store/hooks';
+import {useAppDispatch} from '../../store/hooks';
 import {receiveInviteLink} from '../../store/inviteThunks';
-import {useAction} from '../shell/useAction';
+import {PasteButton} from '../shell/PasteButton';
 import {messages} from './messages';
 
 export const InviteLinkForm: FC = () => {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
-  const {clipboard} = useServices();
-  const runAction = useAction();
   const formik = useFormik({
     initialValues: {link: ''},
     validationSchema: inviteLinkSchema,
     onSubmit: ({link}) => dispatch(receiveInviteLink(link)),
   });
 
-  const pasteLink = async (): Promise<void> => {
-    await formik.setFieldValue('link', await clipboard.readText());
+  const pasteLink = async (text: string): Promise<void> => {
+    await formik.setFieldValue('link', text);
     await formik.submitForm();
   };
 
@@ -54,13 +50,10 @@ export const InviteLinkForm: FC = () => {
           enterKeyHint="go"
           onSubmitEditing={formik.submitForm}
           trailing={
-            <IconButton
-              icon={ClipboardPaste}
-              color="accent"
+            <PasteButton
               accessibilityLabel={formatMessage(messages.paste)}
-              onPress={() =>
-                runAction(pasteLink, {failureMessage: messages.linkRequired})
-              }
+              failureMessage={messages.linkRequired}
+              onPaste={pasteLink}
             />
           }
         />

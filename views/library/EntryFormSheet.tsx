@@ -1,13 +1,11 @@
 import type {FormikContextType} from 'formik';
-import {useState} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {Button} from '../../components/Button';
 import {FieldRow} from '../../components/forms/FieldRow';
 import {Form} from '../../components/forms/Form';
-import {Sheet} from '../../components/Sheet';
 import type {LibraryTable} from '../../domain/library';
-import {DiscardSheet} from '../shell/DiscardSheet';
+import {GuardedSheet} from '../shell/GuardedSheet';
 import {DeleteEntryButton} from './DeleteEntryButton';
 import {EntryUsage} from './EntryUsage';
 import {messages} from './messages';
@@ -32,19 +30,12 @@ export const EntryFormSheet = <Values,>({
   children,
 }: EntryFormSheetProps<Values>): ReactElement => {
   const {formatMessage} = useIntl();
-  const [isConfirming, setIsConfirming] = useState(false);
-  if (isConfirming) {
-    return (
-      <DiscardSheet
-        onDiscard={onClose}
-        onKeepEditing={() => setIsConfirming(false)}
-      />
-    );
-  }
   return (
-    <Sheet
+    <GuardedSheet
       title={formatMessage(messages[`${table}${entry ? 'Edit' : 'Add'}`])}
-      onClose={() => (formik.dirty ? setIsConfirming(true) : onClose())}
+      shouldConfirmClose={formik.dirty}
+      onDiscard={onClose}
+      onClose={onClose}
       footer={
         <FieldRow>
           {entry && (
@@ -68,6 +59,6 @@ export const EntryFormSheet = <Values,>({
       {entry && (
         <EntryUsage projectId={projectId} rowKey={{table, id: entry.id}} />
       )}
-    </Sheet>
+    </GuardedSheet>
   );
 };

@@ -1,4 +1,3 @@
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import {useState} from 'react';
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
@@ -6,7 +5,6 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Field} from '../../components/forms/Field';
 import {TextBox} from '../../components/forms/TextBox';
-import {IconButton} from '../../components/IconButton';
 import {
   findSignInCode,
   normalizeSignInCode,
@@ -15,7 +13,7 @@ import {
 import {fonts} from '../../helpers/typography';
 import {signInWithCode} from '../../store/accountThunks';
 import {useAppDispatch, useServices} from '../../store/hooks';
-import {useAction} from '../shell/useAction';
+import {PasteButton} from '../shell/PasteButton';
 import {useNotice} from '../shell/useNotice';
 import {useInlineAction} from '../shell/useInlineAction';
 import {messages, reasonMessages} from './messages';
@@ -39,9 +37,8 @@ export const CodeStep: FC<CodeStepProps> = ({
 }) => {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
-  const {clipboard, serverFunctions} = useServices();
+  const {serverFunctions} = useServices();
   const {showSuccess} = useNotice();
-  const runAction = useAction();
   const {
     isBusy,
     failure,
@@ -71,8 +68,8 @@ export const CodeStep: FC<CodeStepProps> = ({
     }
   };
 
-  const pasteCode = async (): Promise<void> => {
-    const pastedCode = findSignInCode(await clipboard.readText());
+  const pasteCode = (text: string): void => {
+    const pastedCode = findSignInCode(text);
     if (pastedCode === null) {
       setFailure({message: messages.nothingToPaste});
     } else {
@@ -117,13 +114,10 @@ export const CodeStep: FC<CodeStepProps> = ({
           onChangeText={changeCode}
           style={styles.code}
           trailing={
-            <IconButton
-              icon={ClipboardPaste}
-              color="accent"
+            <PasteButton
               accessibilityLabel={formatMessage(messages.paste)}
-              onPress={() =>
-                runAction(pasteCode, {failureMessage: messages.nothingToPaste})
-              }
+              failureMessage={messages.nothingToPaste}
+              onPaste={pasteCode}
             />
           }
         />

@@ -1,11 +1,9 @@
 import type {FormikContextType} from 'formik';
-import {useState} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {CameraBadge} from '../../components/CameraBadge';
 import {Form} from '../../components/forms/Form';
-import {Sheet} from '../../components/Sheet';
-import {DiscardSheet} from '../shell/DiscardSheet';
+import {GuardedSheet} from '../shell/GuardedSheet';
 import {messages} from './messages';
 
 interface EntrySheetProps<Values> {
@@ -30,24 +28,17 @@ export const EntrySheet = <Values,>({
   const {formatMessage} = useIntl();
   const submit = formik.dirty ? formik.submitForm : onClose;
   const hasFailed = formik.dirty && formik.submitCount > 0;
-  const [isConfirming, setIsConfirming] = useState(false);
-  if (isConfirming) {
-    return (
-      <DiscardSheet
-        onDiscard={onClose}
-        onKeepEditing={() => setIsConfirming(false)}
-      />
-    );
-  }
   return (
-    <Sheet
+    <GuardedSheet
       title={title}
       leading={<CameraBadge letter={cameraLetter} />}
       action={{label: formatMessage(messages.done), onPress: submit}}
-      onClose={hasFailed ? () => setIsConfirming(true) : submit}>
+      shouldConfirmClose={hasFailed}
+      onDiscard={onClose}
+      onClose={submit}>
       <Form formik={formik} messages={messages}>
         {children}
       </Form>
-    </Sheet>
+    </GuardedSheet>
   );
 };
